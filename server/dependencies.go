@@ -14,6 +14,7 @@ import (
 	_ "github.com/gofiber/fiber/v3/middleware/cors"
 	_ "github.com/gofiber/fiber/v3/middleware/sse"
 	_ "github.com/golang-jwt/jwt/v5"
+	_ "github.com/google/jsonschema-go/jsonschema"
 	_ "github.com/google/uuid"
 	_ "github.com/hashicorp/go-retryablehttp"
 	_ "github.com/hibiken/asynq"
