@@ -1,0 +1,84 @@
+package structure
+
+import (
+	"math/rand/v2"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gonum.org/v1/gonum/spatial/r3"
+)
+
+func generatePosition(random *rand.Rand, maxCoordinate int) r3.Vec {
+	generateCoordinate := func() float64 { return float64(random.IntN(2000*maxCoordinate)-1000*maxCoordinate) / 1000 }
+	return r3.Vec{X: generateCoordinate(), Y: generateCoordinate(), Z: generateCoordinate()}
+}
+
+func generateStructure(random *rand.Rand) *Structure {
+	generated := &Structure{Title: "RANDOM"}
+	for _, chainID := range []string{"A", " ", "b"}[:1+random.IntN(3)] {
+		chain := Chain{ID: chainID}
+		firstNumber := random.IntN(9000) - 999
+		for index := range 1 + random.IntN(20) {
+			chain.Residues = append(chain.Residues, Residue{
+				Name:          GetResidueName(standardCodes[random.IntN(len(standardCodes))]),
+				ChainID:       chainID,
+				Number:        firstNumber + index,
+				InsertionCode: []string{"", "A"}[random.IntN(2)],
+				Atoms:         []Atom{{Name: "CA", Element: "C", Position: generatePosition(random, 999), BFactor: float64(random.IntN(999))}},
+			})
+		}
+		generated.Chains = append(generated.Chains, chain)
+	}
+	return generated
+}
+
+func TestFormatPDBRoundTripsRandomStructures(t *testing.T) {
+	random := rand.New(rand.NewPCG(1, 2))
+	for range 200 {
+		expected := generateStructure(random)
+
+		text, err := FormatPDB(expected)
+
+		require.NoError(t, err)
+		require.Equal(t, expected, readText(t, string(text)))
+	}
+}
+
+func TestFormatPDBWritesLigandsWithBonds(t *testing.T) {
+	text, err := FormatPDB(readText(t, examplePDB))
+
+	require.NoError(t, err)
+	assert.Contains(t, string(text), "HETATM   10 CA    CA A 102      40.000   0.000   0.000  1.00 10.00          CA\n"+
+		"CONECT    7    8\nCONECT    8    9\nEND")
+}
+
+func TestFormatPDBRejectsValueWiderThanItsColumn(t *testing.T) {
+	parsed := readText(t, examplePDB)
+	parsed.Chains[0].Residues[0].Number = 10_000
+
+	_, err := FormatPDB(parsed)
+
+	assert.ErrorIs(t, err, ErrFieldOverflow)
+}
+
+func TestNeighborIndexMatchesExhaustiveSearch(t *testing.T) {
+	random := rand.New(rand.NewPCG(3, 4))
+	positions := make([]r3.Vec, 500)
+	for index := range positions {
+		positions[index] = generatePosition(random, 15)
+	}
+	neighborIndex := NewNeighborIndex(positions, 5)
+	for range 100 {
+		center := generatePosition(random, 20)
+		var expected []int
+		for index, position := range positions {
+			if MeasureDistance(position, center) <= 5 {
+				expected = append(expected, index)
+			}
+		}
+
+		require.Equal(t, expected, slices.Sorted(neighborIndex.FindNeighbors(center)))
+	}
+}
