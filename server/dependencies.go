@@ -1,6 +1,7 @@
 //go:build dependencies
 
-// Package server keeps the module's libraries in go.mod until their first import.
+// This file keeps libraries in go.mod until their first import.
+
 package server
 
 import (
