@@ -1,0 +1,58 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  continue: "Continue",
+  delete: "Delete",
+  discard: "Discard",
+  done: "Done",
+  edit: "Edit",
+  keep: "Keep",
+  open: "Open",
+  remove: "Remove",
+  rename: "Rename",
+  retry: "Retry",
+  save: "Save",
+  tabs: { chats: "Chats", drive: "Drive", lab: "Lab", experts: "Experts", me: "Me" },
+  dates: {
+    today: "Today",
+    yesterday: "Yesterday",
+    tomorrow: "Tomorrow",
+    dayAndTime: "{{day}}, {{time}}",
+  },
+  errors: {
+    unreachable: "Foldwell can't be reached. Check your connection and try again.",
+    timeout: "The server took too long to answer. Try again.",
+    unexpected: "Something went wrong. Try again in a moment.",
+  },
+  offline: {
+    savedAt: "Showing what was saved at {{time}}",
+    savedOn: "Showing what was saved on {{date}}",
+    waiting: "Waiting for a connection",
+    notSavedTitle: "Not saved on this phone",
+    notSavedMessage: "This will load as soon as you are back online.",
+  },
+  list: {
+    noResultsTitle: "No results",
+    noResultsMessage: "Try another search or filter.",
+    refreshFailed: "Couldn't refresh",
+    nextPageFailed: "Couldn't load more",
+  },
+  crash: {
+    title: "Foldwell ran into a problem",
+    message: "Your chats, files and drafts are safe. Retry to carry on.",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    message:
+      "Drafts and unfinished uploads will be removed from this phone. Everything else stays in your account.",
+  },
+  unsavedChanges: {
+    title: "Discard your changes?",
+    message: "What you typed here has not been saved.",
+    keepEditing: "Keep editing",
+  },
+  dismissNotification: "Dismiss notification",
+  notificationChannel: "Orders and consultations",
+}

@@ -1,0 +1,6 @@
+import type { staff as english } from "../en/staff"
+import type { Translation } from "../types"
+
+export const staff: Translation<typeof english> = {
+  title: "工作队列",
+}

@@ -1,0 +1,5 @@
+export { getApiUrl, getRequestHeaders } from "./client"
+export { type ApiError, getErrorMessage, isApiError } from "./errors"
+export * from "./generated"
+export * from "./pagedApi"
+export { pagedApi as api } from "./pagedApi"

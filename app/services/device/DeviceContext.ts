@@ -1,0 +1,11 @@
+import { createContext, useContext } from "react"
+
+import type { DeviceServices } from "./types"
+
+export const DeviceContext = createContext<DeviceServices | null>(null)
+
+export function useDevice(): DeviceServices {
+  const device = useContext(DeviceContext)
+  if (device === null) throw new Error("useDevice was called outside DeviceContext")
+  return device
+}

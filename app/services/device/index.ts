@@ -1,0 +1,2 @@
+export { DeviceContext, useDevice } from "./DeviceContext"
+export type * from "./types"
