@@ -1,0 +1,78 @@
+import { Children, createContext, type ReactNode, useContext } from "react"
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native"
+
+import { fonts, type TextVariant, useTheme } from "@/theme"
+
+import { resolveTextColor, type TextColor } from "./textColor"
+
+type FontWeight = "regular" | "medium" | "semiBold"
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  color?: TextColor
+  weight?: FontWeight
+  isItalic?: boolean
+  align?: TextStyle["textAlign"]
+}
+
+export const MAX_FONT_SCALE = 2
+
+const HAN_CHARACTER = /[\u3400-\u9fff]/
+const BOLD_FAMILIES: string[] = [fonts.display, fonts.semiBold, fonts.semiBoldItalic]
+const BOLD_SYSTEM_FONT: TextStyle = { fontFamily: "System", fontWeight: "600" }
+
+const ParentFontContext = createContext<string | null>(null)
+
+/** Themed text. A nested `Text` inherits each property that it does not set. */
+export function Text({
+  variant,
+  color,
+  weight,
+  isItalic,
+  align,
+  style,
+  children,
+  ...props
+}: TextProps) {
+  const theme = useTheme()
+  const parentFamily = useContext(ParentFontContext)
+  const isNested = parentFamily !== null
+  const variantStyle = theme.typography[variant ?? "body"]
+  const baseFamily = isNested && !variant ? parentFamily : variantStyle.fontFamily
+  const fontFamily = selectFontFamily(baseFamily, weight, isItalic)
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        (variant || !isNested) && variantStyle,
+        (color || !isNested) && { color: resolveTextColor(theme, color ?? "text") },
+        align && { textAlign: align },
+        // The bundled fonts have no Han glyphs, and glyph fallback loses the family's weight.
+        BOLD_FAMILIES.includes(fontFamily) && containsHan(children)
+          ? BOLD_SYSTEM_FONT
+          : { fontFamily },
+        style,
+      ]}
+    >
+      <ParentFontContext value={fontFamily}>{children}</ParentFontContext>
+    </NativeText>
+  )
+}
+
+function selectFontFamily(baseFamily: string, weight?: FontWeight, isItalic?: boolean): string {
+  if (baseFamily === fonts.mono || baseFamily === fonts.monoSemiBold) {
+    if (!weight) return baseFamily
+    return weight === "semiBold" ? fonts.monoSemiBold : fonts.mono
+  }
+  const family = weight ? fonts[weight] : baseFamily
+  if (!isItalic) return family
+  return BOLD_FAMILIES.includes(family) ? fonts.semiBoldItalic : fonts.italic
+}
+
+function containsHan(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === "string" && HAN_CHARACTER.test(child),
+  )
+}

@@ -1,0 +1,64 @@
+import { View } from "react-native"
+
+import { createStyles } from "@/theme"
+
+import { Icon, type IconComponent } from "../base/Icon"
+import { Text } from "../base/Text"
+import { Touchable } from "../base/Touchable"
+
+export interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string; icon?: IconComponent }[]
+  value: Value
+  onChange: (value: Value) => void
+  label?: string
+}
+
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+  label,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles()
+
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value
+        const color = isSelected ? "text" : "muted"
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            targetStyle={styles.target}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+            <Text weight="medium" color={color} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  track: { flexDirection: "row", borderRadius: radii.md, backgroundColor: colors.field },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: 9,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
+  label: { flexShrink: 1, fontSize: 14, textAlign: "center" },
+}))

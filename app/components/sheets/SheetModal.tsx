@@ -1,0 +1,106 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react"
+import { BackHandler, Keyboard, Platform } from "react-native"
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+} from "@gorhom/bottom-sheet"
+import { useTranslation } from "react-i18next"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { createStyles, spacing } from "@/theme"
+
+const FULL_HEIGHT_SNAP_POINTS = ["92%"]
+
+interface SheetModalProps {
+  children: ReactNode
+  isOpen: boolean
+  isFullHeight?: boolean
+  onRequestClose: () => void
+  onDismissed: () => void
+}
+
+/** Adapts the imperative `BottomSheetModal` to an `isOpen` prop, for one presentation. */
+export function SheetModal({
+  children,
+  isOpen,
+  isFullHeight,
+  onRequestClose,
+  onDismissed,
+}: SheetModalProps) {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const modalRef = useRef<BottomSheetModal>(null)
+  const [isDismissed, setIsDismissed] = useState(false)
+  const requestClose = useEffectEvent(onRequestClose)
+  const reportDismissed = useEffectEvent(onDismissed)
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    if (isOpen) modalRef.current?.present()
+    else modalRef.current?.dismiss()
+  }, [isOpen])
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== "android") return
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      requestClose()
+      return true
+    })
+    return () => subscription.remove()
+  }, [isOpen])
+
+  useEffect(() => {
+    if (isDismissed) reportDismissed()
+  }, [isDismissed])
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.sm}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={() => setIsDismissed(true)}
+    >
+      {children}
+    </BottomSheetModal>
+  )
+}
+
+function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel={t("components.dismiss")}
+      accessibilityHint={t("components.dismissHint")}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, styles.backdrop]}
+    />
+  )
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, backgroundColor: colors.border },
+}))
