@@ -1,0 +1,90 @@
+package drive
+
+import (
+	"fmt"
+	"path"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+	"gorm.io/gorm"
+
+	"foldwell/server/internal/apperror"
+)
+
+// duplicateSuffixPattern matches " (2)", but not a year.
+var duplicateSuffixPattern = regexp.MustCompile(` \(\d{1,3}\)$`)
+
+// normalizeText trims text, composes its accents and replaces control characters with spaces.
+func normalizeText(text string) string {
+	return strings.TrimSpace(strings.Map(func(character rune) rune {
+		if unicode.In(character, unicode.Cc, unicode.Bidi_Control) {
+			return ' '
+		}
+		return character
+	}, norm.NFC.String(text)))
+}
+
+func normalizeName(name string) (string, error) {
+	if name = normalizeText(name); name == "" {
+		return "", apperror.ErrFieldRequired.WithField("name")
+	}
+	return name, nil
+}
+
+// normalizeTags drops empty tags, and repeated ones ignoring case.
+func normalizeTags(tags []string) []string {
+	result := []string{}
+	for _, tag := range tags {
+		tag = normalizeText(tag)
+		if tag != "" && !slices.ContainsFunc(result, func(other string) bool { return strings.EqualFold(other, tag) }) {
+			result = append(result, tag)
+		}
+	}
+	return result
+}
+
+// splitExtension splits "1aki.pdb.gz" into "1aki" and ".pdb.gz".
+func splitExtension(name string) (stem, extension string) {
+	stem = strings.TrimSuffix(name, path.Ext(name))
+	if isGzipName(name) {
+		stem = strings.TrimSuffix(stem, path.Ext(stem))
+	}
+	if stem == "" {
+		return name, ""
+	}
+	return stem, name[len(stem):]
+}
+
+func isGzipName(name string) bool {
+	return strings.EqualFold(path.Ext(name), ".gz")
+}
+
+// findUniqueName returns stem+extension, with the lowest " (n)" suffix that makes it differ from
+// the name_key of each row of siblings.
+func findUniqueName(siblings *gorm.DB, stem, extension string) (string, error) {
+	baseStem := duplicateSuffixPattern.ReplaceAllString(stem, "")
+	var nameKeys []string
+	if err := siblings.Where("starts_with(name_key, ?)", strings.ToLower(baseStem)).Pluck("name_key", &nameKeys).Error; err != nil {
+		return "", fmt.Errorf("list sibling names: %w", err)
+	}
+	isUsed := make(map[string]bool, len(nameKeys))
+	for _, nameKey := range nameKeys {
+		isUsed[nameKey] = true
+	}
+	name := stem + extension
+	for number := 2; isUsed[strings.ToLower(name)]; number++ {
+		name = fmt.Sprintf("%s (%d)%s", baseStem, number, extension)
+	}
+	return name, nil
+}
+
+// splitSearchTerms returns the words of query, which may be nil, in lower case.
+func splitSearchTerms(query *string) []string {
+	if query == nil {
+		return nil
+	}
+	return strings.Fields(strings.ToLower(normalizeText(*query)))
+}
