@@ -1,0 +1,6 @@
+package fakemodel
+
+// listSequenceIntents returns the intents of the sequence and catalog tools, most specific first.
+func listSequenceIntents() []Intent {
+	return nil
+}

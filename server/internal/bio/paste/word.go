@@ -1,0 +1,53 @@
+package paste
+
+import "strings"
+
+// word is one match of wordPattern with its byte offsets.
+type word struct {
+	text       string
+	start, end int
+}
+
+func findWord(text string, offset int) (word, bool) {
+	match := wordPattern.FindStringIndex(text[offset:])
+	if match == nil {
+		return word{}, false
+	}
+	start, end := offset+match[0], offset+match[1]
+	return word{text: text[start:end], start: start, end: end}, true
+}
+
+func (w word) isHeader() bool {
+	return w.text[0] == '>'
+}
+
+func (w word) isUpperCase() bool {
+	return w.text == strings.ToUpper(w.text)
+}
+
+// isCapitalized reports the case of a word that starts a sentence, such as "What".
+func (w word) isCapitalized() bool {
+	return len(w.text) > 1 && w.text != strings.ToLower(w.text) && w.text[1:] == strings.ToLower(w.text[1:])
+}
+
+// canStartSequence excludes hyphenated words and the carbon chains of SMILES.
+func (w word) canStartSequence() bool {
+	isHyphenatedWord := strings.Contains(w.text, "-") && !w.isUpperCase()
+	return !isHyphenatedWord && strings.Trim(w.getResidues(), "CNO") != ""
+}
+
+func (w word) getResidues() string {
+	return strings.ToUpper(strings.ReplaceAll(w.text, "-", ""))
+}
+
+// hasResidueComposition reports whether at most 1 letter in 25 is B, J, O, U or Z. Those letters are
+// rare in proteins and make up an eighth of English. RNA is recognized by its own alphabet.
+func hasResidueComposition(residues string) bool {
+	rareCount := 0
+	for _, letter := range residues {
+		if strings.ContainsRune("BJOUZ", letter) {
+			rareCount++
+		}
+	}
+	return rareCount*25 <= len(residues) || strings.Trim(residues, "ACGUN") == ""
+}

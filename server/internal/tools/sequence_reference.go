@@ -1,0 +1,172 @@
+package tools
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+	"strconv"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/apperror"
+	"foldwell/server/internal/bio"
+	"foldwell/server/internal/locale"
+)
+
+const (
+	maxReferencedRecordCount = 10_000
+	maxSequenceNameLength    = 60
+	previewPrefixLength      = 10
+	previewSuffixLength      = 4
+)
+
+// Errors of ResolveSequence and ResolveProtein.
+var (
+	ErrUnknownSequence = apperror.New(apperror.KindInvalid, "unknown_sequence_reference")
+	ErrNoFileSequence  = apperror.New(apperror.KindInvalid, "no_sequence_in_file")
+	ErrUnknownRecord   = apperror.New(apperror.KindInvalid, "unknown_sequence_record")
+	ErrProteinRequired = apperror.New(apperror.KindInvalid, "protein_sequence_required")
+)
+
+// SequenceOrigin tells where a Sequence came from.
+type SequenceOrigin string
+
+// The origins of a Sequence.
+const (
+	OriginUser    SequenceOrigin = "user"
+	OriginCatalog SequenceOrigin = "catalog"
+	OriginDesign  SequenceOrigin = "design"
+)
+
+// Sequence is a sequence that tools take by reference.
+type Sequence struct {
+	// Label is a reference that resolves to this sequence, such as "seq2". Users never see it.
+	Label    string         `json:"label"`
+	Name     string         `json:"name"`
+	Residues string         `json:"residues"`
+	Type     api.SeqType    `json:"type"`
+	Origin   SequenceOrigin `json:"origin"`
+}
+
+func newUserSequence(record bio.SequenceRecord) Sequence {
+	return Sequence{Name: record.Name, Residues: record.Sequence, Type: api.SeqType(record.Type), Origin: OriginUser}
+}
+
+// ToNamedSequence returns the form that sequence blocks and order steps take.
+func (s Sequence) ToNamedSequence() api.NamedSequence {
+	return api.NamedSequence{Name: s.Name, Sequence: s.Residues, SeqType: s.Type}
+}
+
+// LabelSequence makes sequence available to later calls and turns, and returns it with its Label.
+// Residues that are already labeled keep their label. An empty Type means protein.
+func (w *Workspace) LabelSequence(sequence Sequence) Sequence {
+	number := len(w.Sequences) + 1
+	known := Sequence{Label: "seq" + strconv.Itoa(number)}
+	index := slices.IndexFunc(w.Sequences, sequence.hasSameResidues)
+	if index >= 0 {
+		known = w.Sequences[index]
+		w.Sequences = slices.Delete(w.Sequences, index, index+1)
+	}
+	name := cmp.Or(sequence.Name, known.Name, w.Translate("tool_call.sequence_name", locale.Data{"Number": number}))
+	sequence.Name = fmt.Sprintf("%.*s", maxSequenceNameLength, name)
+	sequence.Label = known.Label
+	sequence.Type = cmp.Or(sequence.Type, api.SeqTypeProtein)
+	w.Sequences = append(w.Sequences, sequence)
+	w.labeledSequences = append(w.labeledSequences, sequence)
+	return sequence
+}
+
+// ListLabeledSequences returns the results of this turn's LabelSequence calls, in order.
+func (w *Workspace) ListLabeledSequences() []Sequence {
+	return w.labeledSequences
+}
+
+// ResolveSequence resolves a label, a file ID, "FILE_ID:RECORD" or a catalog accession.
+// RECORD is a record name, a chain ID or a 1-based record number; the default is the first record.
+func (w *Workspace) ResolveSequence(ctx context.Context, reference string) (Sequence, error) {
+	reference = strings.TrimSpace(reference)
+	for _, sequence := range w.Sequences {
+		if strings.EqualFold(sequence.Label, reference) {
+			return sequence, nil
+		}
+	}
+	if fileID, recordName, _ := strings.Cut(reference, ":"); uuid.Validate(fileID) == nil {
+		sequence, err := w.readFileSequence(ctx, fileID, strings.TrimSpace(recordName))
+		sequence.Label = reference
+		return sequence, err
+	}
+	sequence, isFound, err := w.findCatalogSequence(ctx, reference)
+	if err == nil && !isFound {
+		err = ErrUnknownSequence.WithData(locale.Data{"Reference": abbreviateResidues(reference)})
+	}
+	return sequence, err
+}
+
+// ResolveProtein resolves reference, shows it as an input row and refuses DNA.
+func (c *Call) ResolveProtein(ctx context.Context, reference string) (Sequence, error) {
+	sequence, err := c.ResolveSequence(ctx, reference)
+	if err != nil {
+		return Sequence{}, err
+	}
+	c.AddSequenceInputRow(sequence)
+	if sequence.Type != api.SeqTypeProtein {
+		return Sequence{}, ErrProteinRequired.WithData(locale.Data{"Name": sequence.Name})
+	}
+	return sequence, nil
+}
+
+// AddSequenceInputRow shows sequence on the running card, as in "KVFGRCELAA…GCRL · 129 aa".
+func (c *Call) AddSequenceInputRow(sequence Sequence) {
+	unit := "aa"
+	if sequence.Type == api.SeqTypeDNA {
+		unit = "bp"
+	}
+	value := fmt.Sprintf("%s · %d %s", abbreviateResidues(sequence.Residues), len(sequence.Residues), unit)
+	c.AddMonospaceInputRow("tool_call.sequence_input", value)
+}
+
+func (w *Workspace) readFileSequence(ctx context.Context, fileID, recordName string) (Sequence, error) {
+	content, err := w.OpenFile(ctx, fileID)
+	if err != nil {
+		return Sequence{}, err
+	}
+	defer content.Close()
+	maxCount := maxReferencedRecordCount
+	if recordName == "" {
+		maxCount, recordName = 1, "1"
+	}
+	records, err := content.ReadSequences(maxCount)
+	if err != nil {
+		return Sequence{}, w.NewUnreadableFileError(content, err)
+	}
+	errorData := locale.Data{"FileName": content.File.Name, "Record": recordName}
+	if len(records) == 0 {
+		return Sequence{}, ErrNoFileSequence.WithData(errorData)
+	}
+	index := findRecordIndex(records, recordName)
+	if index < 0 {
+		return Sequence{}, ErrUnknownRecord.WithData(errorData)
+	}
+	return newUserSequence(records[index]), nil
+}
+
+func findRecordIndex(records []bio.SequenceRecord, recordName string) int {
+	index := slices.IndexFunc(records, func(record bio.SequenceRecord) bool {
+		return record.Name == recordName || strings.HasSuffix(record.Name, "_"+recordName)
+	})
+	if number, err := strconv.Atoi(recordName); index < 0 && err == nil && number >= 1 && number <= len(records) {
+		return number - 1
+	}
+	return index
+}
+
+func abbreviateResidues(residues string) string {
+	letters := []rune(residues)
+	if len(letters) <= previewPrefixLength+previewSuffixLength+1 {
+		return residues
+	}
+	return string(letters[:previewPrefixLength]) + "…" + string(letters[len(letters)-previewSuffixLength:])
+}

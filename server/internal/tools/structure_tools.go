@@ -1,0 +1,5 @@
+package tools
+
+func listStructureTools() []Tool {
+	return nil
+}
