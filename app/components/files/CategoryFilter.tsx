@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next"
+
+import type { FileCategory } from "@/services/api"
+
+import { FILE_CATEGORIES } from "./fileCategories"
+import { FilterChipRow } from "../buttons/FilterChipRow"
+
+interface CategoryFilterProps {
+  /** `undefined` stands for all categories. */
+  value: FileCategory | undefined
+  onChange: (category: FileCategory | undefined) => void
+  categories?: readonly FileCategory[]
+}
+
+export function CategoryFilter({
+  value,
+  onChange,
+  categories = FILE_CATEGORIES,
+}: CategoryFilterProps) {
+  const { t } = useTranslation()
+  const options = [undefined, ...categories].map((category) => ({
+    value: category,
+    label: category ? t(`drive.categories.${category}`) : t("drive.all"),
+  }))
+
+  return (
+    <FilterChipRow
+      label={t("drive.detail.category")}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  )
+}

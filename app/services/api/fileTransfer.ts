@@ -1,0 +1,70 @@
+import type { ApiRequest } from "./baseQuery"
+import { apiClient, getRequestHeaders } from "./client"
+import { convertErrorResponse, createClientError, isApiError } from "./errors"
+import type { DriveFile, NewUpload, Upload } from "./generated"
+
+export const CHUNK_BYTES = 1024 * 1024
+
+interface FileTransfer {
+  /** Repeating `idempotencyKey` resumes the upload, or restarts it if it has expired. */
+  newUpload: NewUpload & { idempotencyKey: string }
+  readChunk: (offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>
+  onProgress: (upload: Upload) => void
+  signal: AbortSignal
+}
+
+async function sendUploadRequest(
+  { body, headers, ...request }: ApiRequest,
+  signal?: AbortSignal,
+): Promise<Upload> {
+  const response = await apiClient.any<Upload>({
+    ...request,
+    signal,
+    data: body,
+    headers: { ...getRequestHeaders(), ...headers },
+  })
+  if (!response.ok) throw convertErrorResponse(response)
+  // A captive portal answers 200 with HTML.
+  if (!response.data?.id) throw createClientError("unreachable")
+  return response.data
+}
+
+/**
+ * Sends a file one chunk at a time from the server's offset. It rejects with an ApiError, or with
+ * the error of `readChunk`. Chunks bypass the store, which would keep them in its actions.
+ */
+export async function transferFile({
+  newUpload,
+  readChunk,
+  onProgress,
+  signal,
+}: FileTransfer): Promise<DriveFile> {
+  // Not abortable: the caller needs the upload's id to release its quota.
+  const openUpload = () =>
+    sendUploadRequest({ method: "POST", url: "/files/uploads", body: newUpload })
+
+  let upload = await openUpload()
+  while (!upload.file) {
+    onProgress(upload)
+    const { id, offset } = upload
+    const chunk = await readChunk(offset, CHUNK_BYTES)
+    try {
+      upload = await sendUploadRequest(
+        {
+          method: "PATCH",
+          url: `/files/uploads/${id}`,
+          params: { offset },
+          headers: { "Content-Type": "application/octet-stream" },
+          body: chunk.buffer,
+        },
+        signal,
+      )
+    } catch (error) {
+      if (!isApiError(error) || error.status !== 409) throw error
+      // The network layer repeated a chunk that the server had already stored.
+      upload = await openUpload()
+      if (upload.offset === offset) throw error
+    }
+  }
+  return upload.file
+}
