@@ -1,4 +1,7 @@
+import type { drive as english } from "../en/drive"
+import type { Translation } from "../types"
 
+export const drive: Translation<typeof english> = {
   title: "云盘",
   search: "按名称或标签搜索",
   all: "全部",

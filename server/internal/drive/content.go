@@ -2,6 +2,7 @@ package drive
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/csv"
 	"errors"
@@ -48,7 +49,8 @@ type Text struct {
 
 // NewContent returns the Content of file, whose bytes are in object.
 func NewContent(file api.DriveFile, object Object) *Content {
-	file.Mime = getFileType(file.Name).mime
+	fileType := getFileType(file.Name)
+	file.Mime, file.Category = fileType.mime, cmp.Or(file.Category, fileType.category)
 	return &Content{File: file, object: object}
 }
 
