@@ -36,7 +36,7 @@ export const common = {
     noResultsTitle: "No results",
     noResultsMessage: "Try another search or filter.",
     refreshFailed: "Couldn't refresh",
-    nextPageFailed: "Couldn't load more",
+    loadMore: "Load more",
   },
   crash: {
     title: "Foldwell ran into a problem",
@@ -53,6 +53,8 @@ export const common = {
     message: "What you typed here has not been saved.",
     keepEditing: "Keep editing",
   },
+  pointsRequest: "I would like to request more points. I plan to use them for: ",
+  notification: "Notification",
   dismissNotification: "Dismiss notification",
   notificationChannel: "Orders and consultations",
 }

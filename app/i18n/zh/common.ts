@@ -39,7 +39,7 @@ export const common: Translation<typeof english> = {
     noResultsTitle: "没有结果",
     noResultsMessage: "换个关键词或筛选条件试试。",
     refreshFailed: "刷新失败",
-    nextPageFailed: "无法加载更多",
+    loadMore: "加载更多",
   },
   crash: {
     title: "Foldwell 遇到了问题",
@@ -55,6 +55,8 @@ export const common: Translation<typeof english> = {
     message: "你在这里输入的内容尚未保存。",
     keepEditing: "继续编辑",
   },
+  pointsRequest: "我想申请更多积分，计划用于：",
+  notification: "通知",
   dismissNotification: "关闭通知",
   notificationChannel: "订单与咨询",
 }

@@ -1,11 +1,11 @@
 import { create } from "apisauce"
 
-import { config } from "@/config"
 import { getLanguage } from "@/i18n"
 
 const REQUEST_TIMEOUT_MS = 90_000
 
-export const apiClient = create({ baseURL: config.apiBaseUrl, timeout: REQUEST_TIMEOUT_MS })
+/** The entry point sets the base URL. */
+export const apiClient = create({ baseURL: undefined, timeout: REQUEST_TIMEOUT_MS })
 
 // Held outside the Redux state, so that it cannot be persisted with it.
 let authToken: string | null = null
@@ -20,7 +20,7 @@ export function setAuthToken(token: string | null): void {
 
 /** Returns the absolute URL of `path`, for requests that bypass `apiClient`. */
 export function getApiUrl(path: string): string {
-  return config.apiBaseUrl + path
+  return apiClient.getBaseURL() + path
 }
 
 export function getRequestHeaders(): Record<string, string> {

@@ -41,7 +41,8 @@ export type NotificationService = {
   addReceiveListener(listener: (push: Push) => void): Unsubscribe
   /** Reports taps on system notifications, including the tap that launched the app. */
   addTapListener(listener: (push: Push) => void): Unsubscribe
-  dismissNotifications(): Promise<void>
+  /** Removes delivered notifications and invalidates the push token. */
+  unregisterDevice(): Promise<void>
   openSystemSettings(): Promise<void>
 }
 

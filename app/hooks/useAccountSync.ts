@@ -1,0 +1,24 @@
+import { useEffect } from "react"
+
+import { getDeviceLanguage } from "@/i18n"
+import { useGetAccountQuery, useUpdateAccountMutation } from "@/services/api"
+import { useAppSelector } from "@/store/hooks"
+import { selectPreferences } from "@/store/preferences"
+
+import { useIsOnline } from "./useIsOnline"
+import { useUser } from "./useUser"
+
+/** Keeps the session's user current, and the language of e-mails and pushes that of the app. */
+export function useAccountSync(): void {
+  const accountLanguage = useUser()?.language
+  const isOnline = useIsOnline()
+  const language = useAppSelector(selectPreferences).language ?? getDeviceLanguage()
+  const [updateAccount] = useUpdateAccountMutation()
+  useGetAccountQuery(undefined, { skip: accountLanguage === undefined })
+
+  useEffect(() => {
+    if (isOnline && accountLanguage !== undefined && accountLanguage !== language) {
+      void updateAccount({ accountUpdate: { language } })
+    }
+  }, [accountLanguage, isOnline, language, updateAccount])
+}

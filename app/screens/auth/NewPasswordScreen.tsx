@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function NewPasswordScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function ChatsScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function FolderScreen() {
+  return <Screen>{null}</Screen>
+}

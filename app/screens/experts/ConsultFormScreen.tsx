@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function ConsultFormScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function ExpertsScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function LabScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function OrderDetailScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function OrderFormScreen() {
+  return <Screen>{null}</Screen>
+}

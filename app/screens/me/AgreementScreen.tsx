@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function AgreementScreen() {
+  return <Screen>{null}</Screen>
+}

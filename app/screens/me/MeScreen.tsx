@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function MeScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function PointsScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function StaffConsultScreen() {
+  return <Screen>{null}</Screen>
+}

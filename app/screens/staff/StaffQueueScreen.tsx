@@ -1,0 +1,5 @@
+import { Screen } from "@/components"
+
+export function StaffQueueScreen() {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,5 @@
+import { createSlice } from "@reduxjs/toolkit"
+
+const chatDraftsSlice = createSlice({ name: "chatDrafts", initialState: {}, reducers: {} })
+
+export const chatDraftsReducer = chatDraftsSlice.reducer

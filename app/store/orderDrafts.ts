@@ -1,0 +1,5 @@
+import { createSlice } from "@reduxjs/toolkit"
+
+const orderDraftsSlice = createSlice({ name: "orderDrafts", initialState: {}, reducers: {} })
+
+export const orderDraftsReducer = orderDraftsSlice.reducer

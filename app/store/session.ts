@@ -1,0 +1,42 @@
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit"
+
+import { api, type User } from "@/services/api"
+
+export type AccessLevel = "guest" | "agreementPending" | User["role"]
+
+type SessionState = { user: User | null }
+
+const initialState: SessionState = { user: null }
+
+const isUserResponse = isAnyOf(
+  api.endpoints.getAccount.matchFulfilled,
+  api.endpoints.updateAccount.matchFulfilled,
+  api.endpoints.acceptAgreement.matchFulfilled,
+)
+
+const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    signedIn: (_state, { payload: user }: PayloadAction<User>) => ({ user }),
+    signedOut: () => initialState,
+  },
+  extraReducers: (builder) => {
+    builder.addMatcher(isUserResponse, (state, { payload: user }) => {
+      if (state.user?.id !== user.id) return
+      // Responses can arrive out of order, and an accepted agreement is never withdrawn.
+      state.user = { ...user, agreedAt: user.agreedAt ?? state.user.agreedAt }
+    })
+  },
+  selectors: {
+    selectUser: ({ user }) => user,
+    selectAccessLevel({ user }): AccessLevel {
+      if (user === null) return "guest"
+      return user.agreedAt === null ? "agreementPending" : user.role
+    },
+  },
+})
+
+export const sessionReducer = sessionSlice.reducer
+export const { signedIn, signedOut } = sessionSlice.actions
+export const { selectUser, selectAccessLevel } = sessionSlice.selectors

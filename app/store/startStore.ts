@@ -1,0 +1,87 @@
+import { AppState } from "react-native"
+import { addListener, isRejectedWithValue, type UnknownAction } from "@reduxjs/toolkit"
+import { setupListeners } from "@reduxjs/toolkit/query"
+import { type Persistor, persistStore } from "redux-persist"
+
+import { getDeviceLanguage, i18n } from "@/i18n"
+import { isApiError } from "@/services/api"
+import { tokenRejected } from "@/services/api/baseQuery"
+import { monitorConnectivity } from "@/services/connectivity"
+
+import { connectivityChanged, selectIsOnline } from "./connectivity"
+import { preferencesChanged, selectPreferences } from "./preferences"
+import { endSession, restoreSession } from "./sessionThunks"
+
+import type { AppStore, AppThunk } from "."
+
+function applyPreferences(): AppThunk {
+  return (_dispatch, getState, { device }) => {
+    const preferences = selectPreferences(getState())
+    const language = preferences.language ?? getDeviceLanguage()
+    if (language !== i18n.language) void i18n.changeLanguage(language)
+    device.setColorScheme(preferences.theme)
+  }
+}
+
+function isServerFailure(action: UnknownAction): boolean {
+  if (!isRejectedWithValue(action) || !isApiError(action.payload)) return false
+  return action.payload.status === null || action.payload.status >= 500
+}
+
+/** Reports connectivity and app focus to the store, and to RTK Query, which refetches on both. */
+function watchEnvironment({ dispatch, getState }: AppStore, persistor: Persistor): () => void {
+  return setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+    const monitor = monitorConnectivity((isOnline) => {
+      if (isOnline === selectIsOnline(getState())) return
+      dispatch(connectivityChanged(isOnline))
+      dispatch(isOnline ? onOnline() : onOffline())
+    })
+
+    dispatch(
+      addListener({
+        predicate: isServerFailure,
+        effect: monitor.probeServer,
+      }),
+    )
+
+    const appStateSubscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") {
+        dispatch(onFocus())
+        void monitor.probeServer()
+      } else {
+        dispatch(onFocusLost())
+        void persistor.flush()
+      }
+    })
+
+    return () => {
+      monitor.stop()
+      appStateSubscription.remove()
+    }
+  })
+}
+
+/**
+ * Restores the persisted state and the session, then starts the store's subscriptions.
+ * Resolves with a function that stops them and writes the pending state.
+ */
+export async function startStore(store: AppStore): Promise<() => void> {
+  const { dispatch } = store
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const pendingPersistor = persistStore(store, null, () => resolve(pendingPersistor))
+  })
+  dispatch(applyPreferences())
+  await dispatch(restoreSession())
+
+  dispatch(
+    addListener({ actionCreator: preferencesChanged, effect: () => dispatch(applyPreferences()) }),
+  )
+  dispatch(addListener({ actionCreator: tokenRejected, effect: () => dispatch(endSession()) }))
+  const stopWatching = watchEnvironment(store, persistor)
+
+  return () => {
+    stopWatching()
+    void persistor.flush()
+    persistor.pause()
+  }
+}
