@@ -30,7 +30,8 @@ func FormatMarkdown(blocks []api.Block) string {
 func FormatFASTA(blocks []api.Block) string {
 	var builder strings.Builder
 	for _, block := range Filter[api.SequenceBlock](blocks) {
-		builder.WriteString(">" + collapseWhitespace(block.Content.Name) + "\n")
+		// Readers take the first word of a header as the name of its record.
+		builder.WriteString(">" + strings.Join(strings.Fields(block.Content.Name), "_") + "\n")
 		for line := range slices.Chunk([]byte(block.Content.Sequence), fastaLineLength) {
 			builder.WriteString(string(line) + "\n")
 		}
@@ -138,9 +139,10 @@ func formatBarChart(chart api.ChartContent) string {
 }
 
 func formatLine(text string) string {
-	return markdownEscaper.Replace(collapseWhitespace(text))
+	return markdownEscaper.Replace(CollapseWhitespace(text))
 }
 
-func collapseWhitespace(text string) string {
+// CollapseWhitespace returns text on one line, trimmed and with single spaces.
+func CollapseWhitespace(text string) string {
 	return strings.Join(strings.Fields(text), " ")
 }

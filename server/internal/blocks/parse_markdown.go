@@ -1,6 +1,10 @@
 package blocks
 
 import (
+	"regexp"
+	"strings"
+	"unicode"
+
 	"github.com/yuin/goldmark"
 	"github.com/yuin/goldmark/ast"
 	"github.com/yuin/goldmark/extension"
@@ -12,12 +16,21 @@ import (
 
 var markdownParser = goldmark.New(goldmark.WithExtensions(extension.Table)).Parser()
 
+// CommonMark does not close emphasis between punctuation and a letter, as in "**注意：**内容".
+// ParseMarkdown pads such bold text with emphasisPadding, which spanWriter removes again.
+const emphasisPadding = "\u2060"
+
+var boldPattern = regexp.MustCompile(`\*\*([^*\s](?:[^*\n]*[^*\s])?)\*\*`)
+
 // markdownSource is the text to which the nodes of a syntax tree refer.
 type markdownSource []byte
 
 // ParseMarkdown converts a model's prose to blocks. A code block becomes a code paragraph and never
 // a sequence block, so that a sequence typed by the model cannot be ordered with one tap.
 func ParseMarkdown(markdown string) []api.Block {
+	if strings.ContainsFunc(markdown, func(character rune) bool { return unicode.Is(unicode.Han, character) }) {
+		markdown = boldPattern.ReplaceAllString(markdown, "**"+emphasisPadding+"${1}"+emphasisPadding+"**")
+	}
 	source := markdownSource(markdown)
 	return source.convertChildren(markdownParser.Parse(text.NewReader(source)))
 }

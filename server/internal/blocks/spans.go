@@ -96,7 +96,7 @@ func (w *spanWriter) writeTextNode(node *ast.Text, style api.TextSpan) {
 }
 
 func (w *spanWriter) writeText(text string, style api.TextSpan) {
-	if text == "" {
+	if text = strings.ReplaceAll(text, emphasisPadding, ""); text == "" {
 		return
 	}
 	if len(w.spans) > 0 {

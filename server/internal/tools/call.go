@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"reflect"
 	"runtime/debug"
 	"time"
 
@@ -33,6 +34,11 @@ func newCall(workspace *Workspace, toolName string, arguments map[string]any, ru
 		InputRows: []api.ToolInputRow{},
 		Status:    api.ToolCallStatusRunning,
 	}}
+}
+
+// IsRepeatOf reports whether c has the given tool name and arguments.
+func (c *Call) IsRepeatOf(toolName string, arguments map[string]any) bool {
+	return c.card.Tool == toolName && reflect.DeepEqual(c.card.Input, arguments)
 }
 
 // AddInputRow shows an input on the running card. labelID is a locale message ID.

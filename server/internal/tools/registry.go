@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"maps"
 	"slices"
+	"strings"
 
 	"foldwell/server/internal/llm"
 )
@@ -52,6 +53,9 @@ func (r Registry) PrepareCall(workspace *Workspace, request llm.ToolCall) (*Call
 	tool := r[index]
 	if tool.unavailableReason != "" {
 		return nil, fmt.Errorf("tool %s is unavailable: %s", request.Name, tool.unavailableReason)
+	}
+	if strings.Contains(request.Arguments, `\u0000`) {
+		return nil, fmt.Errorf("arguments of %s contain a NUL character", request.Name)
 	}
 	var decoded map[string]any
 	if err := json.Unmarshal([]byte(request.Arguments), &decoded); err != nil {

@@ -84,6 +84,13 @@ func (w *Workspace) ListLabeledSequences() []Sequence {
 	return w.labeledSequences
 }
 
+// RestoreSequences replays the ListLabeledSequences of an earlier turn.
+func (w *Workspace) RestoreSequences(sequences []Sequence) {
+	for _, sequence := range sequences {
+		w.Sequences = append(slices.DeleteFunc(w.Sequences, sequence.hasSameResidues), sequence)
+	}
+}
+
 // ResolveSequence resolves a label, a file ID, "FILE_ID:RECORD" or a catalog accession.
 // RECORD is a record name, a chain ID or a 1-based record number; the default is the first record.
 func (w *Workspace) ResolveSequence(ctx context.Context, reference string) (Sequence, error) {

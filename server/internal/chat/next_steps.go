@@ -1,0 +1,54 @@
+package chat
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/locale"
+)
+
+const (
+	// maxSuggestedStepCount excludes "Ask an expert", which every answer offers.
+	maxSuggestedStepCount = 3
+	maxStepLabelLength    = 60
+)
+
+var listMarkerPattern = regexp.MustCompile(`^(?:[-*]|\d+\.)\s+`)
+
+// parseQuestionSteps reads the lines of a next-steps block. A line that a stop cut off is omitted.
+func parseQuestionSteps(list string) []api.NextStep {
+	var steps []api.NextStep
+	for line := range strings.Lines(list) {
+		question := listMarkerPattern.ReplaceAllString(strings.TrimSpace(line), "")
+		if strings.Trim(question, "`") != "" && strings.HasSuffix(line, "\n") {
+			steps = append(steps, blocks.NewQuestionStep(abbreviateText(question, maxStepLabelLength), question))
+		}
+	}
+	return steps
+}
+
+// mergeNextSteps prefers the steps of tools, which can open a pre-filled order, to the model's.
+func mergeNextSteps(toolSteps, modelSteps []api.NextStep, language api.Language) []api.NextStep {
+	consultStep := blocks.NewConsultStep(
+		locale.Translate(language, "chat.ask_expert_label", nil),
+		api.ConsultTopicAIReview,
+		locale.Translate(language, "chat.ask_expert_question", nil),
+	)
+	var steps []api.NextStep
+	suggestedCount, hasConsultStep := 0, false
+	for _, step := range slices.Concat(toolSteps, modelSteps, []api.NextStep{consultStep}) {
+		isConsult := step.Kind == api.NextStepKindConsult
+		isDuplicate := slices.ContainsFunc(steps, func(other api.NextStep) bool { return strings.EqualFold(other.Label, step.Label) })
+		switch {
+		case isConsult && !hasConsultStep:
+			steps, hasConsultStep = append(steps, step), true
+		case !isConsult && !isDuplicate && suggestedCount < maxSuggestedStepCount:
+			steps = append(steps, step)
+			suggestedCount++
+		}
+	}
+	return steps
+}
