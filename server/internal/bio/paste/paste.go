@@ -18,11 +18,10 @@ const (
 )
 
 var (
-	// wordPattern matches a FASTA header line or a run of letters with alignment gaps.
-	wordPattern = regexp.MustCompile(`>[^\r\n]*[\r\n]|[A-Za-z]+(?:-+[A-Za-z]+)*`)
+	// wordPattern matches the start of a FASTA header or a run of letters with alignment gaps.
+	wordPattern = regexp.MustCompile(`>|[A-Za-z]+(?:-+[A-Za-z]+)*`)
 	// separatorPattern matches what may stand between two parts of one sequence.
 	separatorPattern = regexp.MustCompile(`^[\s\p{Z}\p{Cf}\d-]*$`)
-	blankLinePattern = regexp.MustCompile(`\n[ \t\r]*\n`)
 	// These match the position numbers, gaps and stop symbol around a sequence.
 	leadingNumberPattern  = regexp.MustCompile(`(?:(?:^|\n)[ \t]*\d+[ \t]+)?-*$`)
 	trailingNumberPattern = regexp.MustCompile(`^-*\*?(?:[ \t]+\d+[ \t\r]*(?:\n|$))?`)
@@ -34,15 +33,20 @@ var (
 func ExtractSequences(text string) ([]bio.SequenceRecord, string) {
 	var records []bio.SequenceRecord
 	var prose strings.Builder
-	proseStart := 0
+	proseStart, rejectedEnd := 0, 0
 	for offset := 0; offset < len(text); {
 		first, isFound := findWord(text, offset)
 		if !isFound {
 			break
 		}
+		// A line is tried as a header once, which keeps the scan linear.
+		if first.isHeader() && first.end == rejectedEnd {
+			offset = first.start + 1
+			continue
+		}
 		record, end, isSequence := readRecord(text, first)
 		if !isSequence {
-			offset = end
+			offset, rejectedEnd = end, max(rejectedEnd, first.end)
 			continue
 		}
 		records = append(records, record)
@@ -62,13 +66,13 @@ func readRecord(text string, first word) (bio.SequenceRecord, int, bool) {
 	if len(first.text) < groupLength || !first.canStartSequence() {
 		return bio.SequenceRecord{}, first.end, false
 	}
-	residues, end := readResidues(text, first)
+	residues, end := readResidues(text, first, false)
 	minLength := minUpperCaseLength
 	if !first.isUpperCase() && bio.DetectSequenceType(residues) == bio.SequenceTypeProtein {
 		minLength = minLowerCaseLength
 	}
 	if len(residues) < minLength || !hasResidueComposition(residues) {
-		return bio.SequenceRecord{}, first.end, false
+		return bio.SequenceRecord{}, end, false
 	}
 	return newRecord("", residues), end, true
 }
@@ -76,8 +80,9 @@ func readRecord(text string, first word) (bio.SequenceRecord, int, bool) {
 func readHeaderedRecord(text string, header word) (bio.SequenceRecord, int, bool) {
 	first, isFound := findWord(text, header.end)
 	if isFound && !first.isHeader() && separatorPattern.MatchString(text[header.end:first.start]) {
-		residues, end := readResidues(text, first)
-		isWholeLine := first.isUpperCase() && lineEndPattern.MatchString(text[end:])
+		residues, end := readResidues(text, first, true)
+		startsLine := header.start == 0 || text[header.start-1] == '\n'
+		isWholeLine := startsLine && first.isUpperCase() && lineEndPattern.MatchString(text[end:])
 		isLongEnough := len(residues) >= minUpperCaseLength || (isWholeLine && len(residues) >= minHeaderedLength)
 		if isLongEnough && hasResidueComposition(residues) {
 			return newRecord(header.text[1:], residues), end, true
@@ -85,54 +90,6 @@ func readHeaderedRecord(text string, header word) (bio.SequenceRecord, int, bool
 	}
 	// The ">" is a quotation mark or a comparison, so the rest of its line is prose.
 	return bio.SequenceRecord{}, header.start + 1, false
-}
-
-// readResidues joins first with the words that continue it, and returns the end of the last one.
-func readResidues(text string, first word) (string, int) {
-	var residues strings.Builder
-	residues.WriteString(first.getResidues())
-	previous := first
-	for partCount := 1; ; partCount++ {
-		next, isFound := findWord(text, previous.end)
-		if !isFound || !continuesSequence(text, first, previous, next, partCount) {
-			return residues.String(), previous.end
-		}
-		residues.WriteString(next.getResidues())
-		previous = next
-	}
-}
-
-// continuesSequence tells the next group or line of a sequence from the next sequence or from prose.
-func continuesSequence(text string, first, previous, next word, partCount int) bool {
-	separator := text[previous.end:next.start]
-	if next.isHeader() || !separatorPattern.MatchString(separator) || next.isUpperCase() != first.isUpperCase() {
-		return false
-	}
-	if len(previous.text) < groupLength || next.isCapitalized() || !hasResidueComposition(next.getResidues()) {
-		return false
-	}
-	isGrouped := len(first.text) == groupLength
-	isOnNewLine := strings.ContainsAny(separator, "\r\n")
-	endsLine := lineEndPattern.MatchString(text[next.end:])
-	hasFullWidth := len(previous.text) == len(first.text)
-	switch {
-	case blankLinePattern.MatchString(separator) && !isGrouped && !(hasFullWidth && isStandardLineWidth(len(first.text))):
-		return false
-	case len(next.text) == len(first.text) && hasFullWidth:
-		return true
-	case isGrouped:
-		return len(next.text) < groupLength && (endsLine || (next.isUpperCase() && len(next.text) > 1))
-	case isOnNewLine:
-		return endsLine || len(next.text) >= minUpperCaseLength || (next.isUpperCase() && partCount > 1 && len(next.text) > 4)
-	default:
-		// Line breaks that became spaces, as when a wrapped sequence passes through a one-line field.
-		return hasFullWidth && isStandardLineWidth(len(first.text)) && len(next.text) < len(first.text) &&
-			(endsLine || len(next.text) >= minUpperCaseLength || (next.isUpperCase() && len(next.text) > 4))
-	}
-}
-
-func isStandardLineWidth(width int) bool {
-	return width%groupLength == 0 && width >= 50 && width <= 80
 }
 
 func newRecord(header, residues string) bio.SequenceRecord {

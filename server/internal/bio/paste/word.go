@@ -1,6 +1,9 @@
 package paste
 
-import "strings"
+import (
+	"strings"
+	"unicode"
+)
 
 // word is one match of wordPattern with its byte offsets.
 type word struct {
@@ -14,6 +17,9 @@ func findWord(text string, offset int) (word, bool) {
 		return word{}, false
 	}
 	start, end := offset+match[0], offset+match[1]
+	if text[start] == '>' {
+		end += strings.IndexByte(text[end:], '\n') + 1
+	}
 	return word{text: text[start:end], start: start, end: end}, true
 }
 
@@ -21,8 +27,15 @@ func (w word) isHeader() bool {
 	return w.text[0] == '>'
 }
 
+// isUpperCase tolerates a few lower-case letters, which mark mutations.
 func (w word) isUpperCase() bool {
-	return w.text == strings.ToUpper(w.text)
+	lowerCaseCount := 0
+	for _, letter := range w.text {
+		if unicode.IsLower(letter) {
+			lowerCaseCount++
+		}
+	}
+	return lowerCaseCount*4 < len(w.text)
 }
 
 // isCapitalized reports the case of a word that starts a sentence, such as "What".
