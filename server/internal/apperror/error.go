@@ -23,6 +23,7 @@ const (
 	KindConflict
 	KindTooLarge
 	KindRateLimited
+	KindUnavailable
 )
 
 // Errors that several areas return.

@@ -30,6 +30,8 @@ type expoMessage struct {
 	Message
 	Sound    string `json:"sound"`
 	Priority string `json:"priority"`
+	// ChannelID names the Android notification channel that the app creates.
+	ChannelID string `json:"channelId"`
 }
 
 // expoResult omits the "message" member, whose text contains the push token.
@@ -62,7 +64,7 @@ func NewExpoSender(settings config.Push) *ExpoSender {
 func (s *ExpoSender) SendMessages(ctx context.Context, messages []Message) ([]Result, error) {
 	body := make([]expoMessage, len(messages))
 	for index, message := range messages {
-		body[index] = expoMessage{Message: message, Sound: "default", Priority: "high"}
+		body[index] = expoMessage{Message: message, Sound: "default", Priority: "high", ChannelID: "default"}
 	}
 	var expoTickets []expoResult
 	if err := s.postJSON(ctx, "send", body, &expoTickets); err != nil {

@@ -1,0 +1,4 @@
+package httpapi
+
+// ChatHandlers serves conversations and messages.
+type ChatHandlers struct{}

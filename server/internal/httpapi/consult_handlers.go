@@ -1,0 +1,4 @@
+package httpapi
+
+// ConsultHandlers serves consultations.
+type ConsultHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// DriveHandlers serves files, folders and uploads.
+type DriveHandlers struct{}

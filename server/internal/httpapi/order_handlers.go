@@ -1,0 +1,4 @@
+package httpapi
+
+// OrderHandlers serves orders.
+type OrderHandlers struct{}
