@@ -1,5 +1,22 @@
-import { Screen } from "@/components"
+import { StackHeader } from "@/components"
+import type { ScreenProps } from "@/navigators/routes"
 
-export function FolderScreen() {
-  return <Screen>{null}</Screen>
+import { NewFolderButton } from "./actions/NewFolderButton"
+import { FolderView } from "./FolderView"
+
+export function FolderScreen({ route, navigation }: ScreenProps<"Folder">) {
+  const { folderId, name } = route.params
+
+  return (
+    <FolderView
+      folderId={folderId}
+      header={
+        <StackHeader
+          title={name}
+          onBack={navigation.goBack}
+          trailing={<NewFolderButton parentId={folderId} />}
+        />
+      }
+    />
+  )
 }

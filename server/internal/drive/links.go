@@ -50,7 +50,7 @@ func CheckFilesOwned(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID) error 
 }
 
 // LinkFiles makes fileIDs outlive their deletion from the drive, until UnlinkFiles. It returns
-// ErrFileNotFound unless each is in the owner's drive.
+// ErrFileNotFound unless each is an active or retained file of the owner.
 func LinkFiles(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID, link Link) error {
 	if len(fileIDs) == 0 {
 		return nil
@@ -58,11 +58,12 @@ func LinkFiles(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID, link Link) e
 	if err := lockOwner(tx, ownerID); err != nil {
 		return err
 	}
-	if err := CheckFilesOwned(tx, ownerID, fileIDs); err != nil {
-		return err
-	}
 	rows := make([]linkRow, len(fileIDs))
 	for index, fileID := range fileIDs {
+		file := tx.Where("id = ? AND owner_id = ? AND state <> 'deleted'", fileID, ownerID)
+		if _, err := takeRow[fileRow](file, ErrFileNotFound); err != nil {
+			return err
+		}
 		rows[index] = linkRow{Link: link, FileID: fileID}
 	}
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&rows).Error; err != nil {

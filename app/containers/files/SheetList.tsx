@@ -1,0 +1,47 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet"
+import type { ReactElement } from "react"
+import { type ListRenderItemInfo, StyleSheet } from "react-native"
+
+import { getRowPosition, type RowPosition, SkeletonList } from "@/components"
+
+import { NextPageFooter, type NextPageState } from "../NextPageFooter"
+import type { QueryState } from "../queryState"
+import { QueryPlaceholder } from "../QueryView"
+
+interface SheetListProps<Item> {
+  query: QueryState & NextPageState
+  items: Item[] | undefined
+  renderItem: (item: Item, position: RowPosition) => ReactElement
+  header?: ReactElement | null
+  empty: ReactElement
+}
+
+/** A paged list that fills a full-height `Sheet` and shares its gestures. */
+export function SheetList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  header,
+  empty,
+}: SheetListProps<Item>) {
+  return (
+    <BottomSheetFlatList
+      data={items}
+      keyExtractor={(item: Item) => item.id}
+      renderItem={({ item, index }: ListRenderItemInfo<Item>) =>
+        renderItem(item, getRowPosition(index, items?.length ?? 0))
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        items ? empty : <QueryPlaceholder query={query} skeleton={<SkeletonList count={4} />} />
+      }
+      ListFooterComponent={<NextPageFooter query={query} />}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+})

@@ -1,0 +1,72 @@
+import { addListener, isAnyOf } from "@reduxjs/toolkit"
+import { useEffect, useEffectEvent, useMemo } from "react"
+
+import {
+  api,
+  type DriveFile,
+  type FileCategory,
+  type Folder,
+  useFilePagesInfiniteQuery,
+  useFolderPagesInfiniteQuery,
+} from "@/services/api"
+import { useAppDispatch } from "@/store/hooks"
+import { uploadRemoved } from "@/store/uploads"
+
+import { usePagedItems } from "./usePagedItems"
+
+export type DriveEntry = DriveFile | Folder
+
+export type DriveFilter = { folderId?: string; query?: string; category?: FileCategory }
+
+// Invalidating a tag evicts the lists of closed folders, which must stay available offline.
+// Mounted lists listen for changes instead, and the others refetch when they mount.
+api.enhanceEndpoints({
+  endpoints: { filePages: { providesTags: [] }, folderPages: { providesTags: [] } },
+})
+
+const isDriveChange = isAnyOf(
+  uploadRemoved,
+  api.endpoints.updateFile.matchFulfilled,
+  api.endpoints.deleteFile.matchFulfilled,
+  api.endpoints.createFolder.matchFulfilled,
+  api.endpoints.updateFolder.matchFulfilled,
+  api.endpoints.deleteFolder.matchFulfilled,
+)
+
+export function isFolder(entry: DriveEntry): entry is Folder {
+  return "parentId" in entry
+}
+
+/**
+ * Lists folders and then files as one paged query. A search covers all folders, and so does a
+ * category filter in the root.
+ */
+export function useDriveEntries({ folderId, query, category }: DriveFilter) {
+  const dispatch = useAppDispatch()
+  const parentId = query ? undefined : folderId
+  const filesQuery = useFilePagesInfiniteQuery({ folderId: parentId, query, category })
+  const foldersQuery = useFolderPagesInfiniteQuery({ parentId, query })
+  const files = usePagedItems(filesQuery)
+  const folders = usePagedItems(foldersQuery)
+  const hasMoreFolders = !category && foldersQuery.hasNextPage
+
+  const entries = useMemo<DriveEntry[] | undefined>(() => {
+    if (category) return files
+    if (hasMoreFolders) return folders
+    return folders || files?.length ? files && [...(folders ?? []), ...files] : undefined
+  }, [category, files, folders, hasMoreFolders])
+
+  const refetch = () => Promise.all([filesQuery.refetch(), foldersQuery.refetch()])
+  const handleDriveChange = useEffectEvent(async () => {
+    // A refetch joins a request in flight, whose result may predate the change.
+    if (filesQuery.isFetching || foldersQuery.isFetching) await refetch()
+    await refetch()
+  })
+  useEffect(
+    () => dispatch(addListener({ matcher: isDriveChange, effect: () => handleDriveChange() })),
+    [dispatch],
+  )
+
+  const leadingQuery = hasMoreFolders || foldersQuery.isError ? foldersQuery : filesQuery
+  return { entries, query: { ...leadingQuery, refetch } }
+}

@@ -1,0 +1,50 @@
+import Copy from "lucide-react-native/icons/copy"
+import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+
+import { Card, Column, IconButton, Row, SequenceView, Text, useCopyText } from "@/components"
+import type { NamedSequence } from "@/services/api"
+import { spacing } from "@/theme"
+
+import { ExpandableItems } from "./ExpandableItems"
+
+export function SequenceList({ sequences }: { sequences: NamedSequence[] }) {
+  return (
+    <ExpandableItems items={sequences} initialCount={4}>
+      {(records) => records.map((record, index) => <SequenceCard key={index} {...record} />)}
+    </ExpandableItems>
+  )
+}
+
+function SequenceCard({ name, sequence, seqType }: NamedSequence) {
+  const { t } = useTranslation()
+  const copyText = useCopyText()
+
+  return (
+    <Card>
+      <Row>
+        <Column gap="none" isFlexible>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="small" color="muted">
+            {t(`drive.preview.length.${seqType}`, { count: sequence.length })}
+          </Text>
+        </Column>
+        <IconButton
+          icon={Copy}
+          iconSize={18}
+          color="muted"
+          label={t("drive.preview.copySequence", { name })}
+          onPress={() => copyText(sequence)}
+          style={styles.copyButton}
+        />
+      </Row>
+      <SequenceView sequence={sequence} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  copyButton: { marginRight: -spacing.md },
+})

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next"
+
+import { Card, StatRow } from "@/components"
+import type { StructurePreview } from "@/services/api"
+import { formatNumber } from "@/utils/formatNumber"
+
+export function StructureSummary({ structure }: { structure: StructurePreview }) {
+  const { t } = useTranslation()
+  const { chainCount, residueCount, resolutionAngstrom } = structure
+  const stats = [
+    { value: formatNumber(chainCount), label: t("drive.preview.chains", { count: chainCount }) },
+    { value: formatNumber(residueCount), label: t("drive.preview.residues") },
+  ]
+  if (resolutionAngstrom) {
+    stats.push({
+      value: `${formatNumber(resolutionAngstrom)} Å`,
+      label: t("drive.preview.resolution"),
+    })
+  }
+
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  )
+}
