@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"maps"
+	"net/url"
 	"os"
 	"reflect"
 	"strings"
@@ -112,6 +113,22 @@ func (s Server) validate() error {
 func (d Database) validate() error {
 	if d.MaxConnectionCount <= 0 {
 		return fmt.Errorf("DATABASE_MAX_CONNECTIONS must be positive, but is %d", d.MaxConnectionCount)
+	}
+	return nil
+}
+
+func (m Model) validate() error {
+	return validateHTTPURL("MODEL_BASE_URL", m.BaseURL)
+}
+
+func (p Push) validate() error {
+	return validateHTTPURL("EXPO_PUSH_BASE_URL", p.BaseURL)
+}
+
+func validateHTTPURL(variableName, value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return fmt.Errorf("%s must be an http or https URL", variableName)
 	}
 	return nil
 }

@@ -5,6 +5,7 @@ import (
 
 	"foldwell/server/internal/accounts"
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/feedback"
 	"foldwell/server/internal/notifications"
 	"foldwell/server/internal/points"
 )
@@ -12,6 +13,7 @@ import (
 // AccountHandlers serves sign-in, the account, its devices, its points and its feedback.
 type AccountHandlers struct {
 	Accounts      *accounts.Service
+	Feedback      feedback.Service
 	Ledger        points.Ledger
 	Notifications *notifications.Service
 }
@@ -48,6 +50,10 @@ func (h AccountHandlers) UpdateAccount(ctx context.Context, request api.UpdateAc
 	return api.UpdateAccount200JSONResponse(user), err
 }
 
+func (h AccountHandlers) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getUser(ctx))
+}
+
 func (h AccountHandlers) RegisterDevice(ctx context.Context, request api.RegisterDeviceRequestObject) (api.RegisterDeviceResponseObject, error) {
 	return api.RegisterDevice204Response{}, h.Notifications.RegisterDevice(ctx, getCaller(ctx).identity.SessionID, request.Body.Token)
 }
@@ -59,4 +65,9 @@ func (h AccountHandlers) UnregisterDevice(ctx context.Context, _ api.UnregisterD
 func (h AccountHandlers) GetPoints(ctx context.Context, request api.GetPointsRequestObject) (api.GetPointsResponseObject, error) {
 	page, err := h.Ledger.GetPage(ctx, getUser(ctx).ID, request.Params)
 	return api.GetPoints200JSONResponse(page), err
+}
+
+func (h AccountHandlers) CreateFeedback(ctx context.Context, request api.CreateFeedbackRequestObject) (api.CreateFeedbackResponseObject, error) {
+	created, err := h.Feedback.CreateFeedback(ctx, getUser(ctx).ID, *request.Body)
+	return api.CreateFeedback201JSONResponse(created), err
 }
