@@ -1,0 +1,45 @@
+// Package homology finds the homologs of a protein in an in-memory sequence database, and estimates
+// a property of the protein from their measurements.
+package homology
+
+import "foldwell/server/internal/bio/protein"
+
+// shardResidueCount is the size of the unit of parallel work and of cancellation.
+const shardResidueCount = 1 << 20
+
+// Database holds sequences at one byte a residue. The zero value is empty. Searches may run
+// concurrently once the last sequence is added.
+type Database struct {
+	shards        []*shard
+	sequenceCount int
+	residueCount  int
+}
+
+type shard struct {
+	// residues is the storage of the subjects' residues.
+	residues []uint8
+	subjects []subject
+}
+
+type subject struct {
+	id       string
+	residues []uint8
+}
+
+// AddSequence stores sequence under id.
+func (d *Database) AddSequence(id, sequence string) {
+	if len(d.shards) == 0 || len(d.shards[len(d.shards)-1].residues)+len(sequence) > shardResidueCount {
+		d.shards = append(d.shards, &shard{residues: make([]uint8, 0, shardResidueCount)})
+	}
+	lastShard := d.shards[len(d.shards)-1]
+	start := len(lastShard.residues)
+	lastShard.residues = append(lastShard.residues, protein.Encode(sequence)...)
+	lastShard.subjects = append(lastShard.subjects, subject{id: id, residues: lastShard.residues[start:]})
+	d.sequenceCount++
+	d.residueCount += len(sequence)
+}
+
+// SequenceCount returns the number of sequences in the database.
+func (d *Database) SequenceCount() int {
+	return d.sequenceCount
+}

@@ -1,0 +1,107 @@
+package homology
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"math"
+	"runtime"
+	"slices"
+
+	"golang.org/x/sync/errgroup"
+
+	"foldwell/server/internal/bio/align"
+	"foldwell/server/internal/bio/protein"
+)
+
+const (
+	// MaxQueryLength is the length in residues of the longest query.
+	MaxQueryLength = 5000
+	// MaxHitCount is the number of candidates that a search aligns, and so the most hits it returns.
+	MaxHitCount = 350
+
+	minAlignmentScore = 80
+	// alignmentMargin is how far an alignment may extend, in subject residues, beyond the span of
+	// the query on the seed's diagonal. It bounds the cost of very long subjects.
+	alignmentMargin      = 300
+	maxSignificantEValue = 1e-3
+
+	// Karlin–Altschul parameters of BLOSUM62 with gap costs 11 and 1.
+	karlinLambda = 0.267
+	karlinK      = 0.041
+)
+
+// ErrQueryTooLong reports a query of more than MaxQueryLength residues.
+var ErrQueryTooLong = fmt.Errorf("query is longer than %d residues", MaxQueryLength)
+
+// Hit is a database sequence, aligned to the query as the subject.
+type Hit struct {
+	align.Alignment
+	ID string
+	// EValue is the number of hits with at least this score that chance gives in the database.
+	EValue float64
+}
+
+// IsSignificant reports whether the hit is unlikely to be a chance match.
+func (h Hit) IsSignificant() bool {
+	return h.EValue <= maxSignificantEValue
+}
+
+// Search returns the sequences that align to query, best first. It uses GOMAXPROCS goroutines and
+// returns the error of ctx when that ends.
+func (d *Database) Search(ctx context.Context, query string) ([]Hit, error) {
+	if len(query) > MaxQueryLength {
+		return nil, ErrQueryTooLong
+	}
+	candidates, err := d.findCandidates(ctx, protein.Encode(query))
+	if err != nil {
+		return nil, err
+	}
+	hits, err := mapInParallel(ctx, candidates, func(c candidate) Hit { return d.alignCandidate(query, c) })
+	if err != nil {
+		return nil, err
+	}
+	hits = slices.DeleteFunc(hits, func(hit Hit) bool { return hit.Score < minAlignmentScore })
+	slices.SortFunc(hits, func(a, b Hit) int { return cmp.Or(b.Score-a.Score, cmp.Compare(a.ID, b.ID)) })
+	return hits, nil
+}
+
+func (d *Database) findCandidates(ctx context.Context, query []uint8) ([]candidate, error) {
+	words := newWordTable(query)
+	candidatesByShard, err := mapInParallel(ctx, d.shards, func(s *shard) []candidate {
+		return selectBestCandidates(scanShard(s, query, words))
+	})
+	return selectBestCandidates(slices.Concat(candidatesByShard...)), err
+}
+
+func selectBestCandidates(candidates []candidate) []candidate {
+	slices.SortStableFunc(candidates, func(a, b candidate) int { return b.score - a.score })
+	return candidates[:min(len(candidates), MaxHitCount)]
+}
+
+func (d *Database) alignCandidate(query string, c candidate) Hit {
+	start := max(0, c.diagonal-alignmentMargin)
+	end := min(len(c.subject.residues), c.diagonal+len(query)+alignmentMargin)
+	alignment := align.AlignLocal(query, protein.Decode(c.subject.residues[start:end]))
+	alignment.SubjectStart += start
+	alignment.SubjectEnd += start
+	searchSpace := float64(len(query)) * float64(d.residueCount)
+	eValue := karlinK * searchSpace * math.Exp(-karlinLambda*float64(alignment.Score))
+	return Hit{Alignment: alignment, ID: c.subject.id, EValue: eValue}
+}
+
+func mapInParallel[Input, Output any](ctx context.Context, inputs []Input, convert func(Input) Output) ([]Output, error) {
+	outputs := make([]Output, len(inputs))
+	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for index, input := range inputs {
+		group.Go(func() error {
+			if err := ctx.Err(); err != nil {
+				return err
+			}
+			outputs[index] = convert(input)
+			return nil
+		})
+	}
+	return outputs, group.Wait()
+}

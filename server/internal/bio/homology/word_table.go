@@ -1,0 +1,88 @@
+package homology
+
+import (
+	"math/bits"
+	"slices"
+
+	"foldwell/server/internal/bio/align"
+	"foldwell/server/internal/bio/protein"
+)
+
+const (
+	wordLength     = 4
+	minWordScore   = 17
+	bitsPerResidue = 5
+	wordCount      = 1 << (wordLength * bitsPerResidue)
+	// A block holds the words that differ only in their last residue.
+	wordsPerBlock = 1 << bitsPerResidue
+	blockCount    = wordCount / wordsPerBlock
+)
+
+// wordTable maps each word that resembles a word of the query to the offsets of those query words.
+// It is a bit set with a rank index, which fits in the CPU's cache where a plain array would not.
+type wordTable struct {
+	blocks [blockCount]uint32
+	// blockRanks holds the number of words in the earlier blocks.
+	blockRanks [blockCount]int32
+	// The offsets of the word of rank r are queryOffsets[starts[r]:starts[r+1]].
+	starts       []int32
+	queryOffsets []uint16
+}
+
+func newWordTable(query []uint8) *wordTable {
+	const offsetBitCount = 16
+	var entries []uint64
+	for offset := range max(0, len(query)-wordLength+1) {
+		visitSimilarWords(query[offset:offset+wordLength], 0, minWordScore, func(word uint32) {
+			entries = append(entries, uint64(word)<<offsetBitCount|uint64(offset))
+		})
+	}
+	slices.Sort(entries)
+
+	table := &wordTable{queryOffsets: make([]uint16, len(entries))}
+	for index, entry := range entries {
+		word := uint32(entry >> offsetBitCount)
+		if table.blocks[word/wordsPerBlock] == 0 {
+			table.blockRanks[word/wordsPerBlock] = int32(len(table.starts))
+		}
+		if table.countWord(word) == 0 {
+			table.blocks[word/wordsPerBlock] |= 1 << (word % wordsPerBlock)
+			table.starts = append(table.starts, int32(index))
+		}
+		table.queryOffsets[index] = uint16(entry)
+	}
+	table.starts = append(table.starts, int32(len(entries)))
+	return table
+}
+
+// visitSimilarWords visits each extension of prefix that scores at least minScore against residues.
+func visitSimilarWords(residues []uint8, prefix uint32, minScore int, visit func(word uint32)) {
+	bestScore := 0
+	for _, residue := range residues {
+		bestScore += align.ScoreIndexes(residue, residue)
+	}
+	if bestScore < minScore {
+		return
+	}
+	if len(residues) == 0 {
+		visit(prefix)
+		return
+	}
+	for next := range uint8(protein.AlphabetSize) {
+		remainingScore := minScore - align.ScoreIndexes(residues[0], next)
+		visitSimilarWords(residues[1:], prefix<<bitsPerResidue|uint32(next), remainingScore, visit)
+	}
+}
+
+// countWord returns 1 if the table has word, and 0 otherwise.
+func (t *wordTable) countWord(word uint32) int {
+	return int(t.blocks[word/wordsPerBlock%blockCount] >> (word % wordsPerBlock) & 1)
+}
+
+// getQueryOffsets returns the offsets of a word that the table has.
+func (t *wordTable) getQueryOffsets(word uint32) []uint16 {
+	block := word / wordsPerBlock % blockCount
+	earlierWords := t.blocks[block] & (1<<(word%wordsPerBlock) - 1)
+	rank := int(t.blockRanks[block]) + bits.OnesCount32(earlierWords)
+	return t.queryOffsets[t.starts[rank]:t.starts[rank+1]]
+}
