@@ -1,0 +1,135 @@
+package consults_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/apitest"
+)
+
+const meetingLink = "https://meet.example.org/room"
+
+// threadFixture is one open meeting request with its owner and a staff member.
+type threadFixture struct {
+	server       *apitest.Server
+	owner, staff *apitest.Client
+	path         string
+}
+
+func newThreadFixture(t *testing.T) threadFixture {
+	t.Helper()
+	server := apitest.NewServer(t)
+	owner := server.CreateResearcher(t)
+	consultation := apitest.Post[api.Consultation](t, owner, "/consults", buildMeetingRequest(server, 48))
+	return threadFixture{server: server, owner: owner, staff: server.CreateStaff(t), path: "/consults/" + consultation.ID.String()}
+}
+
+func (f threadFixture) sendReply(t *testing.T, author *apitest.Client) apitest.Response {
+	t.Helper()
+	return author.Send(t, http.MethodPost, f.path+"/messages", api.NewConsultMessage{Text: "Try 18 °C."})
+}
+
+func (f threadFixture) sendSchedule(t *testing.T, delay time.Duration, link string) apitest.Response {
+	t.Helper()
+	schedule := api.MeetingSchedule{MeetingAt: f.server.Clock.Now().Add(delay), MeetingLink: link}
+	return f.staff.Send(t, http.MethodPost, "/staff"+f.path+"/schedule", schedule)
+}
+
+func (f threadFixture) getConsultation(t *testing.T) api.Consultation {
+	t.Helper()
+	return apitest.Get[api.Consultation](t, f.owner, f.path)
+}
+
+func TestStaffReplySetsAnswered(t *testing.T) {
+	fixture := newThreadFixture(t)
+
+	fixture.sendReply(t, fixture.staff)
+
+	assert.Equal(t, api.ConsultStatusAnswered, fixture.getConsultation(t).Status)
+}
+
+func TestRepliesKeepScheduledStatus(t *testing.T) {
+	fixture := newThreadFixture(t)
+	fixture.sendSchedule(t, time.Hour, meetingLink)
+
+	fixture.sendReply(t, fixture.owner)
+	fixture.sendReply(t, fixture.staff)
+
+	assert.Equal(t, api.ConsultStatusScheduled, fixture.getConsultation(t).Status)
+}
+
+func TestNeedsReplyFollowsLastAuthor(t *testing.T) {
+	fixture := newThreadFixture(t)
+	for _, author := range []*apitest.Client{fixture.staff, fixture.owner} {
+		fixture.sendReply(t, author)
+
+		summary := apitest.Get[api.ConsultationPage](t, fixture.owner, "/consults").Items[0]
+		assert.Equal(t, author == fixture.owner, summary.NeedsReply)
+	}
+}
+
+func TestRepeatedReplyIsStoredOnce(t *testing.T) {
+	fixture := newThreadFixture(t)
+	reply := api.NewConsultMessage{Text: "Thanks.", IdempotencyKey: new(uuid.New())}
+	apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/messages", reply)
+
+	consultation := apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/messages", reply)
+
+	assert.Len(t, consultation.Messages, 2)
+}
+
+func TestReschedulingReplacesLink(t *testing.T) {
+	fixture := newThreadFixture(t)
+	fixture.sendSchedule(t, time.Hour, meetingLink)
+
+	fixture.sendSchedule(t, 2*time.Hour, " HTTPS://meet.example.org/other ")
+
+	assert.Equal(t, new("https://meet.example.org/other"), fixture.getConsultation(t).MeetingLink)
+}
+
+func TestMeetingLinkMustBeHTTPS(t *testing.T) {
+	fixture := newThreadFixture(t)
+
+	for _, link := range []string{"", "meet.example.org", "http://meet.example.org", "https://", "https://example.org/a b"} {
+		fixture.sendSchedule(t, time.Hour, link).RequireError(t, 400, "meeting_link_not_https")
+	}
+}
+
+func TestPastMeetingIsRefused(t *testing.T) {
+	newThreadFixture(t).sendSchedule(t, -time.Hour, meetingLink).RequireError(t, 400, "meeting_in_past")
+}
+
+func TestClosedConsultationIsReadOnly(t *testing.T) {
+	fixture := newThreadFixture(t)
+
+	apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/close", nil)
+
+	fixture.sendReply(t, fixture.owner).RequireError(t, 409, "consultation_closed")
+	fixture.sendSchedule(t, time.Hour, meetingLink).RequireError(t, 409, "consultation_closed")
+}
+
+func TestEachStaffActionNotifiesOwner(t *testing.T) {
+	fixture := newThreadFixture(t)
+	pushToken := fixture.owner.RegisterDevice(t)
+
+	fixture.sendReply(t, fixture.staff)
+	fixture.sendSchedule(t, time.Hour, meetingLink)
+	apitest.Post[api.Consultation](t, fixture.staff, fixture.path+"/close", nil)
+
+	assert.Len(t, fixture.server.WaitForPushes(t, pushToken, 3), 3)
+}
+
+func TestConsultationIsHiddenFromOtherResearchers(t *testing.T) {
+	fixture := newThreadFixture(t)
+	otherUser := fixture.server.CreateResearcher(t)
+
+	otherUser.Send(t, http.MethodGet, fixture.path, nil).RequireError(t, 404, "not_found")
+	otherUser.Send(t, http.MethodPost, fixture.path+"/close", nil).RequireError(t, 404, "not_found")
+	fixture.sendReply(t, otherUser).RequireError(t, 404, "not_found")
+	assert.Empty(t, apitest.Get[api.ConsultationPage](t, otherUser, "/consults").Items)
+}
