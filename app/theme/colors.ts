@@ -24,7 +24,7 @@ export const lightColors = {
   pressed: "rgba(36, 71, 208, 0.08)",
   pressedOnFill: "rgba(11, 16, 48, 0.2)",
   scrim: "rgba(11, 16, 48, 0.42)",
-  switchTrack: "#C9CEDA",
+  outline: "#C9CEDA",
   shadow: "rgba(14, 26, 75, 0.22)",
 }
 
@@ -42,7 +42,7 @@ export const darkColors: Colors = {
   pressed: "rgba(147, 168, 255, 0.08)",
   pressedOnFill: "rgba(11, 16, 48, 0.2)",
   scrim: "rgba(0, 0, 0, 0.6)",
-  switchTrack: "#444C63",
+  outline: "#444C63",
   shadow: "rgba(0, 0, 0, 0.45)",
 }
 

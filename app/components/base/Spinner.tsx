@@ -1,5 +1,5 @@
-import Animated, { useAnimatedStyle } from "react-native-reanimated"
 import LoaderCircle from "lucide-react-native/icons/loader-circle"
+import Animated, { useAnimatedStyle } from "react-native-reanimated"
 
 import { Icon } from "./Icon"
 import type { TextColor } from "./textColor"

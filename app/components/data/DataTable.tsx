@@ -13,6 +13,7 @@ import {
 } from "./tableLayout"
 import { Icon } from "../base/Icon"
 import { MAX_FONT_SCALE, Text } from "../base/Text"
+import { LinkButton } from "../buttons/LinkButton"
 import { Card } from "../layout/Card"
 import { Row } from "../layout/Flex"
 
@@ -23,14 +24,17 @@ interface DataTableProps {
   columns: readonly TableColumn[]
   rows: readonly (readonly string[])[]
   title?: string
+  /** Hides the rows past this count behind a "Show all" button. */
+  collapsedRowCount?: number
 }
 
 /** A table that wraps its text to fit its card and otherwise scrolls horizontally inside it. */
-export function DataTable({ columns, rows, title }: DataTableProps) {
+export function DataTable({ columns, rows, title, collapsedRowCount = Infinity }: DataTableProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { width: windowWidth, fontScale } = useWindowDimensions()
   const [viewportWidth, setViewportWidth] = useState(windowWidth - ESTIMATED_MARGINS_WIDTH)
+  const [isExpanded, setIsExpanded] = useState(false)
   const layouts = useMemo(
     () => computeColumnLayouts(columns, rows, Math.min(fontScale, MAX_FONT_SCALE)),
     [columns, rows, fontScale],
@@ -56,18 +60,30 @@ export function DataTable({ columns, rows, title }: DataTableProps) {
           style={{ width: Math.max(minTableWidth, viewportWidth) }}
         >
           <TableRow cells={columns.map((column) => column.label)} layouts={layouts} isHeader />
-          {rows.map((cells, index) => (
+          {(isExpanded ? rows : rows.slice(0, collapsedRowCount)).map((cells, index) => (
             <TableRow key={index} cells={cells} layouts={layouts} />
           ))}
         </View>
       </ScrollView>
       {isScrollable && (
-        <Row aria-hidden gap="xs" justify="center" style={styles.scrollHint}>
+        <Row aria-hidden gap="xs" justify="center" style={styles.footer}>
           <Icon icon={MoveHorizontal} size={14} color="muted" />
           <Text variant="caption" color="muted">
             {t("components.scrollColumns", { columnCount: columns.length })}
           </Text>
         </Row>
+      )}
+      {rows.length > collapsedRowCount && (
+        <View style={styles.footer}>
+          <LinkButton
+            label={
+              isExpanded
+                ? t("components.showLess")
+                : t("components.showAllRows", { rowCount: rows.length })
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
       )}
     </Card>
   )
@@ -121,5 +137,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   cell: { flexGrow: 1, flexShrink: 1, padding: CELL_PADDING },
   text: { fontSize: 14, lineHeight: 20 },
   figure: { textAlign: "right" },
-  scrollHint: { padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }))

@@ -33,8 +33,8 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: S
         value={value}
         onValueChange={onChange}
         thumbColor={brandColors.onBrand}
-        trackColor={{ false: colors.switchTrack, true: colors.accent }}
-        ios_backgroundColor={colors.switchTrack}
+        trackColor={{ false: colors.outline, true: colors.accent }}
+        ios_backgroundColor={colors.outline}
       />
     </Row>
   )

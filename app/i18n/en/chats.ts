@@ -1,3 +1,108 @@
 export const chats = {
   title: "Chats",
+  newChat: "New chat",
+  search: "Search chats",
+  answering: "Answering",
+  queuedCount: "{{queuedCount}} queued",
+  cost_one: "{{count}} point a turn + {{toolCost}} for each tool",
+  cost_other: "{{count}} points a turn + {{toolCost}} for each tool",
+  jumpToLatest: "Jump to the latest message",
+  olderMessages: "Earlier messages",
+  empty: {
+    firstTitle: "Start your first research question",
+    title: "What are you working on?",
+    message: "Paste a sequence, attach a structure or describe what you want to achieve.",
+  },
+  starters: {
+    analyze: {
+      title: "Analyse a sequence",
+      subtitle: "Mass, pI, solubility, membrane helices",
+      question: "Analyse hen lysozyme: {{sequence}}",
+    },
+    findEnzymes: {
+      title: "Find candidate enzymes",
+      subtitle: "By function, organism or similarity",
+      question: "Find flavonol synthases from plants",
+    },
+    designMutations: {
+      title: "Design mutations",
+      subtitle: "For stability, activity or solubility",
+      question: "Which mutations would stabilise flavodoxin P0A3E0?",
+    },
+    judgeBinding: {
+      title: "Judge binding",
+      subtitle: "Find receptors, or dock to a structure",
+      question: "Which receptors bind serotonin?",
+    },
+  },
+  rename: { title: "Rename chat", label: "Title", done: "Chat renamed" },
+  delete: {
+    title: "Delete this chat?",
+    message:
+      "“{{title}}” and its messages will be deleted. Results saved to your drive stay there.",
+    answeringMessage:
+      "“{{title}}” is still being answered. Deleting it stops that reply, which is still charged, and cancels its queue at no charge.",
+    done: "Chat deleted",
+  },
+  composer: {
+    placeholder: "Ask a research question",
+    queuePlaceholder: "Add to the queue",
+    tooLong:
+      "A message holds up to {{maxLength, number}} characters. Shorten it, or attach it as a file.",
+    notEnoughPoints: "Not enough points",
+    notSent: "Message not sent",
+    requestPoints: "Request points",
+  },
+  queue: {
+    label: "Queued messages",
+    title: "Queued · {{queuedCount}} of {{maxCount}}",
+    freeToCancel: "Free to cancel",
+    cancel: "Cancel queued message {{position}}",
+    removed: "Removed from the queue",
+  },
+  answer: {
+    thinking: "Thinking",
+    runningTool: "Running: {{title}}",
+    offline: "The reply carries on. It will appear when you are back online.",
+    cancelled: "Cancelled · no charge",
+    stopped: "Stopped",
+    points_one: "{{count}} point",
+    points_other: "{{count}} points",
+  },
+  failure: {
+    timeout: "The AI took too long to answer",
+    model_error: "The AI could not answer",
+    interrupted: "The answer was interrupted",
+    insufficient_points: "This message could not run",
+    refunded: "Your points were refunded.",
+    notCharged: "Your balance was 0 when its turn came. No points were charged.",
+  },
+  tool: {
+    inputs: "Inputs",
+    output: "Output",
+    method: "Method",
+    running: "Running",
+    failed: "Failed",
+    finishedIn: "Finished in {{duration}}",
+    failedAfter: "Failed after {{duration}}",
+    milliseconds: "{{value}} ms",
+    seconds: "{{value}} s",
+    confidence: { high: "High confidence", medium: "Medium confidence", low: "Low confidence" },
+  },
+  sequence: {
+    dna: "{{name}} · {{length, number}} bp",
+    protein: "{{name}} · {{length, number}} aa",
+    copy: "Copy sequence",
+    order: "Order this sequence",
+  },
+  actions: {
+    open: "Actions for this answer",
+    save: "Save to drive",
+    saved_one: "Saved to your drive",
+    saved_other: "{{count}} files saved to your drive",
+    askExpert: "Ask an expert",
+    expertQuestion:
+      "Please review the attached AI result. Is it reliable enough to act on, and what would you check first?",
+    copy: "Copy text",
+  },
 }

@@ -21,6 +21,7 @@ export const components = {
   search: "Search",
   send: "Send",
   showAll: "Show all",
+  showAllRows: "Show all {{rowCount}} rows",
   showLess: "Show less",
   showPassword: "Show password",
   stop: "Stop",

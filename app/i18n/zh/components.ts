@@ -23,6 +23,7 @@ export const components: typeof en = {
   search: "搜索",
   send: "发送",
   showAll: "查看全部",
+  showAllRows: "查看全部 {{rowCount}} 行",
   showLess: "收起",
   showPassword: "显示密码",
   stop: "停止",

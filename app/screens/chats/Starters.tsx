@@ -1,0 +1,52 @@
+import Dna from "lucide-react-native/icons/dna"
+import Magnet from "lucide-react-native/icons/magnet"
+import Ruler from "lucide-react-native/icons/ruler"
+import ScanSearch from "lucide-react-native/icons/scan-search"
+import { useTranslation } from "react-i18next"
+
+import { Column, EmptyState, ListGroup, ListRow, Logo } from "@/components"
+
+/** The mature chain of hen egg-white lysozyme, UniProt P00698. */
+const LYSOZYME_SEQUENCE =
+  "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVSDGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
+
+const STARTERS = [
+  { name: "analyze", icon: Ruler, tone: "accent" },
+  { name: "findEnzymes", icon: ScanSearch, tone: "teal" },
+  { name: "designMutations", icon: Dna, tone: "success" },
+  { name: "judgeBinding", icon: Magnet, tone: "violet" },
+] as const
+
+export function Starters({
+  title,
+  onSelect,
+}: {
+  title: string
+  onSelect: (question: string) => void
+}) {
+  const { t } = useTranslation()
+
+  return (
+    <Column gap="xs">
+      <EmptyState
+        illustration={<Logo size={44} />}
+        title={title}
+        message={t("chats.empty.message")}
+      />
+      <ListGroup>
+        {STARTERS.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`chats.starters.${name}.title`)}
+            subtitle={t(`chats.starters.${name}.subtitle`)}
+            onPress={() =>
+              onSelect(t(`chats.starters.${name}.question`, { sequence: LYSOZYME_SEQUENCE }))
+            }
+          />
+        ))}
+      </ListGroup>
+    </Column>
+  )
+}
