@@ -2,5 +2,5 @@ package fakemodel
 
 // listSequenceIntents returns the intents of the sequence and catalog tools, most specific first.
 func listSequenceIntents() []Intent {
-	return nil
+	return []Intent{newSolubilityIntent(), newAnalysisIntent()}
 }

@@ -8,7 +8,7 @@ type Environment struct {
 }
 
 func listSequenceTools() []Tool {
-	return nil
+	return []Tool{newAnalyzeSequenceTool(), newPredictSolubilityTool()}
 }
 
 // findCatalogSequence returns the sequence of a catalog entry and whether accession names one.

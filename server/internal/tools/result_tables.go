@@ -1,0 +1,45 @@
+package tools
+
+import (
+	"strings"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/blocks"
+)
+
+// propertyRow is a row of a two-column table. labelName selects the message "tools.labels.NAME".
+type propertyRow struct {
+	labelName string
+	value     string
+}
+
+func (c *Call) translateLabel(labelName string) string {
+	return c.Translate("tools.labels."+labelName, nil)
+}
+
+func (c *Call) translateLabels(labelNames ...string) []string {
+	labels := make([]string, len(labelNames))
+	for index, labelName := range labelNames {
+		labels[index] = c.translateLabel(labelName)
+	}
+	return labels
+}
+
+// newPropertyTable returns a table of the properties that have a value.
+func (c *Call) newPropertyTable(properties []propertyRow) api.Block {
+	var rows [][]string
+	for _, property := range properties {
+		if property.value != "" {
+			rows = append(rows, []string{c.translateLabel(property.labelName), property.value})
+		}
+	}
+	return blocks.NewTable("", c.translateLabels("property", "value"), rows)
+}
+
+// joinFirstItems joins at most maxCount items with commas, and marks an omission with an ellipsis.
+func joinFirstItems(items []string, maxCount int) string {
+	if len(items) > maxCount {
+		return strings.Join(items[:maxCount], ", ") + ", …"
+	}
+	return strings.Join(items, ", ")
+}
