@@ -29,6 +29,11 @@ const (
 	BehaviorFail Behavior = "fail"
 )
 
+// IsValid reports whether b is one of the behaviors.
+func (b Behavior) IsValid() bool {
+	return b == BehaviorNormal || b == BehaviorStall || b == BehaviorHold || b == BehaviorFail
+}
+
 var errRequestedFailure = errors.New("fake model failed as requested")
 
 type behaviorRule struct {

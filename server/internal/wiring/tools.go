@@ -1,10 +1,17 @@
 package wiring
 
-import "context"
+import (
+	"context"
+
+	"foldwell/server/internal/tools"
+)
 
 // ToolsServices holds the services of the tools area.
-type ToolsServices struct{}
+type ToolsServices struct {
+	ToolEnvironment tools.Environment
+}
 
 func (a *Application) wireTools(context.Context) error {
+	a.ToolEnvironment = tools.Environment{Files: a.Drive}
 	return nil
 }
