@@ -1,0 +1,184 @@
+import type { Page } from "@playwright/test"
+
+import type { ConversationPage, Message, PointsPage } from "@/services/api"
+
+import {
+  type Account,
+  expect,
+  longPress,
+  openApp,
+  setBalance,
+  swipeLeft,
+  tapButton,
+  test,
+} from "./support"
+import {
+  createChat,
+  createControlledQuestion,
+  LYSOZYME_SEQUENCE,
+  waitForAnswers,
+} from "./support/chats"
+
+const CHAT_TITLE = "Lysozyme properties"
+const ANALYSIS_QUESTION = `Analyse this sequence: ${LYSOZYME_SEQUENCE}`
+
+const getChatRow = (page: Page) => page.getByRole("button", { name: CHAT_TITLE })
+const getToolCard = (page: Page) => page.getByRole("button", { name: "Sequence properties" })
+const getAnswerActions = (page: Page) =>
+  page.getByRole("button", { name: "Actions for this answer" })
+
+async function sendQuestion(page: Page, text: string): Promise<void> {
+  await page.getByRole("textbox").fill(text)
+  await tapButton(page, "Send")
+}
+
+async function expectBalance(page: Page, balance: number): Promise<void> {
+  await expect(
+    page.getByRole("button", { name: `Points balance: ${balance}`, exact: true }),
+  ).toBeVisible()
+}
+
+/** Opens a chat whose reply has streamed its first words and then stays running. */
+async function openHeldReply(page: Page, researcher: Account) {
+  const { question, releaseModel } = await createControlledQuestion(
+    researcher,
+    ANALYSIS_QUESTION,
+    "hold",
+  )
+  const conversation = await createChat(researcher, CHAT_TITLE, [question])
+  await openApp(page, researcher)
+  await getChatRow(page).tap()
+  await expect(page.getByText("●")).toBeVisible()
+
+  async function finishReplies() {
+    await releaseModel()
+    return waitForAnswers(researcher, conversation)
+  }
+  return { finishReplies }
+}
+
+async function expectWholeAnswerOnce(page: Page, { blocks }: Message): Promise<void> {
+  await expect(getAnswerActions(page)).toHaveCount(1)
+  await expect(getToolCard(page)).toHaveCount(1)
+  const paragraphs = blocks.flatMap((block) =>
+    block.type === "paragraph" ? block.content.map(({ text }) => text).join("") : [],
+  )
+  expect(paragraphs).not.toEqual([])
+  for (const paragraph of paragraphs) {
+    await expect(page.getByTestId("turn-list").getByText(paragraph, { exact: true })).toHaveCount(1)
+  }
+}
+
+test("acceptance 2: a sequence question gets a structured answer with a tool card", async ({
+  page,
+  researcher,
+}) => {
+  await openApp(page, researcher)
+  await expect(page.getByText("Start your first research question")).toBeVisible()
+  await tapButton(page, "New chat")
+
+  await sendQuestion(page, `What are its properties? ${LYSOZYME_SEQUENCE.slice(0, 120)}`)
+
+  await expect(page.getByText(/^3 points · /)).toBeInViewport()
+  await expect(page.getByRole("row", { name: "Isoelectric point" })).toBeVisible()
+  await expectBalance(page, 97)
+  await getToolCard(page).tap()
+  await expect(getToolCard(page)).toHaveAttribute("aria-expanded", "true")
+  await expect(page.getByText(/^KVFG.* · 120 aa$/)).toBeVisible()
+})
+
+test("acceptance 3: queued messages run in order and a cancelled one is free", async ({
+  page,
+  researcher,
+}) => {
+  const { finishReplies } = await openHeldReply(page, researcher)
+  const queuedRows = page.getByRole("list", { name: "Queued messages" }).getByRole("listitem")
+  const questions = ["Is it soluble?", "Find its homologs", "Draft an experiment plan for it"]
+  for (const [index, question] of questions.entries()) {
+    await sendQuestion(page, question)
+    await expect(page.getByText(`Queued · ${index + 1} of 5`)).toBeVisible()
+  }
+  await expect(queuedRows).toContainText(questions)
+
+  await tapButton(page, "Cancel queued message 2")
+  await expect(queuedRows).toHaveCount(2)
+  const answers = await finishReplies()
+
+  expect(answers.map(({ status }) => status)).toEqual(["done", "done", "cancelled", "done"])
+  await expect(page.getByTestId("turn-list")).toContainText("Cancelled · no charge")
+  await expectBalance(page, 100 - 3 - 3 - answers[3].pointsCharged)
+  const { items: ledger } = await researcher.api.get<PointsPage>("/points")
+  const settledIds = ledger.filter(({ reason }) => reason === "chat").map(({ refId }) => refId)
+  expect(settledIds.reverse()).toEqual([answers[0].id, answers[1].id, answers[3].id])
+})
+
+test("acceptance 4: a send at zero balance is blocked", async ({ page, researcher }) => {
+  await setBalance(researcher, 0)
+  await openApp(page, researcher)
+  await tapButton(page, "New chat")
+
+  await sendQuestion(page, "Is lysozyme soluble?")
+
+  await expect(page.getByRole("status")).toContainText(/Not enough points.*Message not sent/)
+  await expect(page.getByRole("textbox")).toHaveValue("Is lysozyme soluble?")
+  expect((await researcher.api.get<ConversationPage>("/conversations")).items).toEqual([])
+})
+
+test("a reply that finishes after leaving the chat is shown once", async ({ page, researcher }) => {
+  const { finishReplies } = await openHeldReply(page, researcher)
+  await tapButton(page, "Back")
+  await expect(getChatRow(page)).toContainText("Answering")
+
+  const [answer] = await finishReplies()
+  await expect(getChatRow(page)).not.toContainText("Answering")
+  await getChatRow(page).tap()
+
+  await expectWholeAnswerOnce(page, answer)
+})
+
+test("a reply resumes after the app restarts", async ({ page, researcher }) => {
+  const { finishReplies } = await openHeldReply(page, researcher)
+
+  await page.reload()
+  await getChatRow(page).tap()
+  await expect(page.getByText("●")).toBeVisible()
+  const [answer] = await finishReplies()
+
+  await expectWholeAnswerOnce(page, answer)
+})
+
+test("a reply that finishes while offline is shown once", async ({ page, context, researcher }) => {
+  const { finishReplies } = await openHeldReply(page, researcher)
+  await context.setOffline(true)
+  await expect(page.getByText("It will appear when you are back online")).toBeVisible()
+
+  const [answer] = await finishReplies()
+  await context.setOffline(false)
+
+  await expectWholeAnswerOnce(page, answer)
+  await expectBalance(page, 97)
+})
+
+test("a long press saves an answer to the drive", async ({ page, researcher }) => {
+  await waitForAnswers(researcher, await createChat(researcher, CHAT_TITLE, [ANALYSIS_QUESTION]))
+  await openApp(page, researcher)
+  await getChatRow(page).tap()
+
+  await longPress(page.getByRole("img", { name: "Hydropathy" }))
+  await tapButton(page, "Save to drive")
+  await tapButton(page, "Open")
+
+  await expect(page.getByRole("heading", { name: `${CHAT_TITLE}.md` })).toBeVisible()
+})
+
+test("a swiped chat can be renamed", async ({ page, researcher }) => {
+  await createChat(researcher, CHAT_TITLE, [ANALYSIS_QUESTION])
+  await openApp(page, researcher)
+
+  await swipeLeft(getChatRow(page))
+  await tapButton(page, "Rename")
+  await page.getByRole("textbox", { name: "Title" }).fill("HEWL")
+  await tapButton(page, "Save")
+
+  await expect(page.getByRole("button", { name: /^HEWL/ })).toBeVisible()
+})

@@ -1,0 +1,91 @@
+import type { Page } from "@playwright/test"
+
+import { type Account, captureScreen, expect, setBalance, swipeLeft, tapButton } from "../support"
+import {
+  createChat,
+  createControlledQuestion,
+  LYSOZYME_SEQUENCE,
+  waitForAnswers,
+} from "../support/chats"
+
+const CHAT_TITLE = "Lysozyme properties"
+const ANALYSIS_QUESTION = `Analyse hen lysozyme: ${LYSOZYME_SEQUENCE}`
+
+const getChatRow = (page: Page) => page.getByRole("button", { name: CHAT_TITLE })
+
+async function seedAnswer({ researcher }: { researcher: Account }) {
+  await waitForAnswers(researcher, await createChat(researcher, CHAT_TITLE, [ANALYSIS_QUESTION]))
+}
+
+async function seedQueue({ researcher }: { researcher: Account }) {
+  const { question } = await createControlledQuestion(researcher, ANALYSIS_QUESTION, "hold")
+  await createChat(researcher, CHAT_TITLE, [
+    question,
+    "Is it soluble in E. coli?",
+    "Draft an experiment plan for it",
+  ])
+}
+
+captureScreen("chats", {
+  dataPath: /^\/conversations$/,
+  hasEmptyState: true,
+  async seed({ researcher }) {
+    const conversations = [
+      await createChat(researcher, "Serotonin receptors", ["Which receptors bind serotonin?"]),
+      await createChat(researcher, "Flavonol synthase sources", [
+        "Find flavonol synthases from plants",
+      ]),
+    ]
+    for (const conversation of conversations) await waitForAnswers(researcher, conversation)
+    await seedQueue({ researcher })
+  },
+})
+
+captureScreen("chats-swiped", { seed: seedAnswer, open: ({ page }) => swipeLeft(getChatRow(page)) })
+
+captureScreen("chat-new", {
+  async open({ page, t }) {
+    await tapButton(page, t("chats.newChat"))
+    await page.getByRole("button", { name: t("chats.starters.analyze.title") }).tap()
+  },
+})
+
+captureScreen("chat-answer", {
+  dataPath: /\/messages$/,
+  seed: seedAnswer,
+  open: ({ page }) => getChatRow(page).tap(),
+})
+
+captureScreen("chat-actions", {
+  seed: seedAnswer,
+  async open({ page, t }) {
+    await getChatRow(page).tap()
+    await tapButton(page, t("chats.actions.open"))
+  },
+})
+
+captureScreen("chat-queue", {
+  seed: seedQueue,
+  hasOfflineState: true,
+  async open({ page }) {
+    await getChatRow(page).tap()
+    await expect(page.getByText("●")).toBeVisible()
+    await page.getByRole("button", { name: "Sequence properties" }).tap()
+  },
+})
+
+captureScreen("chat-failure", {
+  async seed({ researcher }) {
+    const { question } = await createControlledQuestion(
+      researcher,
+      "Draft an experiment plan",
+      "fail",
+    )
+    await waitForAnswers(
+      researcher,
+      await createChat(researcher, CHAT_TITLE, [ANALYSIS_QUESTION, question]),
+    )
+    await setBalance(researcher, 0)
+  },
+  open: ({ page }) => getChatRow(page).tap(),
+})

@@ -1,0 +1,52 @@
+import { randomInt } from "node:crypto"
+
+import { expect } from "@playwright/test"
+
+import type { Conversation, Message, MessagePage } from "@/services/api"
+
+import type { Account } from "./accounts"
+
+/** The mature chain of hen egg-white lysozyme, UniProt P00698. */
+export const LYSOZYME_SEQUENCE =
+  "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVSDGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
+
+/** Returns a unique form of `text` for which the fake model has `behavior` until it is released. */
+export async function createControlledQuestion(
+  { api }: Account,
+  text: string,
+  behavior: "hold" | "fail",
+) {
+  const match = `run ${randomInt(100_000, 1_000_000)}`
+  await api.post("/dev/model/behavior", { match, behavior })
+  return {
+    question: `${text} (${match})`,
+    releaseModel: () => api.post("/dev/model/behavior", { match, behavior: "normal" }),
+  }
+}
+
+/** Creates a conversation and queues `questions` in it. */
+export async function createChat(
+  { api }: Account,
+  title: string,
+  questions: string[],
+): Promise<Conversation> {
+  const conversation = await api.post<Conversation>("/conversations", { title })
+  for (const text of questions)
+    await api.post(`/conversations/${conversation.id}/messages`, { text })
+  return conversation
+}
+
+export async function listAnswers({ api }: Account, { id }: Conversation): Promise<Message[]> {
+  const { items } = await api.get<MessagePage>(`/conversations/${id}/messages`)
+  return items.filter(({ role }) => role === "assistant")
+}
+
+export async function waitForAnswers(
+  account: Account,
+  conversation: Conversation,
+): Promise<Message[]> {
+  await expect
+    .poll(async () => (await listAnswers(account, conversation)).map(({ status }) => status).join())
+    .not.toMatch(/queued|running/)
+  return listAnswers(account, conversation)
+}
