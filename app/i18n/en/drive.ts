@@ -117,6 +117,8 @@ export const drive = {
     partialSequences_other:
       "The preview shows only the first {{count, number}} sequences of this file.",
     partialTable: "The preview shows only the first {{rowCount}} rows and {{columnCount}} columns.",
+    encodingTitle: "Some characters could not be read",
+    encodingMessage: "Save the file as UTF-8 and upload it again.",
     showMore: "Show more",
     copySequence: "Copy {{name}}",
     length: { dna: "DNA · {{count, number}} bp", protein: "Protein · {{count, number}} aa" },

@@ -111,6 +111,8 @@ export const drive: Translation<typeof english> = {
     partial: "文件较大，预览仅显示开头部分。",
     partialSequences_other: "预览仅显示该文件的前 {{count, number}} 条序列。",
     partialTable: "预览仅显示前 {{rowCount}} 行、{{columnCount}} 列。",
+    encodingTitle: "部分字符无法识别",
+    encodingMessage: "请将文件另存为 UTF-8 编码后重新上传。",
     showMore: "显示更多",
     copySequence: "复制 {{name}}",
     length: { dna: "DNA · {{count, number}} bp", protein: "蛋白质 · {{count, number}} aa" },

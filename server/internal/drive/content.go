@@ -163,10 +163,10 @@ func readTextPrefix(reader io.Reader, maxBytes int) (Text, error) {
 	if err != nil {
 		return Text{}, fmt.Errorf("read the first %d bytes: %w", maxBytes, err)
 	}
-	if isBinary(string(prefix[:min(len(prefix), formatSampleBytes)])) {
+	value := strings.ToValidUTF8(string(prefix[:min(len(prefix), maxBytes)]), "")
+	if isBinary(value[:min(len(value), formatSampleBytes)]) {
 		return Text{IsBinary: true}, nil
 	}
-	value := strings.ToValidUTF8(string(prefix[:min(len(prefix), maxBytes)]), "")
 	return Text{Value: strings.ReplaceAll(value, "\x00", ""), IsTruncated: len(prefix) > maxBytes}, nil
 }
 

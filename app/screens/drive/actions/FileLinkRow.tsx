@@ -15,7 +15,7 @@ export function FileLinkRow({ link, position, showsFileName }: FileLinkRowProps)
   const { t } = useTranslation()
   const isOrder = link.kind === "order"
   const recordLabels = isOrder
-    ? [link.orderName, link.orderNumber]
+    ? [link.orderName, link.orderNumber, link.service && t(`order.services.${link.service}`)]
     : [t("drive.deletion.consultation")]
   const [title = "", ...details] = [
     showsFileName ? link.fileName : undefined,

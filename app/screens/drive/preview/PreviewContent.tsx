@@ -13,6 +13,7 @@ import { TextPreview } from "./TextPreview"
 import { StructureViewer } from "../structure/StructureViewer"
 
 const VIEW_NAMES = ["structure", "sequence", "table", "text"] as const
+const REPLACEMENT_CHARACTER = "\uFFFD"
 
 export function PreviewContent({ file, preview }: { file: DriveFile; preview: FilePreview }) {
   const { t } = useTranslation()
@@ -48,6 +49,13 @@ export function PreviewContent({ file, preview }: { file: DriveFile; preview: Fi
     <>
       {!!problem && (
         <Callout tone="warning" title={t("drive.preview.problemTitle")} message={problem} />
+      )}
+      {text?.includes(REPLACEMENT_CHARACTER) && (
+        <Callout
+          tone="warning"
+          title={t("drive.preview.encodingTitle")}
+          message={t("drive.preview.encodingMessage")}
+        />
       )}
       {structure && <StructureViewer structure={structure} />}
       {views.length > 1 && (
