@@ -1,0 +1,16 @@
+export type {
+  Attachment,
+  Enzyme,
+  Host,
+  NamedSequence,
+  NewOrder,
+  Order,
+  OrderOptions,
+  OrderService,
+  OrderStatus,
+  SeqType,
+  SequenceRange,
+  TimelineEntry,
+  Vector,
+  VectorSite,
+} from "@/services/api"
