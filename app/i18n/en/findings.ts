@@ -116,6 +116,7 @@ export const findings = {
       "This host cannot drive the {{promoter}} promoter. Change the vector or the host.",
     noPromoter: "It has no promoter to express your insert. Choose an expression vector.",
     siteCutsInsert: `${POSITIONS} Digestion would split the insert. You can still submit, or pick a site that does not cut it.`,
+    siteCutsInsert_submitted: `${POSITIONS} Digestion would split the insert, so the cloning needs another route.`,
     avoidedSitePresent: `${POSITIONS} You asked to avoid this site. Edit the sequence, or ask the lab to optimise the codons.`,
     siteNotInVector:
       "It does not cut exactly once in the cloning region. Pick one of the vector’s sites.",

@@ -1,4 +1,5 @@
-import type { findings as englishFindings } from "../en/findings"
+import type { findings as english } from "../en/findings"
+import type { Translation } from "../types"
 
 const POSITIONS = "位置：{{positions}}。"
 const USUAL_RANGE =
@@ -6,7 +7,7 @@ const USUAL_RANGE =
 const EITHER_DIRECTION = "片段可能反向插入，载体也可能自连，克隆会更费时。"
 const RECODE = "替换同义密码子可以解决，可请实验室做密码子优化。"
 
-export const findings: typeof englishFindings = {
+export const findings: Translation<typeof english> = {
   morePositions: "{{positions}} 及另外 {{remainder, number}} 处",
   severities: { error: "错误", warning: "提醒", note: "说明", passed: "通过" },
   corrections: {
@@ -28,9 +29,7 @@ export const findings: typeof englishFindings = {
     headerOnly: "只有标题行，没有序列",
     multipleRecords: "这段文本含有 {{recordCount, number}} 条序列",
     numberingMismatch: "序列似乎不完整",
-    invalidBases_one: "有 1 个字符不是 DNA 碱基",
     invalidBases_other: "有 {{count, number}} 个字符不是 DNA 碱基",
-    invalidResidues_one: "有 1 个字符不是氨基酸",
     invalidResidues_other: "有 {{count, number}} 个字符不是氨基酸",
     proteinInDnaField: "这看起来是蛋白，而不是 DNA",
     dnaInProteinField: "这看起来是 DNA 或 RNA，而不是蛋白",
@@ -77,7 +76,6 @@ export const findings: typeof englishFindings = {
     frameIntact: "阅读框完整",
     residuesValid: "所有残基均为标准氨基酸",
     hostCompatible: "{{vector}} 适用于 {{host}}",
-    sitesAbsent_one: "{{enzymes}} 不会切割序列",
     sitesAbsent_other: "{{enzymes}} 不会切割序列",
     directionalSites: "{{fivePrimeSite}} 和 {{threePrimeSite}} 可定向克隆",
     usualConditions: "表达条件在该宿主的常用范围内",
@@ -113,6 +111,7 @@ export const findings: typeof englishFindings = {
     incompatibleHost: "该宿主无法驱动 {{promoter}} 启动子。请更换载体或宿主。",
     noPromoter: "它没有用于表达插入片段的启动子。请选择表达载体。",
     siteCutsInsert: `${POSITIONS}酶切会切断插入片段。你仍可提交，也可改用不会切割的位点。`,
+    siteCutsInsert_submitted: `${POSITIONS}酶切会切断插入片段，需要改用其他克隆方案。`,
     avoidedSitePresent: `${POSITIONS}你要求避开该位点。请修改序列，或请实验室做密码子优化。`,
     siteNotInVector: "它不是多克隆位点区的单一切点。请从载体的位点中选择。",
     reversedSites: "载体中 {{fivePrimeSite}} 位于 {{threePrimeSite}} 之后，片段会反向插入。",

@@ -1,7 +1,7 @@
-import type { lab as englishLab } from "../en/lab"
+import type { lab as english } from "../en/lab"
+import type { Translation } from "../types"
 
-export const lab: typeof englishLab = {
-  title: "实验",
+export const lab: Translation<typeof english> = {
   limits: {
     dna: "{{min, number}}–{{max, number}} bp",
     protein: "{{min, number}}–{{max, number}} aa",
@@ -18,7 +18,6 @@ export const lab: typeof englishLab = {
   draft: {
     title: "草稿",
     summary: "{{name}}，第 {{step}}/{{stepCount}} 步",
-    continue: "继续",
     conflictTitle: "你有一份草稿",
     conflictMessage: "可以继续填写，或用新订单替换。草稿被替换后无法恢复。",
     continueDraft: "继续填写草稿",
@@ -43,7 +42,7 @@ export const lab: typeof englishLab = {
     progressSaved: "第 {{step}}/{{stepCount}} 步 · 草稿已保存",
     close: "关闭订单表单",
     back: "上一步",
-    previousStep: "上一步",
+    backOneStep: "返回上一步",
     backToReview: "返回确认",
     submit: "提交订单",
     offline: "可先填写，联网后再提交",
@@ -91,7 +90,8 @@ export const lab: typeof englishLab = {
     chooseRecord: "选择一条序列",
     noRecords: "{{name}} 中没有找到完整序列",
     invalidCharacter: "第 {{position, number}} 位 {{character}}",
-    moreCharacters: "显示更多（{{remainder, number}}）",
+    morePositions: "还有 {{remainder, number}} 处",
+    firstPositions: "回到第一处",
     showRange: "查看 {{range}}",
     length: "长度",
     gcContent: "GC 含量",
@@ -118,14 +118,11 @@ export const lab: typeof englishLab = {
   sites: {
     fivePrimeSite: "5′ 端",
     threePrimeSite: "3′ 端",
-    labChooses: "由实验室选择",
-    suggest: "使用 {{fivePrimeSite}} + {{threePrimeSite}}",
     clear: "清除位点",
     noCuts: "无切点",
-    cuts_one: "1 个切点",
     cuts_other: "{{count, number}} 个切点",
-    inVector: "{{vector}} 可用",
-    notInVector: "{{vector}} 不可用",
+    inVector: "{{vector}} 的克隆位点",
+    notInVector: "不是 {{vector}} 的克隆位点",
     avoid: "其他需避开的位点（选填）",
     addEnzyme: "添加内切酶",
     keepTag: "保留载体的 C 端 {{tag}} 标签",
@@ -162,11 +159,9 @@ export const lab: typeof englishLab = {
   },
   delivery: {
     amounts: { synthesis: "质粒量", expression: "培养体积", purification: "蛋白量" },
-    amountRange: "{{min}} 至 {{max}} mg",
     usualTime: "该服务通常需要 {{dayCount}} 天",
     address: "收货地址（选填）",
     notes: "备注（选填）",
-    requiredNotes: "备注",
     notesPlaceholder: "需要实验室了解的其他信息",
     otherPlaceholder: "请说明你的宿主或载体",
   },

@@ -1,6 +1,7 @@
-import type { order as englishOrder } from "../en/order"
+import type { order as english } from "../en/order"
+import type { Translation } from "../types"
 
-export const order: typeof englishOrder = {
+export const order: Translation<typeof english> = {
   services: { synthesis: "基因合成", expression: "蛋白表达", purification: "蛋白纯化" },
   statuses: {
     submitted: "已提交",
@@ -13,10 +14,9 @@ export const order: typeof englishOrder = {
   length: { dna: "{{length, number}} bp", protein: "{{length, number}} aa" },
   typedLength: { dna: "{{length, number}} bp DNA", protein: "{{length, number}} aa 蛋白" },
   due: "{{date}}截止",
-  edit: "修改",
   editSection: "修改{{section}}",
   timeline: { label: "订单进度", upcoming: "{{status}}，尚未到达" },
-  sequence: { title: "序列 · {{length}}", copy: "复制序列" },
+  sequence: { title: "序列 · {{length}}", copy: "复制", copyLabel: "复制序列" },
   checks: {
     title: "检查",
     toFix: "{{total}} 项需修正",
@@ -27,13 +27,12 @@ export const order: typeof englishOrder = {
   construct: {
     title: "你将得到的蛋白",
     staffTitle: "表达的蛋白",
-    size: "{{length, number}} aa · 约 {{mass}} kDa",
+    size: "{{length, number}} aa · 约 {{mass}}",
     insert: "插入片段",
     cleaved: "{{name}}（切除）",
     signalPeptide: "信号肽",
     vectorResidues: "+{{length}} aa",
     showAll: "查看完整蛋白",
-    showLess: "收起",
     copy: "复制蛋白序列",
     truncated: "插入片段内部的终止密码子使该蛋白提前结束。",
     noStartCodon: "插入片段加上起始密码子后才会表达该蛋白。",
