@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, useWindowDimensions } from "react-native"
+
+import { Card, Column, Row, Sheet, Text } from "@/components"
+import { ServiceIcon } from "@/components/order"
+import { ORDER_SERVICES } from "@/domain/orderSteps"
+import { getLengthLimits } from "@/domain/sequence"
+import type { OrderService } from "@/services/api"
+import { useAppDispatch, useAppSelector } from "@/store/hooks"
+import { type OrderDraft, orderDraftRemoved, selectOrderDrafts } from "@/store/orderDrafts"
+import { spacing } from "@/theme"
+
+import { DraftConflict } from "../DraftConflict"
+import { ServiceList } from "../ServiceList"
+
+/** Below this width, at the default text size, three cards would break the word "purification". */
+const MIN_THREE_COLUMN_WIDTH = 360
+
+export function ServiceCards() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const dispatch = useAppDispatch()
+  const drafts = useAppSelector(selectOrderDrafts)
+  const { width, fontScale } = useWindowDimensions()
+  const [conflictingDraft, setConflictingDraft] = useState<OrderDraft>()
+
+  function openForm(service: OrderService) {
+    setConflictingDraft(undefined)
+    navigation.navigate("OrderForm", { service })
+  }
+
+  function startOrder(service: OrderService) {
+    if (drafts[service]) setConflictingDraft(drafts[service])
+    else openForm(service)
+  }
+
+  function replaceDraft(service: OrderService) {
+    dispatch(orderDraftRemoved(service))
+    openForm(service)
+  }
+
+  return (
+    <>
+      {width / fontScale < MIN_THREE_COLUMN_WIDTH ? (
+        <ServiceList onSelect={startOrder} />
+      ) : (
+        <Row align="stretch">
+          {ORDER_SERVICES.map((service) => (
+            <ServiceCard key={service} service={service} onPress={() => startOrder(service)} />
+          ))}
+        </Row>
+      )}
+      <Sheet isOpen={conflictingDraft !== undefined} onClose={() => setConflictingDraft(undefined)}>
+        {conflictingDraft && (
+          <DraftConflict
+            draft={conflictingDraft}
+            onContinue={() => openForm(conflictingDraft.values.service)}
+            onReplace={() => replaceDraft(conflictingDraft.values.service)}
+          />
+        )}
+      </Sheet>
+    </>
+  )
+}
+
+function ServiceCard({ service, onPress }: { service: OrderService; onPress: () => void }) {
+  const { t } = useTranslation()
+  const seqType = service === "synthesis" ? "dna" : "protein"
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ServiceIcon service={service} />
+      <Column gap="xs">
+        <Text variant="bodyStrong">{t(`order.services.${service}`)}</Text>
+        <Text variant="caption" color="muted">
+          {t(`lab.limits.${seqType}`, getLengthLimits(seqType, service))}
+        </Text>
+      </Column>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: spacing.md, paddingRight: spacing.xs },
+})
