@@ -1,7 +1,7 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Button, Column, Row, Screen, SkeletonList, StackHeader } from "@/components"
+import { Button, Column, Row, Screen, StackHeader } from "@/components"
 import { getOrderTitle, OrderDetails, OrderStatusBadge, OrderTimeline } from "@/components/order"
 import { ConnectionBanner } from "@/containers/ConnectionBanner"
 import { QueryView } from "@/containers/QueryView"
@@ -63,11 +63,11 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<"OrderDetai
       footer={footer}
       {...refreshProps}
     >
-      <QueryView query={query} skeleton={<SkeletonList variant="cards" />}>
+      <QueryView query={query}>
         {(loadedOrder) => (
           <>
             <OrderTimeline timeline={loadedOrder.timeline} />
-            <QueryView query={optionsQuery} skeleton={<SkeletonList variant="cards" />}>
+            <QueryView query={optionsQuery}>
               {(options) => (
                 <OrderDetails
                   order={loadedOrder}

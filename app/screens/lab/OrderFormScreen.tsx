@@ -2,7 +2,7 @@ import { skipToken } from "@reduxjs/toolkit/query"
 import { useTranslation } from "react-i18next"
 
 import { Text } from "@/components"
-import { QueryView } from "@/containers/QueryView"
+import { QueryPlaceholder } from "@/containers/QueryView"
 import type { ScreenProps } from "@/navigators/routes"
 import { useGetFilePreviewQuery, useGetOrderOptionsQuery } from "@/services/api"
 import { orderApi } from "@/services/api/orderApi"
@@ -24,17 +24,10 @@ export function OrderFormScreen({ route, navigation }: ScreenProps<"OrderForm">)
     prefill?.kind === "file" && !service ? { id: prefill.file.id } : skipToken,
   )
 
-  if (!optionsQuery.data) {
+  if (!optionsQuery.data || (prefill?.kind === "order" && !orderQuery.currentData)) {
     return (
       <NewOrderPage>
-        <QueryView query={optionsQuery}>{() => null}</QueryView>
-      </NewOrderPage>
-    )
-  }
-  if (prefill?.kind === "order" && !orderQuery.currentData) {
-    return (
-      <NewOrderPage>
-        <QueryView query={orderQuery}>{() => null}</QueryView>
+        <QueryPlaceholder query={optionsQuery.data ? orderQuery : optionsQuery} />
       </NewOrderPage>
     )
   }

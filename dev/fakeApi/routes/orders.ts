@@ -1,12 +1,56 @@
-import type { OrderSummary } from "@/services/api"
+import type { NewOrder, Order, OrderStatus, OrderSummary } from "@/services/api"
+import { buildOrderFromRequest, orderOptions } from "@dev/fixtures/orders"
 
 import { createPage } from "../createPage"
-import type { FakeServer } from "../FakeServer"
+import { type FakeServer, Refusal } from "../FakeServer"
+
+export function summarizeOrder(order: Order): OrderSummary {
+  return { ...order, sequenceLength: order.sequence.length, deadline: order.delivery.deadline }
+}
+
+export function appendTimelineEntry(order: Order, status: OrderStatus, note = ""): Order {
+  const timeline = [...order.timeline, { status, note, at: new Date().toISOString() }]
+  return Object.assign(order, { status, timeline })
+}
 
 export function addOrderRoutes(server: FakeServer) {
-  const state = { orders: [] as OrderSummary[] }
+  const state = { orders: [] as Order[], getOrder }
 
-  server.on("GET /orders", ({ query }) => createPage(state.orders, query))
+  function getOrder(orderId: string): Order {
+    const order = state.orders.find(({ id }) => id === orderId)
+    if (!order) throw new Refusal(404, "not_found", "This order was not found.")
+    return order
+  }
+
+  server.on("GET /orders/options", () => orderOptions)
+  server.on("GET /orders/:id", ({ params }) => getOrder(params.id))
+
+  server.on("GET /orders", ({ query }) => {
+    const orders = state.orders.filter(({ status }) => !query.status || status === query.status)
+    return createPage(orders.map(summarizeOrder), query)
+  })
+
+  // The fixture takes the idempotency key as the order's id.
+  server.on<NewOrder>("POST /orders", ({ body }) => {
+    const order = buildOrderFromRequest(body)
+    order.attachments = order.attachmentFileIds.map((id) => ({
+      id,
+      name: id,
+      category: "other",
+      sizeBytes: 0,
+      isDeleted: false,
+    }))
+    if (!state.orders.some(({ id }) => id === order.id)) state.orders.unshift(order)
+    return getOrder(order.id)
+  })
+
+  server.on("POST /orders/:id/cancel", ({ params }) => {
+    const order = getOrder(params.id)
+    if (order.status !== "submitted") {
+      throw new Refusal(409, "order_not_cancellable", "The lab has already accepted this order.")
+    }
+    return appendTimelineEntry(order, "cancelled")
+  })
 
   return state
 }
