@@ -1,6 +1,14 @@
-import { buildDesign, GFP_DNA, GFP_PROTEIN, LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
+import {
+  buildDesign,
+  GFP_DNA,
+  GFP_PROTEIN,
+  LYSOZYME_PROTEIN,
+  orderOptions,
+} from "@dev/fixtures/orders"
 
 import { previewConstruct } from "./construct"
+import { translateDna } from "./dna"
+import { findEnzyme } from "./orderOptions"
 import type { OrderValues } from "./orderValues"
 import { getProteinMass } from "./proteinMass"
 
@@ -97,6 +105,40 @@ describe("previewConstruct", () => {
   ])("is unavailable with reason %s", (reason, overrides) => {
     expect(getPreview(overrides)).toEqual({ status: "unavailable", reason })
   })
+})
+
+describe("previewConstruct against the DNA of pET-28a(+)", () => {
+  /** From the NcoI site to the stop codon after the C-terminal His6. */
+  const CLONING_REGION = [
+    "CCATGGGCAGCAGCCATCATCATCATCATCACAGCAGCGGCCTGGTGCCGCGCGGCAGCCATATGGCTAGCATGACTGGTGG",
+    "ACAGCAAATGGGTCGCGGATCCGAATTCGAGCTCCGTCGACAAGCTTGCGGCCGCACTCGAGCACCACCACCACCACCACTGA",
+  ].join("")
+  const START_INDEX = 2
+  const SITES = ["NheI", "BamHI", "EcoRI", "SacI", "SalI", "HindIII", "NotI", "XhoI"]
+  const SITE_PAIRS = SITES.flatMap((first, index) =>
+    SITES.slice(index + 1).map((second) => [first, second]),
+  )
+
+  it.each(SITE_PAIRS)(
+    "equals the translated ligation product for %s and %s",
+    (fivePrimeSite, threePrimeSite) => {
+      const [first, second] = [fivePrimeSite, threePrimeSite].map(
+        (name) => findEnzyme(orderOptions, name)?.site ?? "",
+      )
+      const upstreamLength = CLONING_REGION.indexOf(first) + first.length - START_INDEX
+      const upstream = CLONING_REGION.slice(
+        START_INDEX,
+        START_INDEX + Math.ceil(upstreamLength / 3) * 3,
+      )
+      const downstream = CLONING_REGION.slice(CLONING_REGION.indexOf(second))
+      const padding = ["", "GC", "G"][downstream.length % 3]
+      const expectedProtein = translateDna(upstream + GFP_DNA.slice(0, -3) + padding + downstream)
+
+      const { protein } = getConstruct({ fivePrimeSite, threePrimeSite, keepsCTerminalTag: true })
+
+      expect(`${protein}*`).toBe(expectedProtein)
+    },
+  )
 })
 
 describe("getProteinMass", () => {

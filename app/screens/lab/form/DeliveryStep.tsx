@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native"
 
 import { FieldError, FieldFrame, FormTextField, Select } from "@/components"
 import { DateField } from "@/containers/DateField"
-import { AttachmentsField } from "@/containers/files/AttachmentsField"
+import { AttachmentsField } from "@/containers/AttachmentsField"
 import { OTHER_OPTION_ID } from "@/domain/orderOptions"
 import { MAX_ATTACHMENT_COUNT, MAX_TEXT_LENGTHS } from "@/domain/orderSchema"
 import { formatCalendarDate } from "@/domain/orderValues"

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button, ListGroup, ListRow, Sheet } from "@/components"
 import { formatSequenceLength } from "@/components/order"
-import { DriveFilePickerSheet } from "@/containers/files/DriveFilePickerSheet"
+import { DriveFilePickerSheet } from "@/containers/DriveFilePickerSheet"
 import { useIsOnline } from "@/hooks/useIsOnline"
 
 import type { SequenceImport } from "./useSequenceImport"
