@@ -1,9 +1,8 @@
 import { useEffect } from "react"
 
-import { getDeviceLanguage } from "@/i18n"
 import { useGetAccountQuery, useUpdateAccountMutation } from "@/services/api"
 import { useAppSelector } from "@/store/hooks"
-import { selectPreferences } from "@/store/preferences"
+import { selectLanguage } from "@/store/preferences"
 
 import { useIsOnline } from "./useIsOnline"
 import { useUser } from "./useUser"
@@ -12,7 +11,7 @@ import { useUser } from "./useUser"
 export function useAccountSync(): void {
   const accountLanguage = useUser()?.language
   const isOnline = useIsOnline()
-  const language = useAppSelector(selectPreferences).language ?? getDeviceLanguage()
+  const language = useAppSelector(selectLanguage)
   const [updateAccount] = useUpdateAccountMutation()
   useGetAccountQuery(undefined, { skip: accountLanguage === undefined })
 

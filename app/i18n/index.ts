@@ -23,16 +23,18 @@ export type TranslationKey = ParseKeys
 export const languageNames: Record<Language, string> = { en: "English", zh: "中文" }
 
 /** Returns the first supported language in the phone's preference order, or English. */
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   const locale = getLocales().find(({ languageCode }) => languageCode && languageCode in resources)
   return locale?.languageCode === "zh" ? "zh" : "en"
 }
+
+export const deviceLanguage = getDeviceLanguage()
 
 export const i18n = createInstance()
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: getDeviceLanguage(),
+  lng: deviceLanguage,
   fallbackLng: "en",
   initAsync: false,
   interpolation: { escapeValue: false },

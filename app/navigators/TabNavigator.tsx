@@ -10,6 +10,7 @@ import UserRound from "lucide-react-native/icons/user-round"
 import { useTranslation } from "react-i18next"
 
 import { Icon, type IconComponent } from "@/components"
+import { useUploadResumption } from "@/hooks/useUploadResumption"
 import { ChatsScreen } from "@/screens/chats/ChatsScreen"
 import { DriveScreen } from "@/screens/drive/DriveScreen"
 import { ExpertsScreen } from "@/screens/experts/ExpertsScreen"
@@ -32,6 +33,7 @@ function createTabOptions(title: string, icon: IconComponent): BottomTabNavigati
 
 export function TabNavigator() {
   const { t } = useTranslation(undefined, { keyPrefix: "common.tabs" })
+  useUploadResumption()
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
-import type { Language } from "@/i18n"
+import { deviceLanguage, type Language } from "@/i18n"
 import type { ThemePreference } from "@/theme"
 
 /** Settings of this phone, which outlast a session. */
@@ -22,8 +22,10 @@ const preferencesSlice = createSlice({
       ...payload,
     }),
   },
+  selectors: { selectLanguage: ({ language }) => language ?? deviceLanguage },
 })
 
 export const preferencesReducer = preferencesSlice.reducer
 export const { preferencesChanged } = preferencesSlice.actions
+export const { selectLanguage } = preferencesSlice.selectors
 export const selectPreferences = preferencesSlice.selectSlice

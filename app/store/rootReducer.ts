@@ -7,6 +7,7 @@ import { api } from "@/services/api"
 import { chatDraftsReducer } from "./chatDrafts"
 import { connectivityReducer } from "./connectivity"
 import { consultDraftReducer } from "./consultDraft"
+import { feedbackDraftReducer } from "./feedbackDraft"
 import { orderDraftsReducer } from "./orderDrafts"
 import { type CacheEntries, MAX_CACHE_LENGTH, selectPersistedEntries } from "./persistedCache"
 import { preferencesReducer } from "./preferences"
@@ -34,7 +35,7 @@ const cacheConfig = {
 const rootConfig = {
   ...storageConfig,
   key: "root",
-  whitelist: ["session", "preferences", "chatDrafts", "uploads", "orderDrafts", "consultDraft"],
+  blacklist: ["api", "connectivity"],
 }
 
 const combinedReducer = combineReducers({
@@ -46,6 +47,7 @@ const combinedReducer = combineReducers({
   uploads: uploadsReducer,
   orderDrafts: orderDraftsReducer,
   consultDraft: consultDraftReducer,
+  feedbackDraft: feedbackDraftReducer,
 })
 
 export type RootState = ReturnType<typeof combinedReducer>

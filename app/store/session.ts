@@ -4,7 +4,11 @@ import { api, type User } from "@/services/api"
 
 export type AccessLevel = "guest" | "agreementPending" | User["role"]
 
-type SessionState = { user: User | null }
+type SessionState = {
+  user: User | null
+  /** The server, not the user, ended the last session. */
+  isExpired?: boolean
+}
 
 const initialState: SessionState = { user: null }
 
@@ -20,6 +24,7 @@ const sessionSlice = createSlice({
   reducers: {
     signedIn: (_state, { payload: user }: PayloadAction<User>) => ({ user }),
     signedOut: () => initialState,
+    sessionExpired: () => ({ user: null, isExpired: true }),
   },
   extraReducers: (builder) => {
     builder.addMatcher(isUserResponse, (state, { payload: user }) => {
@@ -30,6 +35,7 @@ const sessionSlice = createSlice({
   },
   selectors: {
     selectUser: ({ user }) => user,
+    selectIsSessionExpired: ({ isExpired }) => Boolean(isExpired),
     selectAccessLevel({ user }): AccessLevel {
       if (user === null) return "guest"
       return user.agreedAt === null ? "agreementPending" : user.role
@@ -38,5 +44,5 @@ const sessionSlice = createSlice({
 })
 
 export const sessionReducer = sessionSlice.reducer
-export const { signedIn, signedOut } = sessionSlice.actions
-export const { selectUser, selectAccessLevel } = sessionSlice.selectors
+export const { signedIn, signedOut, sessionExpired } = sessionSlice.actions
+export const { selectUser, selectIsSessionExpired, selectAccessLevel } = sessionSlice.selectors

@@ -1,7 +1,7 @@
 import { api, type Session } from "@/services/api"
 import { apiClient, getRequestHeaders, setAuthToken } from "@/services/api/client"
 
-import { selectUser, signedIn, signedOut } from "./session"
+import { selectUser, sessionExpired, signedIn, signedOut } from "./session"
 
 import type { AppThunk } from "."
 
@@ -30,6 +30,13 @@ export function endSession(): AppThunk<Promise<void>> {
   }
 }
 
+export function expireSession(): AppThunk {
+  return (dispatch) => {
+    void dispatch(endSession())
+    dispatch(sessionExpired())
+  }
+}
+
 /** Asks the server to revoke the token, and ends the session without waiting, so also offline. */
 export function signOut(): AppThunk<Promise<void>> {
   return (dispatch) => {
@@ -50,7 +57,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       return
     }
     const token = await device.secureStorage.getItem(TOKEN_STORAGE_KEY).catch(() => null)
-    if (token === null) await dispatch(endSession())
+    if (token === null) dispatch(expireSession())
     else setAuthToken(token)
   }
 }

@@ -3,23 +3,22 @@ import { addListener, isRejectedWithValue, type UnknownAction } from "@reduxjs/t
 import { setupListeners } from "@reduxjs/toolkit/query"
 import { type Persistor, persistStore } from "redux-persist"
 
-import { getDeviceLanguage, i18n } from "@/i18n"
+import { i18n } from "@/i18n"
 import { isApiError } from "@/services/api"
 import { tokenRejected } from "@/services/api/baseQuery"
 import { monitorConnectivity } from "@/services/connectivity"
 
 import { connectivityChanged, selectIsOnline } from "./connectivity"
-import { preferencesChanged, selectPreferences } from "./preferences"
-import { endSession, restoreSession } from "./sessionThunks"
+import { preferencesChanged, selectLanguage, selectPreferences } from "./preferences"
+import { expireSession, restoreSession } from "./sessionThunks"
 
 import type { AppStore, AppThunk } from "."
 
 function applyPreferences(): AppThunk {
   return (_dispatch, getState, { device }) => {
-    const preferences = selectPreferences(getState())
-    const language = preferences.language ?? getDeviceLanguage()
+    const language = selectLanguage(getState())
     if (language !== i18n.language) void i18n.changeLanguage(language)
-    device.setColorScheme(preferences.theme)
+    device.setColorScheme(selectPreferences(getState()).theme)
   }
 }
 
@@ -76,7 +75,7 @@ export async function startStore(store: AppStore): Promise<() => void> {
   dispatch(
     addListener({ actionCreator: preferencesChanged, effect: () => dispatch(applyPreferences()) }),
   )
-  dispatch(addListener({ actionCreator: tokenRejected, effect: () => dispatch(endSession()) }))
+  dispatch(addListener({ actionCreator: tokenRejected, effect: () => dispatch(expireSession()) }))
   const stopWatching = watchEnvironment(store, persistor)
 
   return () => {

@@ -1,5 +1,24 @@
-import { Screen } from "@/components"
+import { useTranslation } from "react-i18next"
 
-export function AgreementScreen() {
-  return <Screen>{null}</Screen>
+import { Screen, StackHeader } from "@/components"
+import { AgreementText } from "@/components/agreement/AgreementText"
+import type { ScreenProps } from "@/navigators/routes"
+
+export function AgreementScreen({ navigation }: ScreenProps<"Agreement">) {
+  const { t } = useTranslation()
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <StackHeader
+          title={t("agreement.title")}
+          subtitle={t("agreement.version")}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <AgreementText />
+    </Screen>
+  )
 }
