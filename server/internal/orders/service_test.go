@@ -85,7 +85,7 @@ func TestOrderRefusesAnotherUsersFile(t *testing.T) {
 	request := server.BuildOrderRequest(api.OrderServiceSynthesis)
 	request.AttachmentFileIDs = []uuid.UUID{server.CreateResearcher(t).UploadFile(t, "map.txt", []byte("map")).ID}
 
-	server.CreateResearcher(t).Send(t, http.MethodPost, "/orders", request).RequireError(t, 404, "not_found")
+	server.CreateResearcher(t).Send(t, http.MethodPost, "/orders", request).RequireError(t, 404, "file_not_found")
 }
 
 func TestAttachmentOutlivesDeletionFromDrive(t *testing.T) {
