@@ -20,10 +20,11 @@ type answerWriter struct {
 	segments     []string
 
 	pendingBlocks []api.Block
-	// automaticBlocks follow pendingBlocks, because the question did not ask for them.
-	automaticBlocks []api.Block
-	toolSteps       []api.NextStep
-	modelSteps      []api.NextStep
+	// automaticBlocks move to the end of an answer that has blocks which the model asked for.
+	automaticBlocks    []api.Block
+	hasRequestedBlocks bool
+	toolSteps          []api.NextStep
+	modelSteps         []api.NextStep
 }
 
 func newAnswerWriter(language api.Language, publishEvent publishFunc) *answerWriter {
@@ -52,6 +53,7 @@ func (w *answerWriter) endPreamble() {
 func (w *answerWriter) endProse() {
 	w.addSegment(w.segmenter.takeSegment(), true)
 	w.flushToolBlocks()
+	w.flushAutomaticBlocks()
 }
 
 func (w *answerWriter) addSegment(markdown string, canBeLead bool) {
@@ -63,7 +65,7 @@ func (w *answerWriter) addSegment(markdown string, canBeLead bool) {
 		w.segments = append(w.segments, markdown)
 	}
 	for _, block := range blocks.ParseMarkdown(markdown) {
-		w.appendBlock(block)
+		w.appendBlocks(block)
 		if canBeLead && !introducesNextBlock(block) {
 			w.flushToolBlocks()
 		}
@@ -83,16 +85,24 @@ func introducesNextBlock(block api.Block) bool {
 	}
 }
 
-func (w *answerWriter) appendBlock(block api.Block) {
-	w.answer.Blocks = append(w.answer.Blocks, block)
-	w.publishEvent(eventBlock, block)
+func (w *answerWriter) appendBlocks(newBlocks ...api.Block) {
+	for _, block := range newBlocks {
+		w.answer.Blocks = append(w.answer.Blocks, block)
+		w.publishEvent(eventBlock, block)
+	}
 }
 
 func (w *answerWriter) flushToolBlocks() {
-	for _, block := range slices.Concat(w.pendingBlocks, w.automaticBlocks) {
-		w.appendBlock(block)
+	w.appendBlocks(w.pendingBlocks...)
+	w.pendingBlocks = nil
+	if !w.hasRequestedBlocks {
+		w.flushAutomaticBlocks()
 	}
-	w.pendingBlocks, w.automaticBlocks = nil, nil
+}
+
+func (w *answerWriter) flushAutomaticBlocks() {
+	w.appendBlocks(w.automaticBlocks...)
+	w.automaticBlocks = nil
 }
 
 func (w *answerWriter) setToolCall(card api.ToolCall) {
@@ -103,6 +113,7 @@ func (w *answerWriter) setToolCall(card api.ToolCall) {
 
 func (w *answerWriter) addToolResult(result tools.Result) {
 	w.pendingBlocks = append(w.pendingBlocks, result.Blocks...)
+	w.hasRequestedBlocks = w.hasRequestedBlocks || len(result.Blocks) > 0
 	if len(result.NextSteps) > 0 {
 		w.toolSteps = result.NextSteps
 	}
@@ -125,7 +136,7 @@ func (w *answerWriter) isEmpty() bool {
 // buildAnswer ends the answer with its row of next steps. A turn stopped before any output has none.
 func (w *answerWriter) buildAnswer() answer {
 	if w.endProse(); !w.isEmpty() {
-		w.appendBlock(blocks.NewSteps(mergeNextSteps(w.toolSteps, w.modelSteps, w.language)))
+		w.appendBlocks(blocks.NewSteps(mergeNextSteps(w.toolSteps, w.modelSteps, w.language)))
 	}
 	w.answer.Text = strings.Join(w.segments, "\n\n")
 	return w.answer
