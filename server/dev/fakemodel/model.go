@@ -27,7 +27,7 @@ type Model struct {
 func New(tokenInterval time.Duration) *Model {
 	return &Model{
 		tokenInterval: tokenInterval,
-		intents:       slices.Concat(listStructureIntents(), listSequenceIntents()),
+		intents:       slices.Concat([]Intent{newPlanIntent()}, listStructureIntents(), listSequenceIntents()),
 		rules:         map[string]behaviorRule{},
 	}
 }
