@@ -29,7 +29,7 @@ type SequenceRecord struct {
 	Type        SequenceType
 }
 
-var firstRecordPattern = regexp.MustCompile(`(?i)(?:^|[\r\n])\s*(>|LOCUS\s)`)
+var firstRecordPattern = regexp.MustCompile(`(?i)(?:^|[\r\n])\s*(>|LOCUS\b)`)
 
 // DetectSequenceType returns DNA when at least 90% of the letters are A, C, G, T, U or N, so that
 // a few ambiguity codes or typing errors do not make a gene a protein.

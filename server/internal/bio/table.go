@@ -19,8 +19,10 @@ var ErrTableTooLarge = errors.New("workbook exceeds the size limit")
 // Table is the first table of a file, without title rows, empty rows and empty columns. Each row
 // has one cell for each column. IsTruncated reports that rows or columns were left out.
 type Table struct {
-	Columns     []string
-	Rows        [][]string
+	Columns []string
+	Rows    [][]string
+	// LineNumbers holds the 1-based line or sheet row of each of Rows.
+	LineNumbers []int
 	IsTruncated bool
 
 	decimalSeparator string
@@ -30,12 +32,13 @@ type Table struct {
 type tableBuilder struct {
 	maxRowCount int
 	rows        [][]string
+	lineNumbers []int
 	columnCount int
 	isTruncated bool
 }
 
 // addRow stores a copy of cells. It returns false when the builder is full.
-func (b *tableBuilder) addRow(cells []string) bool {
+func (b *tableBuilder) addRow(cells []string, lineNumber int) bool {
 	for index, cell := range cells {
 		cells[index] = strings.TrimFunc(cell, isBlankRune)
 	}
@@ -54,6 +57,7 @@ func (b *tableBuilder) addRow(cells []string) bool {
 		return false
 	}
 	b.rows, b.columnCount = append(b.rows, slices.Clone(cells)), columnCount
+	b.lineNumbers = append(b.lineNumbers, lineNumber)
 	return true
 }
 
@@ -61,12 +65,14 @@ func (b *tableBuilder) buildTable() (Table, error) {
 	if len(b.rows) == 0 {
 		return Table{}, ErrNoRecords
 	}
-	rows := removeEmptyColumns(b.rows[findHeaderIndex(b.rows):], b.columnCount)
+	headerIndex := findHeaderIndex(b.rows)
+	rows := removeEmptyColumns(b.rows[headerIndex:], b.columnCount)
 	table := Table{Columns: rows[0], Rows: rows[1:], IsTruncated: b.isTruncated}
 	table.decimalSeparator = detectDecimalSeparator(table.Rows)
 	if len(table.Rows) > b.maxRowCount {
 		table.Rows, table.IsTruncated = table.Rows[:b.maxRowCount], true
 	}
+	table.LineNumbers = b.lineNumbers[headerIndex+1:][:len(table.Rows)]
 	return table, nil
 }
 

@@ -28,7 +28,8 @@ func ReadDelimitedTable(reader io.Reader, maxRowCount int) (Table, error) {
 	delimiter := detectDelimiter(sample, usesCarriageReturns)
 	if hint := separatorHintPattern.FindSubmatch(sample); hint != nil {
 		delimiter = rune(hint[1][0])
-		if _, err := buffered.Discard(len(hint[0])); err != nil {
+		// The line ending stays, so that line numbers count the hint.
+		if _, err := buffered.Discard(len(hint[0]) - 1); err != nil {
 			return Table{}, fmt.Errorf("skip the sep= line: %w", err)
 		}
 	}
@@ -57,7 +58,7 @@ func detectDelimiter(sample []byte, usesCarriageReturns bool) rune {
 }
 
 // readDelimitedRows calls addRow with each row until it returns false.
-func readDelimitedRows(reader io.Reader, delimiter rune, usesCarriageReturns bool, addRow func([]string) bool) error {
+func readDelimitedRows(reader io.Reader, delimiter rune, usesCarriageReturns bool, addRow func([]string, int) bool) error {
 	if usesCarriageReturns {
 		reader = transform.NewReader(reader, runes.Map(replaceCarriageReturn))
 	}
@@ -72,8 +73,11 @@ func readDelimitedRows(reader io.Reader, delimiter rune, usesCarriageReturns boo
 		if errors.Is(err, io.EOF) {
 			return nil
 		}
-		if err != nil || !addRow(cells) {
+		if err != nil {
 			return err
+		}
+		if lineNumber, _ := csvReader.FieldPos(0); !addRow(cells, lineNumber) {
+			return nil
 		}
 	}
 }

@@ -5,18 +5,20 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 var (
 	decimalPointPattern  = regexp.MustCompile(`^[-+]?([1-9]\d{0,2}(,\d{3})+|\d*)(\.\d*)?([eE][-+]?\d+)?$`)
 	decimalCommaPattern  = regexp.MustCompile(`^[-+]?([1-9]\d{0,2}(\.\d{3})+|\d*)(,\d*)?([eE][-+]?\d+)?$`)
-	numberSymbolReplacer = strings.NewReplacer(" ", "", "\u00a0", "", "\u202f", "", "'", "", "−", "-")
+	numberSymbolReplacer = strings.NewReplacer(" ", "", "'", "", "−", "-")
 )
 
 // ParseNumber parses a cell written with a decimal point or a decimal comma. The table's other
 // cells determine the value of "1,234"; without such evidence it returns an error.
 func (t Table) ParseNumber(cell string) (float64, error) {
-	text := numberSymbolReplacer.Replace(cell)
+	text := numberSymbolReplacer.Replace(norm.NFKC.String(cell))
 	isPointForm, isCommaForm := decimalPointPattern.MatchString(text), decimalCommaPattern.MatchString(text)
 	switch {
 	case isPointForm && isCommaForm && t.decimalSeparator == "" && strings.Contains(text, ","):

@@ -44,8 +44,15 @@ func TestReadDelimitedTableReportsOmittedRows(t *testing.T) {
 	assert.Len(t, readTableText(t, text, 2).Rows, 2)
 }
 
+func TestReadDelimitedTableNumbersRowsByTheirSourceLine(t *testing.T) {
+	table := readTableText(t, "sep=;\r\nRound 2\r\nwell;value\r\nA1;1\r\n\r\nA2;2", 10)
+
+	assert.Equal(t, []int{4, 6}, table.LineNumbers)
+}
+
 func TestParseNumberUsesTheDecimalSeparatorOfTheTable(t *testing.T) {
 	for text, expected := range map[string]float64{
+		"a;b\nx;１．５\n":          1.5,
 		"a;b\nx;1,5\n":          1.5,
 		"a;b\nx;1,234\ny;0,5\n": 1.234,
 		"a;b\nx;1,234\ny;0.5\n": 1234,

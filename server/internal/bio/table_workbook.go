@@ -72,12 +72,12 @@ func readSheetTable(workbook *excelize.File, sheetName string, maxRowCount int) 
 	defer func() { err = errors.Join(err, rows.Error(), rows.Close()) }()
 
 	builder := tableBuilder{maxRowCount: maxRowCount}
-	for rows.Next() {
+	for rowNumber := 1; rows.Next(); rowNumber++ {
 		cells, err := rows.Columns()
 		if err != nil {
 			return Table{}, fmt.Errorf("read a row of sheet %q: %w", sheetName, err)
 		}
-		if !builder.addRow(cells) {
+		if !builder.addRow(cells, rowNumber) {
 			break
 		}
 	}
