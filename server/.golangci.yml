@@ -62,7 +62,7 @@ linters:
   exclusions:
     rules:
       - linters: [errcheck]
-        source: 'defer .*\.Close\(\)'
+        source: 'defer .*\.Close\('
       # openapi.yaml documents each handler.
       - linters: [revive]
         path: internal/httpapi/

@@ -95,11 +95,3 @@ func (s *Server) WaitForPushes(t testing.TB, token string, expectedCount int) []
 	require.Len(t, messages, expectedCount)
 	return messages
 }
-
-// CountRows returns the number of rows in a table. Goroutines may call it.
-func (s *Server) CountRows(t testing.TB, tableName string) int {
-	t.Helper()
-	var rowCount int64
-	assert.NoError(t, s.App.DB.Table(tableName).Count(&rowCount).Error)
-	return int(rowCount)
-}

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -119,4 +120,25 @@ func (s *Server) RunPeriodicJobs(t testing.TB) {
 func (s *Server) ClearRedis(t testing.TB) {
 	t.Helper()
 	s.redisNamespace.DeleteKeys(t)
+}
+
+// CountRows returns the number of rows in a table. Goroutines may call it.
+func (s *Server) CountRows(t testing.TB, tableName string) int {
+	t.Helper()
+	var rowCount int64
+	assert.NoError(t, s.App.DB.Table(tableName).Count(&rowCount).Error)
+	return int(rowCount)
+}
+
+// ListStoredObjects runs pending removals and returns the keys of the objects that remain.
+func (s *Server) ListStoredObjects(t testing.TB) []string {
+	t.Helper()
+	s.RunPeriodicJobs(t)
+	paths, err := filepath.Glob(filepath.Join(s.options.Config.StorageDirectory, "*", "*"))
+	require.NoError(t, err)
+	keys := make([]string, len(paths))
+	for index, path := range paths {
+		keys[index] = filepath.Base(path)
+	}
+	return keys
 }

@@ -21,6 +21,10 @@ type requestGuard struct {
 }
 
 func (g requestGuard) checkRequest(c fiber.Ctx) error {
+	// Fiber also runs middleware for a request that it has already refused, such as an oversized one.
+	if c.Response().StatusCode() >= http.StatusBadRequest {
+		return nil
+	}
 	input, err := g.findOperation(c)
 	if err != nil {
 		return err

@@ -46,14 +46,14 @@ func (n Namespace) DeleteKeys(t testing.TB) {
 	t.Helper()
 	ctx := context.Background()
 	keys := n.Client.Scan(ctx, 0, "*"+n.Prefix+"*", scanBatchSize).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(t, n.Client.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		require.NoError(t, n.Client.Del(ctx, key).Err())
 	}
 	require.NoError(t, keys.Err())
 
 	queueNames := n.Client.SScan(ctx, queueNamesKey, 0, n.Prefix+"*", scanBatchSize).Iterator()
-	for queueNames.Next(ctx) {
-		require.NoError(t, n.Client.SRem(ctx, queueNamesKey, queueNames.Val()).Err())
+	for queueName := range queueNames.Vals(ctx) {
+		require.NoError(t, n.Client.SRem(ctx, queueNamesKey, queueName).Err())
 	}
 	require.NoError(t, queueNames.Err())
 }

@@ -30,7 +30,6 @@ type Options struct {
 	// RedisPrefix starts every Redis key and queue name.
 	RedisPrefix string
 	Chat        ChatOptions
-	Drive       DriveOptions
 }
 
 // Application is one server process: the HTTP API and its workers.
