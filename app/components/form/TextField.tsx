@@ -5,6 +5,8 @@ import EyeOff from "lucide-react-native/icons/eye-off"
 import { useTranslation } from "react-i18next"
 
 import { createStyles } from "@/theme"
+import { countCharacters } from "@/utils/countCharacters"
+import { formatNumber } from "@/utils/formatNumber"
 
 import { FieldFrame } from "./FieldFrame"
 import { TextInput, type TextInputProps } from "./TextInput"
@@ -110,12 +112,11 @@ export function TextField({
 }
 
 function CharacterCounter({ text, maxCount }: { text: string; maxCount: number }) {
-  const { i18n } = useTranslation()
-  const count = [...text].length
+  const count = countCharacters(text)
 
   return (
     <Text variant="caption" color={count > maxCount ? "danger" : "muted"}>
-      {`${count.toLocaleString(i18n.language)} / ${maxCount.toLocaleString(i18n.language)}`}
+      {`${formatNumber(count)} / ${formatNumber(maxCount)}`}
     </Text>
   )
 }

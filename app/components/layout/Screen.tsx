@@ -77,27 +77,28 @@ export function Screen({
       >
         <View style={styles.body}>
           {banner}
-          {isScrollable ? (
-            <KeyboardAwareScrollView
-              ref={scrollViewRef}
-              bottomOffset={(footer ? footerHeight - bottomInset : 0) + spacing.xxl}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={
-                onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
-              }
-              style={styles.viewport}
-              contentContainerStyle={[
-                contentStyle,
-                { paddingBottom: contentBottomInset + spacing.xl },
-              ]}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-          ) : (
-            <View style={[contentStyle, styles.viewport, { paddingBottom: contentBottomInset }]}>
-              {children}
-            </View>
-          )}
+          <View style={styles.viewport}>
+            {isScrollable ? (
+              <KeyboardAwareScrollView
+                ref={scrollViewRef}
+                bottomOffset={(footer ? footerHeight - bottomInset : 0) + spacing.xxl}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={
+                  onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
+                }
+                contentContainerStyle={[
+                  contentStyle,
+                  { paddingBottom: contentBottomInset + spacing.xl },
+                ]}
+              >
+                {children}
+              </KeyboardAwareScrollView>
+            ) : (
+              <View style={[contentStyle, styles.fill, { paddingBottom: contentBottomInset }]}>
+                {children}
+              </View>
+            )}
+          </View>
         </View>
         <KeyboardStickyView enabled={isScrollable} offset={{ opened: bottomInset }}>
           {footerBar}

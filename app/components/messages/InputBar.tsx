@@ -1,4 +1,3 @@
-import { useState } from "react"
 import { View } from "react-native"
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import Paperclip from "lucide-react-native/icons/paperclip"
@@ -8,6 +7,7 @@ import { createStyles } from "@/theme"
 
 import { Icon } from "../base/Icon"
 import { Spinner } from "../base/Spinner"
+import { Text } from "../base/Text"
 import { Touchable } from "../base/Touchable"
 import { IconButton } from "../buttons/IconButton"
 import { type PressHandler, usePendingPress } from "../buttons/usePendingPress"
@@ -15,7 +15,10 @@ import { TextInput } from "../form/TextInput"
 import { Row } from "../layout/Flex"
 
 const BAR_HEIGHT = 48
-const MAX_INPUT_HEIGHT = 136
+const TEXT_INSET = 13
+const MAX_LINE_COUNT = 5
+/** More characters than `MAX_LINE_COUNT` lines can hold. */
+const MAX_MEASURED_LENGTH = 1000
 
 interface InputBarProps {
   value: string
@@ -43,7 +46,6 @@ export function InputBar({
 }: InputBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const [contentHeight, setContentHeight] = useState(0)
   const { isPending, handlePress } = usePendingPress(onStop ?? onSend)
   const isBusy = isPending || isSending
   const isActive = canSend || !!onStop
@@ -53,8 +55,6 @@ export function InputBar({
   ) : (
     <Icon icon={ArrowUp} size={22} color={color} />
   )
-  const height =
-    value === "" ? BAR_HEIGHT : Math.min(MAX_INPUT_HEIGHT, Math.max(BAR_HEIGHT, contentHeight))
 
   return (
     <Row align="flex-end">
@@ -75,15 +75,22 @@ export function InputBar({
             style={styles.attachButton}
           />
         )}
-        <TextInput
-          multiline
-          aria-label={placeholder}
-          placeholder={placeholder}
-          value={value}
-          onChangeText={onChangeText}
-          onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-          style={[styles.input, { minHeight: height }]}
-        />
+        <View style={styles.inputArea}>
+          {/* An invisible copy of the text sets the height, also when the value changes from code. */}
+          <Text
+            aria-hidden
+            numberOfLines={MAX_LINE_COUNT}
+            style={styles.measuringText}
+          >{`${value.slice(0, MAX_MEASURED_LENGTH)}\u200b`}</Text>
+          <TextInput
+            multiline
+            aria-label={placeholder}
+            placeholder={placeholder}
+            value={value}
+            onChangeText={onChangeText}
+            style={styles.input}
+          />
+        </View>
       </Row>
       <Touchable
         aria-label={t(onStop ? "components.stop" : "components.send")}
@@ -106,9 +113,16 @@ const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
   },
   fieldWithButton: { paddingLeft: spacing.xxs },
   attachButton: { marginBottom: spacing.xxs, marginRight: -spacing.xs },
+  inputArea: { flex: 1, paddingVertical: TEXT_INSET },
+  measuringText: { opacity: 0 },
   input: {
-    maxHeight: MAX_INPUT_HEIGHT,
-    paddingVertical: 13,
+    position: "absolute",
+    inset: 0,
+    // A transparent border, unlike padding, clips scrolled text and still takes touches.
+    borderTopWidth: TEXT_INSET,
+    borderBottomWidth: TEXT_INSET,
+    borderColor: "transparent",
+    textAlignVertical: "top",
     lineHeight: typography.body.lineHeight,
   },
   button: {

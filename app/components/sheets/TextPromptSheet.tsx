@@ -1,5 +1,7 @@
 import { useState } from "react"
 
+import { countCharacters } from "@/utils/countCharacters"
+
 import { Sheet, type SheetVisibilityProps } from "./Sheet"
 import { SheetButtons } from "./SheetButtons"
 import { usePendingPress } from "../buttons/usePendingPress"
@@ -40,7 +42,7 @@ function TextPromptForm({
   const [text, setText] = useState(initialValue)
   const trimmedText = text.trim()
   const isValid =
-    (isEmptyAllowed || trimmedText !== "") && [...trimmedText].length <= (maxCount ?? Infinity)
+    (isEmptyAllowed || trimmedText !== "") && countCharacters(trimmedText) <= (maxCount ?? Infinity)
   const { isPending, handlePress: submitText } = usePendingPress(
     () => isValid && onSubmit(trimmedText),
   )

@@ -86,6 +86,7 @@ it("re-renders only the running message's text for a token in a chat of 500", as
   stream.sendEvent("block", createParagraph("Lysozyme is small."))
   stream.sendEvent("token", { text: "It is " })
   await screen.findByText(/It is/)
+  expect(screen.getAllByText(/^Answer \d+$/).length).toBe(249)
   renderText.mockClear()
 
   stream.sendEvent("token", { text: "basic" })

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 
 import type { Conversation } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
@@ -72,6 +72,6 @@ it("deletes a conversation only after confirmation", async () => {
 
   await pressButton("Delete")
 
-  await waitFor(() => expect(screen.queryByText("GFP plan")).toBeNull())
+  expect(await screen.findByText("Start your first research question")).toBeOnTheScreen()
   expect(fakeApi.chats.conversations).toEqual([])
 })

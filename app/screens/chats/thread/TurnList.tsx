@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from "react"
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react"
 import { View } from "react-native"
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
@@ -8,10 +8,10 @@ import { IconButton } from "@/components"
 import type { Message } from "@/services/api"
 import { createStyles } from "@/theme"
 
+import type { ChatTurn, ChatTurns } from "../turns"
 import { OlderMessages, type Pagination } from "./OlderMessages"
 import { TurnRow } from "./TurnRow"
 import { useScrollFollowing } from "./useScrollFollowing"
-import type { ChatTurn, ChatTurns } from "../turns"
 
 interface TurnListProps {
   turns: ChatTurns
@@ -19,58 +19,81 @@ interface TurnListProps {
   onOpenActions: (message: Message) => void
 }
 
+/** The last item, which lets `initialScrollIndex` address the end of the list. */
+const END_MARKER = "end"
+
+type ListItem = ChatTurn | typeof END_MARKER
+
+/** Opens at the start of the last turn or, while a reply runs, at its end. */
 export function TurnList({ turns, pagination, onOpenActions }: TurnListProps) {
-  const { visibleTurns, newestAnswerId } = turns
+  const { visibleTurns, activeAnswer, newestAnswerId } = turns
   const { t } = useTranslation()
   const styles = useStyles()
-  const listRef = useRef<FlashListRef<ChatTurn>>(null)
-  const [initialIndex] = useState(visibleTurns.length - 1)
+  const listRef = useRef<FlashListRef<ListItem>>(null)
+  const items = useMemo((): ListItem[] => [...visibleTurns, END_MARKER], [visibleTurns])
+  const [initialIndex] = useState(visibleTurns.length - (activeAnswer ? 0 : 1))
   const scrollToEnd = useCallback(
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
     [],
   )
-  const { isFollowing, resumeFollowing, handleResize, handleScroll } =
-    useScrollFollowing(scrollToEnd)
+  const following = useScrollFollowing(scrollToEnd)
 
-  useEffect(resumeFollowing, [newestAnswerId, resumeFollowing])
+  const followActiveAnswer = useEffectEvent(() => {
+    if (activeAnswer) following.startFollowing()
+  })
+  useEffect(() => followActiveAnswer(), [newestAnswerId])
 
-  const renderTurn = useCallback<ListRenderItem<ChatTurn>>(
-    // The key resets expanded cards when the list recycles the row.
-    ({ item }) => <TurnRow key={item.answer.id} {...item} onOpenActions={onOpenActions} />,
-    [onOpenActions],
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item }) => {
+      if (item === END_MARKER) return <View style={styles.endMarker} />
+      // The key resets expanded cards when the list recycles the row.
+      return <TurnRow key={item.answer.id} {...item} onOpenActions={onOpenActions} />
+    },
+    [onOpenActions, styles],
   )
 
   function loadOlderMessages() {
-    if (pagination.hasNextPage && !pagination.isFetching && !pagination.isError)
-      pagination.fetchNextPage()
+    const { hasNextPage, isFetching, isError, fetchNextPage } = pagination
+    if (hasNextPage && !isFetching && !isError) fetchNextPage()
+  }
+
+  /** Observes a touch without claiming it, so that a card that the user expands stays in place. */
+  function observeTouch(): boolean {
+    if (!activeAnswer) following.stopFollowing()
+    return false
   }
 
   return (
-    <View onLayout={handleResize} style={styles.container}>
+    <View
+      onLayout={following.handleResize}
+      onStartShouldSetResponderCapture={observeTouch}
+      style={styles.container}
+    >
       <FlashList
         ref={listRef}
         testID="turn-list"
-        data={visibleTurns}
-        keyExtractor={(turn) => turn.answer.id}
-        renderItem={renderTurn}
+        data={items}
+        keyExtractor={(item) => (item === END_MARKER ? item : item.answer.id)}
+        getItemType={(item) => typeof item}
+        renderItem={renderItem}
         initialScrollIndex={initialIndex}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           pagination.hasNextPage ? <OlderMessages pagination={pagination} /> : null
         }
         onStartReached={loadOlderMessages}
-        onContentSizeChange={handleResize}
-        onScroll={handleScroll}
+        onContentSizeChange={following.handleResize}
+        onScroll={following.handleScroll}
       />
-      {!isFollowing && (
+      {following.isAwayFromEnd && (
         <View style={styles.latestButton}>
           <IconButton
             icon={ArrowDown}
             iconSize={20}
             label={t("chats.jumpToLatest")}
-            onPress={resumeFollowing}
+            onPress={following.startFollowing}
           />
         </View>
       )}
@@ -81,6 +104,7 @@ export function TurnList({ turns, pagination, onOpenActions }: TurnListProps) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   container: { flex: 1, marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg },
+  endMarker: { height: spacing.xs },
   latestButton: {
     position: "absolute",
     bottom: spacing.md,

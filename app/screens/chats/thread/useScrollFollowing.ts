@@ -9,20 +9,18 @@ const END_TOLERANCE = 24
 
 /** Keeps a list at its end as its content grows, until the user scrolls up. */
 export function useScrollFollowing(scrollToEnd: () => void) {
-  const [isFollowing, setIsFollowing] = useState(true)
-  // Scroll and size events can arrive in one frame, before the state is rendered.
-  const isFollowingRef = useRef(true)
+  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false)
+  const isFollowingRef = useRef(false)
   const previousScrollRef = useRef({ offset: 0, maxOffset: 0 })
 
-  const setFollowing = useCallback((value: boolean) => {
-    isFollowingRef.current = value
-    setIsFollowing(value)
-  }, [])
-
-  const resumeFollowing = useCallback(() => {
-    setFollowing(true)
+  const startFollowing = useCallback(() => {
+    isFollowingRef.current = true
     scrollToEnd()
-  }, [scrollToEnd, setFollowing])
+  }, [scrollToEnd])
+
+  function stopFollowing() {
+    isFollowingRef.current = false
+  }
 
   function handleResize() {
     if (isFollowingRef.current) scrollToEnd()
@@ -30,16 +28,23 @@ export function useScrollFollowing(scrollToEnd: () => void) {
 
   function handleScroll({ nativeEvent }: ScrollEvent) {
     const offset = nativeEvent.contentOffset.y
-    const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height
+    const maxOffset = Math.max(
+      0,
+      nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height,
+    )
     const previous = previousScrollRef.current
     previousScrollRef.current = { offset, maxOffset }
 
-    // Shrinking content and the bounce at the end also lower the offset.
+    // Shrinking content and the bounce at either end also lower the offset.
     const isScrollingUp =
-      offset < previous.offset && offset < maxOffset - 1 && maxOffset >= previous.maxOffset
-    if (isScrollingUp && maxOffset > 0) setFollowing(false)
-    else if (maxOffset - offset <= END_TOLERANCE) setFollowing(true)
+      offset < previous.offset &&
+      offset >= 0 &&
+      offset < maxOffset - 1 &&
+      maxOffset >= previous.maxOffset
+    const isNearEnd = maxOffset - offset <= END_TOLERANCE
+    isFollowingRef.current = !isScrollingUp && (isNearEnd || isFollowingRef.current)
+    setIsAwayFromEnd(!isFollowingRef.current && !isNearEnd)
   }
 
-  return { isFollowing, resumeFollowing, handleResize, handleScroll }
+  return { isAwayFromEnd, startFollowing, stopFollowing, handleResize, handleScroll }
 }
