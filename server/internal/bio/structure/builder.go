@@ -150,7 +150,7 @@ func (b *structureBuilder) isInProteinChain(index int) bool {
 	residue := b.residues[index]
 	if !residue.isHetero && residue.Code() != 0 {
 		// Chemistry programs also name a small molecule UNK.
-		if _, hasAlphaCarbon := residue.FindAtom("CA"); hasAlphaCarbon || residue.Name != "UNK" {
+		if _, hasAlphaCarbon := residue.FindAtom("CA"); hasAlphaCarbon || residue.Name != UnknownResidueName {
 			return true
 		}
 	}

@@ -3,11 +3,17 @@ package structure
 import (
 	"slices"
 	"strings"
+
+	"foldwell/server/internal/bio/protein"
 )
 
-const standardCodes = "ACDEFGHIKLMNPQRSTVWY"
+// UnknownResidueName names an amino acid of unknown type.
+const UnknownResidueName = "UNK"
 
-// residueNamesByCode lists, in the order of standardCodes, each amino acid's standard name,
+// BackboneAtomCount is the number of backbone atoms of a complete amino acid: N, Cα, C and O.
+const BackboneAtomCount = 4
+
+// residueNamesByCode lists, in the order of protein.Alphabet, each amino acid's standard name,
 // then its force-field protonation states and common modifications.
 var residueNamesByCode = [][]string{
 	{"ALA"},
@@ -41,7 +47,11 @@ var (
 	additiveNames = []string{
 		"SO4", "PO4", "NO3", "CO3", "SCN", "AZI", "ACT", "ACY", "FMT", "GOL", "EDO", "PEG", "PGE",
 		"PG4", "1PE", "P6G", "MPD", "MRD", "DMS", "BME", "DTT", "TRS", "MES", "EPE", "IMD", "IPA",
-		"EOH", "CIT", "FLC", "TLA", "MLI", "CAC",
+		"EOH", "CIT", "FLC", "TLA", "MLI", "CAC", "CL", "BR", "IOD", "NA",
+	}
+	glycanNames   = []string{"NAG", "NDG", "BMA", "MAN", "FUC"}
+	cofactorNames = []string{
+		"HEM", "HEC", "FAD", "FMN", "NAD", "NAI", "NAP", "NDP", "PLP", "TPP", "COA", "SAM", "SAH", "SF4",
 	}
 )
 
@@ -58,22 +68,32 @@ const (
 )
 
 func buildAminoAcidCodes() map[string]byte {
-	codes := map[string]byte{"UNK": 'X', "SEC": 'U', "PYL": 'O'}
+	codes := map[string]byte{UnknownResidueName: 'X', "SEC": 'U', "PYL": 'O'}
 	for index, names := range residueNamesByCode {
 		for _, name := range names {
-			codes[name] = standardCodes[index]
+			codes[name] = protein.Alphabet[index]
 		}
 	}
 	return codes
 }
 
-// GetResidueName returns the three-letter name of a standard amino acid, or "UNK".
+// GetResidueName returns the three-letter name of a standard amino acid, or UnknownResidueName.
 func GetResidueName(code byte) string {
-	index := strings.IndexByte(standardCodes, code)
+	index := strings.IndexByte(protein.Alphabet, code)
 	if index < 0 {
-		return "UNK"
+		return UnknownResidueName
 	}
 	return residueNamesByCode[index][0]
+}
+
+// IsBackbone reports whether the atom of an amino acid is N, Cα, C or O.
+func (a Atom) IsBackbone() bool {
+	return a.Name == "N" || a.Name == "CA" || a.Name == "C" || a.Name == "O"
+}
+
+// BackboneAtoms returns the backbone atoms of an amino acid.
+func (r Residue) BackboneAtoms() []Atom {
+	return slices.DeleteFunc(slices.Clone(r.Atoms), func(atom Atom) bool { return !atom.IsBackbone() })
 }
 
 // IsIon reports whether the ligand is a single atom.
@@ -84,6 +104,16 @@ func (r Residue) IsIon() bool {
 // IsAdditive reports whether the ligand is a common crystallization additive.
 func (r Residue) IsAdditive() bool {
 	return slices.Contains(additiveNames, r.Name)
+}
+
+// IsGlycan reports whether the ligand is a sugar of a common N-linked glycan.
+func (r Residue) IsGlycan() bool {
+	return slices.Contains(glycanNames, r.Name)
+}
+
+// IsCofactor reports whether the ligand is a common enzyme cofactor.
+func (r Residue) IsCofactor() bool {
+	return slices.Contains(cofactorNames, r.Name)
 }
 
 // FindBonds returns the sorted index pairs of the atoms that lie within covalent distance.

@@ -31,6 +31,15 @@ func ComputeBounds(positions []r3.Vec) r3.Box {
 	return r3.Box{Min: low, Max: high}
 }
 
+// ComputeRMSD returns the root-mean-square deviation of paired positions, without superposition.
+func ComputeRMSD(first, second []r3.Vec) float64 {
+	var sum float64
+	for index, position := range first {
+		sum += r3.Norm2(r3.Sub(position, second[index]))
+	}
+	return math.Sqrt(sum / float64(len(first)))
+}
+
 // NeighborIndex is a cell list that finds the positions within a fixed radius of a point.
 type NeighborIndex struct {
 	positions []r3.Vec

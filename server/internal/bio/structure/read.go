@@ -9,8 +9,7 @@ import (
 	"strconv"
 	"strings"
 
-	"golang.org/x/text/encoding/unicode"
-	"golang.org/x/text/transform"
+	"foldwell/server/internal/bio"
 )
 
 const (
@@ -42,7 +41,7 @@ func (e *SyntaxError) Unwrap() error {
 // the first model, or at maxAtomCount heavy atoms, where it sets IsTruncated.
 // Invalid content gives ErrNoAtoms or a *SyntaxError.
 func Read(reader io.Reader, maxAtomCount int) (*Structure, error) {
-	scanner := bufio.NewScanner(transform.NewReader(reader, unicode.BOMOverride(unicode.UTF8.NewDecoder())))
+	scanner := bufio.NewScanner(bio.NewTextReader(reader))
 	scanner.Buffer(nil, maxLineBytes)
 
 	builder := &structureBuilder{remainingAtomCount: maxAtomCount}

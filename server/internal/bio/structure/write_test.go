@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gonum.org/v1/gonum/spatial/r3"
+
+	"foldwell/server/internal/bio/protein"
 )
 
 func generatePosition(random *rand.Rand, maxCoordinate int) r3.Vec {
@@ -22,7 +24,7 @@ func generateStructure(random *rand.Rand) *Structure {
 		firstNumber := random.IntN(9000) - 999
 		for index := range 1 + random.IntN(20) {
 			chain.Residues = append(chain.Residues, Residue{
-				Name:          GetResidueName(standardCodes[random.IntN(len(standardCodes))]),
+				Name:          GetResidueName(protein.Alphabet[random.IntN(protein.AlphabetSize)]),
 				ChainID:       chainID,
 				Number:        firstNumber + index,
 				InsertionCode: []string{"", "A"}[random.IntN(2)],
@@ -81,4 +83,16 @@ func TestNeighborIndexMatchesExhaustiveSearch(t *testing.T) {
 
 		require.Equal(t, expected, slices.Sorted(neighborIndex.FindNeighbors(center)))
 	}
+}
+
+func TestFormatPDBRenamesLongAndDuplicateChainIDs(t *testing.T) {
+	residues := readText(t, examplePDB).Chains[0].Residues
+	chains := []Chain{{ID: "AAA", Residues: residues}, {ID: "A", Residues: residues}, {ID: "A", Residues: residues}}
+
+	text, err := FormatPDB(&Structure{Chains: chains})
+
+	require.NoError(t, err)
+	actual := readText(t, string(text)).Chains
+	require.Len(t, actual, 3)
+	assert.Equal(t, "BAC", actual[0].ID+actual[1].ID+actual[2].ID)
 }

@@ -1,0 +1,78 @@
+package programs
+
+import (
+	"context"
+	"io"
+	"os"
+	"path/filepath"
+	"syscall"
+	"testing"
+	"testing/synctest"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func runScript(ctx context.Context, script string, arguments ...string) (string, error) {
+	return runInTemporaryDirectory(map[string][]byte{"script.sh": []byte(script)}, func(directory workDirectory) (string, error) {
+		return directory.runProgram(ctx, "sh", append([]string{"script.sh"}, arguments...)...)
+	})
+}
+
+func TestCancellationKillsChildProcessesAndRemovesFiles(t *testing.T) {
+	pipePath, temporaryRoot := filepath.Join(t.TempDir(), "pipe"), t.TempDir()
+	require.NoError(t, syscall.Mkfifo(pipePath, 0o600))
+	t.Setenv("TMPDIR", temporaryRoot)
+	ctx, cancel := context.WithCancel(t.Context())
+	errs := make(chan error)
+	go func() {
+		_, err := runScript(ctx, `mktemp; tail -f script.sh > "$1" & wait`, pipePath)
+		errs <- err
+	}()
+	// Opening blocks until the child has started, and reading ends only when it has exited.
+	pipe, err := os.Open(pipePath)
+	require.NoError(t, err)
+	defer pipe.Close()
+
+	cancel()
+
+	_, err = io.ReadAll(pipe)
+	require.NoError(t, err)
+	require.ErrorIs(t, <-errs, context.Canceled)
+	entries, err := os.ReadDir(temporaryRoot)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
+}
+
+func TestFailedProgramReportsItsOutput(t *testing.T) {
+	_, err := runScript(t.Context(), "echo missing input >&2; exit 3")
+
+	assert.ErrorContains(t, err, "exit status 3: missing input")
+}
+
+func TestJobLimiterRefusesJobAfterQueueTimeout(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		limiter := NewJobLimiter(1, time.Minute)
+		require.NoError(t, limiter.AcquireSlot(t.Context()))
+
+		assert.ErrorIs(t, limiter.AcquireSlot(t.Context()), ErrBusy)
+	})
+}
+
+func TestJobLimiterAdmitsQueuedJobAfterRelease(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		limiter := NewJobLimiter(1, time.Minute)
+		require.NoError(t, limiter.AcquireSlot(t.Context()))
+		time.AfterFunc(time.Second, limiter.ReleaseSlot)
+
+		assert.NoError(t, limiter.AcquireSlot(t.Context()))
+	})
+}
+
+func TestJobLimiterStopsWaitingWhenContextEnds(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	assert.ErrorIs(t, NewJobLimiter(0, time.Hour).AcquireSlot(ctx), context.Canceled)
+}

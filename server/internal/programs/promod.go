@@ -1,0 +1,61 @@
+package programs
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"math"
+
+	"foldwell/server/internal/bio/align"
+	"foldwell/server/internal/bio/structure"
+)
+
+// PrepareTemplate returns chain as ProMod3 needs it: standard amino acids with a complete backbone,
+// numbered from 1. A modified residue becomes its parent without a side chain.
+func PrepareTemplate(chain structure.Chain) structure.Chain {
+	template := structure.Chain{ID: "A"}
+	for _, residue := range chain.AminoAcids() {
+		name, backbone := structure.GetResidueName(residue.Code()), residue.BackboneAtoms()
+		if name == structure.UnknownResidueName || len(backbone) != structure.BackboneAtomCount {
+			continue
+		}
+		if name != residue.Name {
+			residue.Atoms = backbone
+		}
+		template.Residues = append(template.Residues,
+			structure.Residue{Name: name, ChainID: template.ID, Number: len(template.Residues) + 1, Atoms: residue.Atoms})
+	}
+	return template
+}
+
+// BuildHomologyModel models the aligned range of the query on template, the alignment's subject
+// and a result of PrepareTemplate. The model has the residue numbers of the query.
+func BuildHomologyModel(ctx context.Context, alignment align.Alignment, template structure.Chain) (structure.Chain, error) {
+	template.Residues = template.Residues[alignment.SubjectStart:alignment.SubjectEnd]
+	templatePDB, err := structure.FormatPDB(&structure.Structure{Chains: []structure.Chain{template}})
+	if err != nil {
+		return structure.Chain{}, err
+	}
+	inputFiles := map[string][]byte{
+		"template.pdb":    templatePDB,
+		"alignment.fasta": fmt.Appendf(nil, ">target\n%s\n>template\n%s\n", alignment.QueryRow, alignment.SubjectRow),
+	}
+	modelPDB, err := runInTemporaryDirectory(inputFiles, func(directory workDirectory) ([]byte, error) {
+		if _, err := directory.runProgram(ctx, ProMod3, "build-model", "-f", "alignment.fasta", "-p", "template.pdb", "-o", "model.pdb"); err != nil {
+			return nil, err
+		}
+		return directory.readFile("model.pdb")
+	})
+	if err != nil {
+		return structure.Chain{}, err
+	}
+	parsed, err := structure.Read(bytes.NewReader(modelPDB), math.MaxInt)
+	if err != nil {
+		return structure.Chain{}, fmt.Errorf("read model.pdb: %w", err)
+	}
+	model := structure.Chain{ID: template.ID, Residues: structure.ListResidues(parsed.Chains)}
+	for index := range model.Residues {
+		model.Residues[index].Number += alignment.QueryStart
+	}
+	return model, nil
+}
