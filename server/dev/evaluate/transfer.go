@@ -47,7 +47,7 @@ func (e transferEvaluation) measureErrors(ctx context.Context, directory string)
 			return nil, err
 		}
 		hits = slices.DeleteFunc(hits, func(hit homology.Hit) bool { return hit.Identity() >= e.excludedIdentity })
-		estimate := references.EstimateValue(hits, len(sequence))
+		estimate := references.EstimateValue(hits)
 		prediction := references.Mean()
 		if estimate.IsAvailable {
 			prediction = estimate.Value

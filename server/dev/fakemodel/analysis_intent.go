@@ -22,7 +22,7 @@ func newAnalysisIntent() Intent {
 			`membrane|signal peptide|\bstab(le|ility)|分析|性质|纯化|分子量|等电点|消光|疏水|跨膜|膜蛋白|信号肽|稳定`),
 		IsCombinable:   true,
 		Capability:     Text{"Analyse a sequence and suggest how to purify it", "分析序列并给出纯化建议"},
-		BuildArguments: buildSequenceArguments,
+		BuildArguments: buildProteinArguments,
 		MissingInput:   missingSequenceText,
 		WriteAnswer:    decodeOutput(writeAnalysisAnswer),
 	}

@@ -29,7 +29,7 @@ func newSolubilityIntent() Intent {
 		Keywords:       compileKeywords(`solub|inclusion bod|aggregat|溶解|可溶|包涵体|聚集`),
 		IsCombinable:   true,
 		Capability:     Text{"Predict solubility", "预测溶解性"},
-		BuildArguments: buildSequenceArguments,
+		BuildArguments: buildProteinArguments,
 		MissingInput:   missingSequenceText,
 		WriteAnswer:    decodeOutput(writeSolubilityAnswer),
 	}

@@ -56,3 +56,18 @@ func convertToPercent(fraction float64) int {
 func formatPercent(percent int) string {
 	return formatCount(percent) + "%"
 }
+
+// formatOptionalValue writes three significant digits and unit, or nothing for a nil value.
+func formatOptionalValue(value *float64, unit string) string {
+	if value == nil {
+		return ""
+	}
+	return numberPrinter.Sprint(number.Decimal(roundSignificant(*value, 3), number.MaxFractionDigits(12))) + unit
+}
+
+func formatOptionalPH(pH *float64) string {
+	if pH == nil {
+		return ""
+	}
+	return formatDecimal(*pH, 1)
+}

@@ -1,10 +1,12 @@
 package tools
 
 import (
+	"strconv"
 	"strings"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/locale"
 )
 
 // propertyRow is a row of a two-column table. labelName selects the message "tools.labels.NAME".
@@ -42,4 +44,20 @@ func joinFirstItems(items []string, maxCount int) string {
 		return strings.Join(items[:maxCount], ", ") + ", …"
 	}
 	return strings.Join(items, ", ")
+}
+
+// formatExcerptTitle returns a table title such as "First 8 of 24", or "" for a complete table.
+func (c *Call) formatExcerptTitle(rowCount, totalCount int) string {
+	if rowCount == totalCount {
+		return ""
+	}
+	return c.Translate("tools.labels.excerpt", locale.Data{"RowCount": rowCount, "TotalCount": formatCount(totalCount)})
+}
+
+func joinNumbers(numbers []int) string {
+	texts := make([]string, len(numbers))
+	for index, number := range numbers {
+		texts[index] = strconv.Itoa(number)
+	}
+	return joinFirstItems(texts, maxListedItemCount)
 }

@@ -12,6 +12,6 @@ type ToolsServices struct {
 }
 
 func (a *Application) wireTools(context.Context) error {
-	a.ToolEnvironment = tools.Environment{Files: a.Drive}
+	a.ToolEnvironment = tools.Environment{Files: a.Drive, Catalog: a.Catalog}
 	return nil
 }

@@ -38,6 +38,8 @@ var ErrQueryTooLong = fmt.Errorf("query is longer than %d residues", MaxQueryLen
 type Hit struct {
 	align.Alignment
 	ID string
+	// QueryCoverage is the fraction of the query that the alignment spans.
+	QueryCoverage float64
 	// EValue is the number of hits with at least this score that chance gives in the database.
 	EValue float64
 }
@@ -87,7 +89,7 @@ func (d *Database) alignCandidate(query string, c candidate) Hit {
 	alignment.SubjectEnd += start
 	searchSpace := float64(len(query)) * float64(d.residueCount)
 	eValue := karlinK * searchSpace * math.Exp(-karlinLambda*float64(alignment.Score))
-	return Hit{Alignment: alignment, ID: c.subject.id, EValue: eValue}
+	return Hit{Alignment: alignment, ID: c.subject.id, QueryCoverage: alignment.Coverage(len(query)), EValue: eValue}
 }
 
 func mapInParallel[Input, Output any](ctx context.Context, inputs []Input, convert func(Input) Output) ([]Output, error) {

@@ -57,18 +57,12 @@ func (s *ReferenceSet) Mean() float64 {
 	return s.valueSum / float64(max(1, len(s.values)))
 }
 
-// Source is a homolog whose measured Value contributes to an estimate.
-type Source struct {
-	Hit
-	Value float64
-}
-
 // Estimate is a value transferred from Sources, with its 80% range from Low to High.
 type Estimate struct {
 	// IsAvailable is false, and the values are zero, when no source reaches Property.MinIdentity.
 	IsAvailable      bool
 	Value, Low, High float64
-	Sources          []Source
+	Sources          []Hit
 	BestIdentity     float64
 }
 
@@ -77,19 +71,19 @@ func (s *ReferenceSet) Search(ctx context.Context, query string) ([]Hit, error) 
 	return s.database.Search(ctx, query)
 }
 
-// EstimateValue averages the values of the best hits that cover a query of queryLength residues,
-// weighted by the cube of their identity. hits is a result of Search.
-func (s *ReferenceSet) EstimateValue(hits []Hit, queryLength int) Estimate {
+// EstimateValue averages the values of the best hits that cover half of the query, weighted by the
+// cube of their identity. hits is a result of Search.
+func (s *ReferenceSet) EstimateValue(hits []Hit) Estimate {
 	var estimate Estimate
 	weightSum, weightedValueSum := priorWeight, priorWeight*s.Mean()
 	for _, hit := range hits {
-		if hit.Coverage(queryLength) < minSourceCoverage || len(estimate.Sources) == maxSourceCount {
+		if hit.QueryCoverage < minSourceCoverage || len(estimate.Sources) == maxSourceCount {
 			continue
 		}
 		weight := math.Pow(hit.Identity(), 3)
 		weightSum += weight
 		weightedValueSum += weight * s.values[hit.ID]
-		estimate.Sources = append(estimate.Sources, Source{Hit: hit, Value: s.values[hit.ID]})
+		estimate.Sources = append(estimate.Sources, hit)
 		estimate.BestIdentity = max(estimate.BestIdentity, hit.Identity())
 	}
 	if len(estimate.Sources) > 0 && estimate.BestIdentity >= s.Property.MinIdentity {

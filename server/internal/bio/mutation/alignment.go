@@ -12,6 +12,7 @@ const (
 	// MaxAlignmentRowCount is the number of rows of a multiple alignment that a profile uses.
 	MaxAlignmentRowCount = 5000
 
+	maxFirstRowLength   = 10_000
 	minFirstRowIdentity = 0.9
 	minFirstRowCoverage = 0.5
 )
@@ -24,6 +25,9 @@ var ErrUnrelatedAlignment = errors.New("first row of the alignment does not matc
 // substitutions.
 func ProjectAlignment(query string, records []bio.SequenceRecord) ([]string, error) {
 	firstRow := records[0].Sequence
+	if len(firstRow) > maxFirstRowLength {
+		return nil, ErrUnrelatedAlignment
+	}
 	alignment := align.AlignLocal(query, firstRow)
 	if alignment.Identity() < minFirstRowIdentity ||
 		alignment.Coverage(min(len(query), len(firstRow))) < minFirstRowCoverage {

@@ -54,6 +54,11 @@ func (v Variant) Positions() []int {
 	return positions
 }
 
+// SortByPosition sorts the substitutions in place.
+func (v Variant) SortByPosition() {
+	slices.SortFunc(v, func(a, b Substitution) int { return a.Position - b.Position })
+}
+
 // Apply returns sequence with the substitutions made.
 func (v Variant) Apply(sequence string) string {
 	letters := []byte(sequence)
@@ -77,6 +82,8 @@ type MismatchError struct {
 	Substitution Substitution
 	// ActualResidue is 0 when the position is outside the sequence.
 	ActualResidue byte
+	// Shift, unless 0, makes every substitution of a table match when it is added to the positions.
+	Shift int
 }
 
 func (e *MismatchError) Error() string {
@@ -119,7 +126,7 @@ func parseNotation(text string) (Variant, bool) {
 		}
 		variant = append(variant, substitution)
 	}
-	slices.SortFunc(variant, func(a, b Substitution) int { return a.Position - b.Position })
+	variant.SortByPosition()
 	return variant, len(variant) > 0
 }
 

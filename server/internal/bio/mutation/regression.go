@@ -1,6 +1,7 @@
 package mutation
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"slices"
@@ -104,4 +105,14 @@ func (m *Model) PredictValue(variant Variant) float64 {
 		value += m.weights.AtVec(index) * m.kernel.computeSimilarity(input, trainingInput)
 	}
 	return value
+}
+
+// RankVariants returns each variant with its predicted value, the highest first.
+func RankVariants(variants []Variant, predictValue func(Variant) float64) []Measurement {
+	predictions := make([]Measurement, len(variants))
+	for index, variant := range variants {
+		predictions[index] = Measurement{Variant: variant, Value: predictValue(variant)}
+	}
+	slices.SortStableFunc(predictions, func(a, b Measurement) int { return cmp.Compare(b.Value, a.Value) })
+	return predictions
 }

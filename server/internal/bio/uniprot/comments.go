@@ -28,7 +28,7 @@ var commentParsers = map[string]func(entry *Entry, text string){
 	},
 	"SIMILARITY": func(e *Entry, text string) {
 		if _, family, found := strings.Cut(text, "Belongs to the "); found {
-			e.Family = cmp.Or(e.Family, strings.TrimSuffix(family, "."))
+			e.Family = cmp.Or(e.Family, strings.ReplaceAll(strings.TrimSuffix(family, "."), "family. ", "family, "))
 		}
 	},
 	"PATHWAY": func(e *Entry, text string) {
@@ -77,4 +77,10 @@ func (e *Entry) addPartners(text string) {
 			e.Partners = append(e.Partners, partner)
 		}
 	}
+}
+
+// GetPathwayName returns the pathway of a hierarchy "super-pathway; pathway; sub-pathway: step 1/2".
+func GetPathwayName(hierarchy string) string {
+	levels := strings.Split(hierarchy, "; ")
+	return levels[min(1, len(levels)-1)]
 }

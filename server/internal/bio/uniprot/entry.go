@@ -38,6 +38,8 @@ type Entry struct {
 	// KcatPerSecond is the median over the entry's substrates.
 	KcatPerSecond *float64 `json:"kcatPerSecond,omitempty"`
 	Sequence      string   `json:"-"`
+	// IsAnnotated is true for an entry of a flat file, where a missing annotation is informative.
+	IsAnnotated bool `json:"isAnnotated,omitempty"`
 }
 
 // Partner is a protein with an experimentally observed binary interaction.
@@ -67,8 +69,8 @@ type Feature struct {
 	Kind  FeatureKind `json:"kind"`
 	Start int         `json:"start"`
 	End   int         `json:"end"`
-	// Description is the ligand of a BindingSite, and the note of any other kind.
-	Description string `json:"description,omitempty"`
+	// Ligand is set only for a BindingSite.
+	Ligand string `json:"ligand,omitempty"`
 }
 
 // Positions returns the positions of the feature's residues: the two ends of a bond, or a range.
@@ -83,13 +85,21 @@ func (f Feature) Positions() []int {
 	return positions
 }
 
-// FilterFeatures returns the entry's features of one kind.
-func (e *Entry) FilterFeatures(kind FeatureKind) []Feature {
-	return slices.DeleteFunc(slices.Clone(e.Features), func(f Feature) bool { return f.Kind != kind })
+// FilterFeatures returns the entry's features of the given kinds.
+func (e *Entry) FilterFeatures(kinds ...FeatureKind) []Feature {
+	return slices.DeleteFunc(slices.Clone(e.Features), func(f Feature) bool { return !slices.Contains(kinds, f.Kind) })
 }
 
 // Species returns the organism without its strain and common names.
 func (e *Entry) Species() string {
 	species, _, _ := strings.Cut(e.Organism, " (")
 	return species
+}
+
+// PrimaryGene returns the first gene name, or "" if the entry has none.
+func (e *Entry) PrimaryGene() string {
+	if len(e.Genes) == 0 {
+		return ""
+	}
+	return e.Genes[0]
 }

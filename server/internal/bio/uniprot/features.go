@@ -25,8 +25,7 @@ var (
 	locationPattern = regexp.MustCompile(`^ *[<?]?(\d+)(?:(?:\.\.| +)[>?]?(\d+)(?: +(.*))?)?$`)
 	// The ligand of a binding site precedes its note.
 	qualifierPattern = regexp.MustCompile(`/(?:ligand|note)="([^"]*)"`)
-	// oldEvidencePattern matches the remarks that evidence tags replaced.
-	oldEvidencePattern = regexp.MustCompile(`\(?(?:By similarity|Potential|Probable)\)?|\{ECO:.*|/FTId=.*`)
+	remarkPattern    = regexp.MustCompile(`(?:\(?(?:By similarity|Potential|Probable)|;|^/|/FTId=).*`)
 )
 
 // parseFeatures returns the features of known kinds that lie within a sequence of sequenceLength.
@@ -44,20 +43,23 @@ func parseFeatures(lines []string, sequenceLength int) []Feature {
 		}
 		start, startErr := strconv.Atoi(match[1])
 		end, endErr := strconv.Atoi(cmp.Or(match[2], match[1]))
-		if startErr == nil && endErr == nil && 1 <= start && start <= end && end <= sequenceLength {
-			block[0] = match[3]
-			features = append(features, Feature{kind, start, end, parseFeatureDescription(joinLines(block))})
+		if startErr != nil || endErr != nil || start < 1 || start > end || end > sequenceLength {
+			continue
 		}
+		feature := Feature{Kind: kind, Start: start, End: end}
+		if kind == BindingSite {
+			block[0] = match[3]
+			feature.Ligand = parseLigand(joinLines(block))
+		}
+		features = append(features, feature)
 	}
 	return features
 }
 
-func parseFeatureDescription(text string) string {
-	if !strings.HasPrefix(text, "/") {
-		return strings.TrimRight(oldEvidencePattern.ReplaceAllString(text, ""), " ;.")
-	}
+// parseLigand reads a feature's qualifiers, or an older description such as "FAD; via amide nitrogen.".
+func parseLigand(text string) string {
 	if match := qualifierPattern.FindStringSubmatch(text); match != nil {
-		return match[1]
+		text = match[1]
 	}
-	return ""
+	return strings.TrimRight(remarkPattern.ReplaceAllString(text, ""), " .")
 }

@@ -19,6 +19,8 @@ const (
 var (
 	errUnterminatedEntry = errors.New("entry lacks its terminating // line")
 
+	locationKeywordPattern = regexp.MustCompile(`^(Cell (inner |outer )?membrane|Chloroplast|Cytoplasm|` +
+		`Endoplasmic reticulum|Golgi apparatus|Lysosome|Mitochondrion|Nucleus|Periplasm|Peroxisome|Secreted)$`)
 	identificationPattern = regexp.MustCompile(`^(\S+).*?(\d+) AA\.`)
 	evidencePattern       = regexp.MustCompile(` \{ECO:[^}]*\}| \((?:PubMed:|Ref\.)[^)]*\)`)
 )
@@ -55,11 +57,16 @@ func (p *flatFileParser) parseLine(line string) (entry *Entry, err error) {
 }
 
 func (p *flatFileParser) appendResidues(residues string) error {
-	if strings.ContainsFunc(residues, func(letter rune) bool { return letter < 'A' || letter > 'Z' }) {
+	if !IsResidueText(residues) {
 		return fmt.Errorf("expected upper-case residues, found %.60q", residues)
 	}
 	p.sequence.WriteString(residues)
 	return nil
+}
+
+// IsResidueText reports whether text is one or more upper-case letters.
+func IsResidueText(text string) bool {
+	return text != "" && !strings.ContainsFunc(text, func(letter rune) bool { return letter < 'A' || letter > 'Z' })
 }
 
 func (p *flatFileParser) buildEntry() (*Entry, error) {
@@ -82,11 +89,18 @@ func (p *flatFileParser) buildEntry() (*Entry, error) {
 		Keywords:            splitList(getText("KW")),
 		Features:            parseFeatures(p.contentsByCode["FT"], p.sequence.Len()),
 		Sequence:            p.sequence.String(),
+		IsAnnotated:         true,
 	}
 	entry.addNames(p.contentsByCode["DE"])
 	entry.addComments(p.contentsByCode["CC"])
 	entry.addCrossReferences(p.contentsByCode["DR"])
+	entry.Location = cmp.Or(entry.Location, joinLocationKeywords(entry.Keywords))
 	return entry, nil
+}
+
+func joinLocationKeywords(keywords []string) string {
+	isOtherKeyword := func(keyword string) bool { return !locationKeywordPattern.MatchString(keyword) }
+	return strings.Join(slices.DeleteFunc(slices.Clone(keywords), isOtherKeyword), ". ")
 }
 
 func (e *Entry) addNames(lines []string) {

@@ -1,0 +1,117 @@
+package tools
+
+import (
+	"context"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/bio/uniprot"
+	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/locale"
+)
+
+const (
+	maxOtherMatchCount = 3
+	pathwaysSection    = "pathways"
+)
+
+type getProteinInput struct {
+	Name     string `json:"name" jsonschema:"UniProt accession, gene name or English protein name"`
+	Organism string `json:"organism,omitempty" jsonschema:"Scientific or English name"`
+	Section  string `json:"section,omitempty" jsonschema:"pathways shows only pathways and partners" enum:"overview,pathways"`
+}
+
+// ProteinRecord is the output of get_protein. Its lists hold the first items of the entry's.
+type ProteinRecord struct {
+	ProteinSummary
+	SequenceLabel      string           `json:"sequence"`
+	Gene               string           `json:"gene,omitempty"`
+	Length             int              `json:"length"`
+	Function           string           `json:"function,omitempty"`
+	GOFunctions        []string         `json:"goFunctions,omitempty"`
+	Family             string           `json:"family,omitempty"`
+	ECNumbers          []string         `json:"ecNumbers,omitempty"`
+	Location           string           `json:"location,omitempty"`
+	MembraneHelixCount int              `json:"membraneSegmentCount,omitempty"`
+	Sites              []Site           `json:"sites,omitempty"`
+	OptimumPH          *float64         `json:"optimumPh,omitempty"`
+	KcatPerSecond      *float64         `json:"kcatPerSecond,omitempty"`
+	Pathways           []string         `json:"pathways,omitempty"`
+	PathwayCount       int              `json:"pathwayCount"`
+	Partners           []string         `json:"partners,omitempty"`
+	PartnerCount       int              `json:"partnerCount"`
+	OtherMatches       []ProteinSummary `json:"otherMatches,omitempty"`
+}
+
+func newGetProteinTool() Tool {
+	return Define(Definition[getProteinInput]{
+		Name: "get_protein",
+		Description: "Looks up one protein in the catalog: function, EC number, location, sites, pathways, interaction " +
+			"partners and sequence. Check that the returned protein and organism are the ones meant.",
+		Run: getProtein,
+	})
+}
+
+func getProtein(ctx context.Context, call *Call, input getProteinInput) (Result, error) {
+	call.addInputRows(propertyRow{"protein", input.Name}, propertyRow{"organism", input.Organism})
+	matches, err := call.Catalog.LookUpEntries(ctx, input.Name, input.Organism, 1+maxOtherMatchCount)
+	if err != nil {
+		return Result{}, err
+	}
+	if len(matches.Entries) == 0 {
+		return call.reportUnknownProtein(ctx, input.Name, input.Organism)
+	}
+	entry := matches.Entries[0]
+	sequence := call.labelEntry(entry)
+	record := newProteinRecord(entry, sequence.Label, matches.Entries[1:])
+	result := Result{Summary: record.formatCell(), NextSteps: listEntrySteps(call, entry, sequence), Data: record}
+	if input.Section != pathwaysSection {
+		result.Blocks = append(buildOverviewBlocks(call, entry), blocks.NewSequence(sequence.ToNamedSequence()))
+	} else if result.Blocks = buildPathwayBlocks(call, entry, maxPathwayRowCount); len(result.Blocks) == 0 {
+		homologsStep := call.newFollowUpStep(followUpHomologs, entry.Accession)
+		return call.reportMissingEvidence(ctx, "tools.get_protein.no_pathway", locale.Data{"Name": sequence.Name}, homologsStep)
+	}
+	if result.Confidence = api.ConfidenceHigh; len(record.OtherMatches) > 0 {
+		result.Confidence = api.ConfidenceMedium
+	}
+	return result, nil
+}
+
+func (c *Call) reportUnknownProtein(ctx context.Context, name, organism string) (Result, error) {
+	return c.reportMissingEvidence(ctx, "tools.get_protein.not_found", locale.Data{"Name": name, "Organism": organism})
+}
+
+func newProteinRecord(entry *uniprot.Entry, sequenceLabel string, otherEntries []*uniprot.Entry) ProteinRecord {
+	record := ProteinRecord{
+		ProteinSummary:     summarizeEntry(entry),
+		SequenceLabel:      sequenceLabel,
+		Gene:               entry.PrimaryGene(),
+		Length:             len(entry.Sequence),
+		Function:           truncateSentences(entry.Function),
+		GOFunctions:        takeFirstItems(entry.GOFunctions, maxDataItemCount),
+		Family:             entry.Family,
+		ECNumbers:          takeFirstItems(entry.ECNumbers, maxDataItemCount),
+		Location:           truncateSentences(entry.Location),
+		MembraneHelixCount: len(entry.FilterFeatures(uniprot.Transmembrane)),
+		Sites:              takeFirstItems(listSites(entry), maxDataItemCount),
+		OptimumPH:          entry.OptimumPH,
+		KcatPerSecond:      entry.KcatPerSecond,
+		Pathways:           takeFirstItems(entry.Pathways, maxDataItemCount),
+		PathwayCount:       len(entry.Pathways),
+		Partners:           takeFirstItems(listPartnerNames(entry), maxDataItemCount),
+		PartnerCount:       len(entry.Partners),
+	}
+	for _, otherEntry := range otherEntries {
+		record.OtherMatches = append(record.OtherMatches, summarizeEntry(otherEntry))
+	}
+	return record
+}
+
+func listEntrySteps(call *Call, entry *uniprot.Entry, sequence Sequence) []api.NextStep {
+	firstStep := call.newFollowUpStep(followUpAnalysis, entry.Accession)
+	if entry.IsReceptor() {
+		firstStep = call.newFollowUpStep(followUpLigands, entry.Accession)
+	} else if len(entry.Pathways) > 0 {
+		firstStep = call.newFollowUpStep(followUpPathway, uniprot.GetPathwayName(entry.Pathways[0]))
+	}
+	return []api.NextStep{firstStep, call.newFollowUpStep(followUpHomologs, entry.Accession), call.newExpressionOrderStep(sequence)}
+}

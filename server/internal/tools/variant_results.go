@@ -1,0 +1,73 @@
+package tools
+
+import (
+	"bytes"
+	"context"
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"regexp"
+	"strings"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/apperror"
+	"foldwell/server/internal/bio/mutation"
+	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/locale"
+)
+
+// byteOrderMark makes Excel read a CSV file as UTF-8.
+const byteOrderMark = "\ufeff"
+
+var fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN]+`)
+
+// labelVariant labels parent with the substitutions made, and returns it with its highlighted block.
+func (c *Call) labelVariant(parent Sequence, variant mutation.Variant) (Sequence, api.Block) {
+	parentNameLength := max(0, maxSequenceNameLength-len(variant.String())-1)
+	sequence := c.LabelSequence(Sequence{
+		Name:     strings.TrimSpace(fmt.Sprintf("%.*s %s", parentNameLength, parent.Name, variant)),
+		Residues: variant.Apply(parent.Residues),
+		Origin:   OriginDesign,
+	})
+	return sequence, blocks.NewSequence(sequence.ToNamedSequence(), blocks.HighlightPositions(variant.Positions())...)
+}
+
+// listVariantSteps leads with an expert's review, not with an order, when confidence is low.
+func (c *Call) listVariantSteps(variant Sequence, confidence api.Confidence) []api.NextStep {
+	planStep := c.newFollowUpStep(followUpPlan, variant.Name)
+	if confidence == api.ConfidenceLow {
+		return []api.NextStep{c.newDesignReviewStep(variant), planStep}
+	}
+	return []api.NextStep{c.newExpressionOrderStep(variant), planStep, c.newFollowUpStep(followUpSolubility, variant.Name)}
+}
+
+// newProfileNote says how positions are numbered and what evidence the profile lacks.
+func (c *Call) newProfileNote(sequence Sequence, profile sequenceProfile) api.Block {
+	return blocks.NewParagraph(c.Translate("tools.variants.note", locale.Data{
+		"Name":        sequence.Name,
+		"Start":       fmt.Sprintf("%c1", sequence.Residues[0]),
+		"IsReliable":  profile.IsReliable(),
+		"Count":       profile.HomologCount(),
+		"CatalogSize": profile.catalogSize,
+		"SiteCount":   len(profile.sitePositions),
+	}))
+}
+
+// saveRanking saves rows as a CSV file in the drive. Its cells are labels, mutations and numbers,
+// never a user's text, so none can be a formula. A full drive loses only the file, not the result.
+func (c *Call) saveRanking(ctx context.Context, title string, rows [][]string) (api.Block, error) {
+	content := bytes.NewBufferString(byteOrderMark)
+	if err := csv.NewWriter(content).WriteAll(rows); err != nil {
+		return api.Block{}, fmt.Errorf("encode ranking of %d rows: %w", len(rows), err)
+	}
+	name := strings.Trim(fileNameSeparatorPattern.ReplaceAllString(title, "_"), "_") + ".csv"
+	file, err := c.SaveFile(ctx, name, content.Bytes())
+	if codedError, isCoded := errors.AsType[*apperror.Error](err); isCoded {
+		data := locale.Data{"Reason": codedError.TranslateMessage(c.Language)}
+		return blocks.NewParagraph(c.Translate("tools.variants.ranking_not_saved", data)), nil
+	}
+	if err != nil {
+		return api.Block{}, err
+	}
+	return blocks.NewFile(file), nil
+}
