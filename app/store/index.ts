@@ -8,11 +8,11 @@ import {
 import { api } from "@/services/api"
 import type { DeviceServices } from "@/services/device"
 
-import { rootReducer, type RootState } from "./rootReducer"
+import { createRootReducer, type RootState } from "./rootReducer"
 
 export function createAppStore(device: DeviceServices) {
   return configureStore({
-    reducer: rootReducer,
+    reducer: createRootReducer(),
     devTools: __DEV__,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

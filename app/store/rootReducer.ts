@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { combineReducers, type UnknownAction } from "@reduxjs/toolkit"
+import { combineReducers } from "@reduxjs/toolkit"
 import { createTransform, persistReducer } from "redux-persist"
 
 import { api } from "@/services/api"
@@ -38,27 +38,28 @@ const rootConfig = {
   blacklist: ["api", "connectivity"],
 }
 
-const combinedReducer = combineReducers({
-  api: persistReducer<ReturnType<typeof api.reducer>>(cacheConfig, api.reducer),
-  session: sessionReducer,
-  preferences: preferencesReducer,
-  connectivity: connectivityReducer,
-  chatDrafts: chatDraftsReducer,
-  uploads: uploadsReducer,
-  orderDrafts: orderDraftsReducer,
-  consultDraft: consultDraftReducer,
-  feedbackDraft: feedbackDraftReducer,
-})
+/** Each store needs its own reducer, because a persisted reducer holds its pending writes. */
+export function createRootReducer() {
+  const combinedReducer = combineReducers({
+    api: persistReducer<ReturnType<typeof api.reducer>>(cacheConfig, api.reducer),
+    session: sessionReducer,
+    preferences: preferencesReducer,
+    connectivity: connectivityReducer,
+    chatDrafts: chatDraftsReducer,
+    uploads: uploadsReducer,
+    orderDrafts: orderDraftsReducer,
+    consultDraft: consultDraftReducer,
+    feedbackDraft: feedbackDraftReducer,
+  })
 
-export type RootState = ReturnType<typeof combinedReducer>
-
-/** At sign-out, resets every slice that is not listed here. `endSession` resets `api`. */
-function reduceWithReset(state: RootState | undefined, action: UnknownAction): RootState {
-  if (!state || !signedOut.match(action)) return combinedReducer(state, action)
-  return combinedReducer(
-    { api: state.api, preferences: state.preferences, connectivity: state.connectivity },
-    action,
-  )
+  return persistReducer<ReturnType<typeof combinedReducer>>(rootConfig, (state, action) => {
+    if (!state || !signedOut.match(action)) return combinedReducer(state, action)
+    // Sign-out resets every slice that is not listed here. `endSession` resets `api`.
+    return combinedReducer(
+      { api: state.api, preferences: state.preferences, connectivity: state.connectivity },
+      action,
+    )
+  })
 }
 
-export const rootReducer = persistReducer(rootConfig, reduceWithReset)
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>

@@ -78,8 +78,8 @@ export function formatListTime(input: DateInput, now = new Date()): string {
 
 /** "in 3 days" or "2 hours ago". */
 export function formatRelativeTime(input: DateInput, now = new Date()): string {
-  return formatDistanceStrict(parseDate(input), now, {
-    addSuffix: true,
-    locale: locales[getLanguage()],
-  })
+  const date = parseDate(input)
+  // The Chinese suffix of date-fns for the future means "within", so `addSuffix` is not used.
+  const distance = formatDistanceStrict(date, now, { locale: locales[getLanguage()] })
+  return i18n.t(date > now ? "common.dates.future" : "common.dates.past", { distance })
 }

@@ -6,7 +6,8 @@ import { App } from "@/app"
 import type { Language } from "@/i18n"
 import { navigationRef } from "@/navigators/navigationRef"
 import type { StackRoutes, TabRoutes } from "@/navigators/routes"
-import { createAppStore } from "@/store"
+import { setAuthToken } from "@/services/api/client"
+import { type AppStore, createAppStore } from "@/store"
 import { connectivityChanged } from "@/store/connectivity"
 import { preferencesChanged } from "@/store/preferences"
 import { startSession } from "@/store/sessionThunks"
@@ -50,6 +51,15 @@ export async function createTestStore({
   return { store, fakeApi, device }
 }
 
+/** Notifies React inside `act`, because responses arrive between the steps of a test too. */
+function wrapNotifications(store: AppStore): AppStore {
+  const expectsAct = () => Reflect.get(globalThis, "IS_REACT_ACT_ENVIRONMENT")
+  return {
+    ...store,
+    subscribe: (listener) => store.subscribe(() => (expectsAct() ? act(listener) : listener())),
+  }
+}
+
 /** The navigator drops the routes that the signed-in user does not have. */
 function createNavigationState({
   initialTab = "Me",
@@ -65,7 +75,13 @@ export async function renderApp(options: StoreOptions & NavigationOptions = {}) 
   const hasDestination = options.initialTab ?? options.initialRoute
   const navigationState = hasDestination && createNavigationState(options)
 
-  render(<App device={device} store={store} initialNavigationState={navigationState} />)
+  render(
+    <App
+      device={device}
+      store={wrapNotifications(store)}
+      initialNavigationState={navigationState}
+    />,
+  )
   await waitFor(() => expect(navigationRef.isReady()).toBe(true))
 
   async function setOnline(isOnline: boolean): Promise<void> {
@@ -79,6 +95,7 @@ export async function renderApp(options: StoreOptions & NavigationOptions = {}) 
     restartOptions: NavigationOptions & { isOnline?: boolean } = {},
   ): Promise<void> {
     await screen.unmountAsync()
+    setAuthToken(null)
     await renderApp({ ...restartOptions, fakeApi, device, isSignedIn: false })
   }
 

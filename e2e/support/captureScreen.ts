@@ -1,4 +1,4 @@
-import { expect, type Page, type PlaywrightTestOptions } from "@playwright/test"
+import { expect, type Page } from "@playwright/test"
 import { createInstance, type TFunction } from "i18next"
 
 import { en } from "@/i18n/en"
@@ -10,20 +10,11 @@ import { apiUrl } from "./environment"
 import { test } from "./fixtures"
 
 const OUTPUT_DIRECTORY = "screenshots"
-const MAX_CAPTURE_COUNT = 12
+const MAX_CAPTURE_COUNT = 8
+const NARROW_VIEWPORT = { width: 320, height: 640 }
 
-const variants = {
-  filled: {},
-  dark: { colorScheme: "dark" },
-  chinese: { locale: "zh-CN" },
-  narrow: { viewport: { width: 320, height: 640 } },
-  loading: {},
-  empty: {},
-  error: {},
-  offline: {},
-} satisfies Record<string, Partial<PlaywrightTestOptions>>
-
-type Variant = keyof typeof variants
+/** The states that need their own page load. The others are derived from `filled`. */
+type Variant = "filled" | "chinese" | "loading" | "empty" | "error"
 type Accounts = { researcher: Account; staff: Account }
 type Context<Data> = Accounts & { page: Page; t: TFunction; data: Data }
 
@@ -41,16 +32,11 @@ type Scenario<Data> = {
   hasOfflineState?: boolean
 }
 
-function listVariants<Data>({
-  dataPath,
-  hasEmptyState,
-  hasOfflineState,
-}: Scenario<Data>): Variant[] {
-  const names: Variant[] = ["filled", "dark", "chinese", "narrow"]
-  if (hasEmptyState) names.push("empty")
-  if (dataPath) names.push("loading", "error")
-  if (dataPath || hasOfflineState) names.push("offline")
-  return names
+function listVariants<Data>({ dataPath, hasEmptyState }: Scenario<Data>): Variant[] {
+  const variants: Variant[] = ["filled", "chinese"]
+  if (hasEmptyState) variants.push("empty")
+  if (dataPath) variants.push("loading", "error")
+  return variants
 }
 
 /** Leaves each GET of `dataPath` unanswered or, with `errorMessage`, answers it with a 500. */
@@ -66,7 +52,8 @@ async function interceptData(page: Page, dataPath: RegExp, errorMessage?: string
 }
 
 /** Captures until two consecutive images are equal, which means that transitions have ended. */
-async function saveStableScreenshot(page: Page, path: string): Promise<void> {
+async function saveStableScreenshot(page: Page, name: string): Promise<void> {
+  const path = `${OUTPUT_DIRECTORY}/${name}.png`
   let previousImage = await page.screenshot()
   for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
     const image = await page.screenshot({ path })
@@ -75,13 +62,30 @@ async function saveStableScreenshot(page: Page, path: string): Promise<void> {
   }
 }
 
-/** Declares a test for each state of a screen, which writes screenshots/`name`-`variant`.png. */
+async function saveDarkAndNarrow(page: Page, name: string): Promise<void> {
+  await page.emulateMedia({ colorScheme: "dark" })
+  await saveStableScreenshot(page, `${name}-dark`)
+  await page.emulateMedia({ colorScheme: "light" })
+
+  const viewport = page.viewportSize()
+  await page.setViewportSize(NARROW_VIEWPORT)
+  await saveStableScreenshot(page, `${name}-narrow`)
+  if (viewport) await page.setViewportSize(viewport)
+}
+
+async function saveOffline(page: Page, name: string, t: TFunction): Promise<void> {
+  await page.context().setOffline(true)
+  await expect(page.getByRole("status").getByText(t("components.offline")).first()).toBeVisible()
+  await saveStableScreenshot(page, `${name}-offline`)
+}
+
+/** Declares the tests that write screenshots/`name`-STATE.png for each state of a screen. */
 export function captureScreen<Data = undefined>(name: string, scenario: Scenario<Data>): void {
-  const { role = "researcher", seed, open, dataPath } = scenario
+  const { role = "researcher", seed, open, dataPath, hasOfflineState } = scenario
 
   for (const variant of listVariants(scenario)) {
     test.describe(() => {
-      test.use(variants[variant])
+      if (variant === "chinese") test.use({ locale: "zh-CN" })
 
       test(`${name}-${variant}`, async ({ page, researcher, staff }) => {
         const t = await createInstance().init({
@@ -104,13 +108,11 @@ export function captureScreen<Data = undefined>(name: string, scenario: Scenario
             page.getByRole("progressbar", { name: t("components.loading") }),
           ).toHaveCount(0)
         }
-        if (variant === "offline") {
-          await page.context().setOffline(true)
-          await expect(
-            page.getByRole("status").getByText(t("components.offline")).first(),
-          ).toBeVisible()
-        }
-        await saveStableScreenshot(page, `${OUTPUT_DIRECTORY}/${name}-${variant}.png`)
+        await saveStableScreenshot(page, `${name}-${variant}`)
+
+        if (variant !== "filled") return
+        await saveDarkAndNarrow(page, name)
+        if (dataPath || hasOfflineState) await saveOffline(page, name, t)
       })
     })
   }

@@ -18,6 +18,8 @@ export const common = {
     today: "Today",
     yesterday: "Yesterday",
     tomorrow: "Tomorrow",
+    future: "in {{distance}}",
+    past: "{{distance}} ago",
     dayAndTime: "{{day}}, {{time}}",
   },
   errors: {

@@ -21,6 +21,8 @@ export const common: Translation<typeof english> = {
     today: "今天",
     yesterday: "昨天",
     tomorrow: "明天",
+    future: "{{distance}}后",
+    past: "{{distance}}前",
     dayAndTime: "{{day}} {{time}}",
   },
   errors: {

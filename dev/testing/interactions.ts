@@ -1,0 +1,17 @@
+import { screen, userEvent } from "@testing-library/react-native"
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole("button", { name }))
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function fillField(label: string, text: string): Promise<void> {
+  const [input] = (await screen.findAllByLabelText(label)).filter(({ props }) => props.onChangeText)
+  await userEvent.paste(input, text)
+}
+
+export async function signInWithPassword(email: string, password: string): Promise<void> {
+  await fillField("E-mail", email)
+  await fillField("Password", password)
+  await pressButton("Sign in")
+}
