@@ -38,6 +38,8 @@ CREATE TABLE turns (
     search_text         text GENERATED ALWAYS AS (lower(question || ' ' || coalesce(answer ->> 'text', ''))) STORED,
     UNIQUE (conversation_id, idempotency_key)
 );
+-- Search reads this column of many rows, so the JSON columns are moved out of line before it is.
+ALTER TABLE turns ALTER search_text SET STORAGE MAIN;
 CREATE INDEX turns_by_conversation ON turns (conversation_id, ordinal, id);
 CREATE INDEX turns_by_owner ON turns (owner_id);
 CREATE INDEX turns_unfinished ON turns (conversation_id) WHERE status IN ('queued', 'running');

@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"strings"
 	"time"
@@ -18,6 +19,11 @@ import (
 	"foldwell/server/internal/pagination"
 	"foldwell/server/internal/points"
 )
+
+// searchCondition has a scalar subquery where EXISTS would let the planner scan every turn before it
+// returns the first row.
+const searchCondition = `(strpos(lower(title), lower(@text)) > 0 OR (
+	SELECT true FROM turns WHERE conversation_id = conversations.id AND strpos(search_text, lower(@text)) > 0 LIMIT 1))`
 
 type conversationRow struct {
 	ID      uuid.UUID
@@ -68,11 +74,7 @@ func getConversation(db *gorm.DB, ownerID, conversationID uuid.UUID) (conversati
 func (s *Service) ListConversations(ctx context.Context, ownerID uuid.UUID, params api.ListConversationsParams) (api.ConversationPage, error) {
 	query := selectConversations(s.DB.WithContext(ctx), ownerID)
 	if params.Query != nil && strings.TrimSpace(*params.Query) != "" {
-		pattern := database.BuildContainsPattern(strings.TrimSpace(*params.Query))
-		query = query.Where(
-			"title ILIKE ? OR id IN (SELECT conversation_id FROM turns WHERE owner_id = ? AND search_text LIKE lower(?))",
-			pattern, ownerID, pattern,
-		)
+		query = query.Where(searchCondition, sql.Named("text", strings.TrimSpace(*params.Query)))
 	}
 	rows, nextCursor, err := conversationOrder.FindPage(query, params.Cursor, params.Limit)
 	page := api.ConversationPage{Items: make([]api.Conversation, len(rows)), NextCursor: nextCursor}
@@ -145,7 +147,7 @@ func (s *Service) DeleteConversation(ctx context.Context, ownerID, conversationI
 		return fmt.Errorf("delete conversation %s: %w", conversationID, err)
 	}
 	for _, turnID := range unfinishedIDs {
-		s.cancelLocalWorker(turnID)
+		s.localTurns.cancelTurn(turnID)
 		s.publishTurnEnd(ctx, turnID)
 	}
 	return nil

@@ -6,11 +6,14 @@ import (
 	"errors"
 	"log/slog"
 	"strconv"
+	"strings"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+
+	"foldwell/server/internal/api"
 )
 
 const (
@@ -20,6 +23,11 @@ const (
 	eventDone      = "done"
 	eventFailed    = "failed"
 	eventHeartbeat = "heartbeat"
+
+	// Tokens are joined for minTokenBatchInterval, and for longer on a busy server, so that a process
+	// publishes at most maxTokenBatchesPerSecond however many turns it runs.
+	minTokenBatchInterval    = 50 * time.Millisecond
+	maxTokenBatchesPerSecond = 800
 
 	eventStreamExpiry = 15 * time.Minute
 	// endEntryID marks the end of a Redis stream. It sorts after the events, whose IDs are "0-N".
@@ -46,14 +54,18 @@ func newEvent(name string, data any) Event {
 // eventPublisher copies the events of one turn to its Redis stream in the background, so that Redis
 // never delays the turn. If Redis loses the stream, it writes every event again under the same ID.
 type eventPublisher struct {
-	redis          *redis.Client
-	key            string
-	changed        chan struct{}
-	waitGroup      sync.WaitGroup
-	publishedCount int
+	redis            *redis.Client
+	key              string
+	changed          chan struct{}
+	waitGroup        sync.WaitGroup
+	publishedCount   int
+	hasLoggedFailure bool
 
 	mutex  sync.Mutex
 	events []Event
+	// The first text of a block is published at once. While isBatching, later text joins batchedText.
+	isBatching  bool
+	batchedText strings.Builder
 }
 
 func (s *Service) buildStreamKey(turnID uuid.UUID) string {
@@ -63,22 +75,34 @@ func (s *Service) buildStreamKey(turnID uuid.UUID) string {
 func (s *Service) startEventPublisher(ctx context.Context, turnID uuid.UUID) *eventPublisher {
 	publisher := &eventPublisher{redis: s.Redis, key: s.buildStreamKey(turnID), changed: make(chan struct{}, 1)}
 	publisher.waitGroup.Go(func() {
+		var flushedAt time.Time
 		for isOpen := true; isOpen; {
+			batchInterval := time.Duration(s.localTurns.countTurns()) * time.Second / maxTokenBatchesPerSecond
 			select {
 			case _, isOpen = <-publisher.changed:
-			case <-time.After(s.Timing.HeartbeatInterval):
+			case <-time.After(max(minTokenBatchInterval, batchInterval)):
 			}
-			publisher.flushEvents(ctx)
+			// A flush without new events detects a lost stream.
+			events := publisher.collectEvents()
+			if len(events) > publisher.publishedCount || time.Since(flushedAt) > s.Timing.HeartbeatInterval {
+				publisher.flushEvents(ctx, events)
+				flushedAt = time.Now()
+			}
 		}
 	})
 	return publisher
 }
 
 func (p *eventPublisher) publishEvent(name string, data any) {
-	event := newEvent(name, data)
 	p.mutex.Lock()
-	p.events = append(p.events, event)
-	p.mutex.Unlock()
+	defer p.mutex.Unlock()
+	token, isToken := data.(api.TokenEvent)
+	if isToken && p.isBatching {
+		p.batchedText.WriteString(token.Text)
+		return
+	}
+	p.endTokenBatch()
+	p.events, p.isBatching = append(p.events, newEvent(name, data)), token.Text != ""
 	select {
 	case p.changed <- struct{}{}:
 	default:
@@ -91,11 +115,22 @@ func (p *eventPublisher) close() {
 	p.waitGroup.Wait()
 }
 
-func (p *eventPublisher) flushEvents(ctx context.Context) {
+func (p *eventPublisher) collectEvents() []Event {
 	p.mutex.Lock()
-	events := p.events
-	p.mutex.Unlock()
+	defer p.mutex.Unlock()
+	p.endTokenBatch()
+	return p.events
+}
 
+// endTokenBatch requires the lock on mutex.
+func (p *eventPublisher) endTokenBatch() {
+	if p.batchedText.Len() > 0 {
+		p.events = append(p.events, newEvent(eventToken, api.TokenEvent{Text: p.batchedText.String()}))
+		p.batchedText.Reset()
+	}
+}
+
+func (p *eventPublisher) flushEvents(ctx context.Context, events []Event) {
 	transaction := p.redis.TxPipeline()
 	if p.publishedCount == 0 {
 		transaction.Del(ctx, p.key)
@@ -115,7 +150,8 @@ func (p *eventPublisher) flushEvents(ctx context.Context) {
 	if err != nil || !streamExists.Val() {
 		p.publishedCount = 0
 	}
-	if err != nil && !errors.Is(err, redis.Nil) && ctx.Err() == nil {
+	if err != nil && !errors.Is(err, redis.Nil) && ctx.Err() == nil && !p.hasLoggedFailure {
+		p.hasLoggedFailure = true
 		slog.WarnContext(ctx, "publishing turn events failed", "key", p.key, "error", err)
 	}
 }

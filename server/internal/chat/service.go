@@ -7,7 +7,6 @@ package chat
 import (
 	"cmp"
 	"context"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -69,8 +68,7 @@ type Dependencies struct {
 // Service implements the conversation and message operations and the turn worker.
 type Service struct {
 	Dependencies
-	// cancelFuncs maps the ID of each turn that runs in this process to its context.CancelFunc.
-	cancelFuncs sync.Map
+	localTurns *localTurns
 }
 
 // NewService returns a Service and registers its worker and recovery job with dependencies.Jobs.
@@ -85,7 +83,10 @@ func NewService(dependencies Dependencies) *Service {
 		RecoveryInterval:        cmp.Or(timing.RecoveryInterval, 10*time.Second),
 		StreamHeartbeatInterval: cmp.Or(timing.StreamHeartbeatInterval, 5*time.Second),
 	}
-	service := &Service{Dependencies: dependencies}
+	service := &Service{
+		Dependencies: dependencies,
+		localTurns:   &localTurns{db: dependencies.DB, heartbeatInterval: dependencies.Timing.HeartbeatInterval},
+	}
 	runNextTurnTask.Handle(service.Jobs, service.runNextTurn)
 	service.Jobs.AddPeriodicJob("recover_turns", service.Timing.RecoveryInterval, service.recoverTurns)
 	return service

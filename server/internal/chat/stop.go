@@ -48,7 +48,7 @@ func (s *Service) StopMessage(ctx context.Context, ownerID, messageID uuid.UUID)
 	if err != nil {
 		return api.TurnResult{}, fmt.Errorf("stop turn %s: %w", messageID, err)
 	}
-	s.cancelLocalWorker(messageID)
+	s.localTurns.cancelTurn(messageID)
 	return s.waitForStoppedTurn(ctx, ownerID, messageID)
 }
 
@@ -70,13 +70,5 @@ func (s *Service) waitForStoppedTurn(ctx context.Context, ownerID, turnID uuid.U
 		if err != nil {
 			return api.TurnResult{}, err
 		}
-	}
-}
-
-// cancelLocalWorker spares a worker of this process the wait for its next heartbeat.
-func (s *Service) cancelLocalWorker(turnID uuid.UUID) {
-	value, _ := s.cancelFuncs.Load(turnID)
-	if cancel, isLocal := value.(context.CancelFunc); isLocal {
-		cancel()
 	}
 }

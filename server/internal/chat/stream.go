@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -42,9 +43,13 @@ func (s *Stream) SendEvents(ctx context.Context, send func(Event) error) error {
 		if err := s.relayEvents(ctx, send); err != nil {
 			return err
 		}
-		var err error
-		if s.turn, err = getTurn(db, s.turn.OwnerID, s.turn.ID); err != nil {
+		switch turn, err := getTurn(db, s.turn.OwnerID, s.turn.ID); {
+		case err == nil:
+			s.turn = turn
+		case ignoreNotFound(err) == nil || ctx.Err() != nil:
 			return err
+		default:
+			slog.WarnContext(ctx, "checking a streamed turn failed", "messageId", s.turn.ID, "error", err)
 		}
 	}
 	result, err := describeTurnResult(db, s.turn)

@@ -7,7 +7,6 @@ import (
 	"log/slog"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/jobs"
@@ -57,9 +56,7 @@ func (s *Service) runTurn(ctx context.Context, turn claimedTurn) (turnOutput, ap
 	defer events.close()
 	ctx, cancel := context.WithTimeoutCause(ctx, s.Timing.TurnTimeout, errTimeout)
 	defer cancel()
-	s.cancelFuncs.Store(turn.ID, cancel)
-	defer s.cancelFuncs.Delete(turn.ID)
-	go s.sendHeartbeats(ctx, turn.ID, cancel)
+	s.localTurns.addTurn(ctx, turn.ID, cancel)
 
 	runner := newTurnRunner(s, turn, events.publishEvent)
 	err := runner.generateAnswer(ctx)
@@ -78,20 +75,6 @@ func (s *Service) runTurn(ctx context.Context, turn claimedTurn) (turnOutput, ap
 		return output, api.FailureCodeModelError
 	}
 	return output, api.FailureCodeInterrupted
-}
-
-// sendHeartbeats calls cancel once the turn is stopped, deleted or failed by recovery.
-func (s *Service) sendHeartbeats(ctx context.Context, turnID uuid.UUID, cancel context.CancelFunc) {
-	for waitForInterval(ctx, s.Timing.HeartbeatInterval) == nil {
-		result := s.DB.WithContext(ctx).Model(&turnRow{ID: turnID}).Where(runningCondition+" AND NOT is_stopped").
-			Update("heartbeat_at", gorm.Expr("now()"))
-		if result.Error == nil && result.RowsAffected == 0 {
-			cancel()
-		}
-		if result.Error != nil && ctx.Err() == nil {
-			slog.WarnContext(ctx, "turn heartbeat failed", "messageId", turnID, "error", result.Error)
-		}
-	}
 }
 
 // recoverTurns refunds the turns of dead workers and triggers the queues that have no running turn.
