@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native"
+import { View } from "react-native"
 
 import type { StackRoutes } from "@/navigators/routes"
 import type { FakeApi } from "@dev/fakeApi"
@@ -18,6 +19,10 @@ export async function fillField(label: string | RegExp, text: string): Promise<v
 }
 
 export async function selectOption(label: string, name: RegExp): Promise<void> {
+  // The dropdown opens only after it is measured, which Jest's View never completes.
+  jest
+    .spyOn(View.prototype, "measureInWindow")
+    .mockImplementation((callback) => callback(0, 0, 358, 52))
   await fireEventAsync.press(await screen.findByRole("combobox", { name: label }))
   await fireEventAsync.press(await screen.findByRole("option", { name }))
 }

@@ -10,7 +10,7 @@ import { getFeatureNames } from "@/domain/vectorFeatures"
 import { ConstructDiagram } from "./ConstructDiagram"
 import { ConstructJunctions } from "./ConstructJunctions"
 import { getConstructParts } from "./constructParts"
-import { formatMass } from "./orderText"
+import { formatMass, getFeatureLabel } from "./orderText"
 
 /** The protein that the order makes, or the reason that it cannot be predicted. */
 export function ConstructCard({ design, title }: { design: OrderDesign; title?: string }) {
@@ -56,7 +56,9 @@ export function ConstructCard({ design, title }: { design: OrderDesign; title?: 
       </Row>
       <ConstructDiagram
         parts={parts}
-        signalLabel={signalPeptide && t("order.construct.cleaved", { name: signalName })}
+        signalLabel={
+          signalPeptide && t("order.construct.cleaved", { name: getFeatureLabel(signalName) })
+        }
       />
       {isExpanded ? (
         <SequenceView

@@ -5,6 +5,7 @@ import { Button, type ButtonAction, Column, getToneIcon, Icon, Row, Text } from 
 import type { Finding } from "@/domain/checks/finding"
 
 import { describeFinding, SEVERITY_TONES } from "./findingText"
+import { SpeciesText } from "./SpeciesText"
 
 interface FindingRowProps {
   finding: Finding
@@ -24,9 +25,9 @@ export function FindingRow({ finding, actions = [], isSubmitted }: FindingRowPro
       </View>
       <Column gap="xs" isFlexible>
         <View>
-          <Text variant="small" weight={message ? "semiBold" : "regular"}>
+          <SpeciesText variant="small" weight={message ? "semiBold" : "regular"}>
             {title}
-          </Text>
+          </SpeciesText>
           {!!message && (
             <Text variant="small" color="muted">
               {message}

@@ -5,6 +5,8 @@ import { i18n } from "@/i18n"
 import type { OrderOptions } from "@/services/api"
 import type { Tone } from "@/theme"
 
+import { getFeatureLabel } from "./orderText"
+
 /** A labeled range of the mature protein. */
 export interface ConstructPart extends SequenceHighlight {
   label: string
@@ -40,7 +42,7 @@ function getPeptideParts(peptide: string, offset: number, options: OrderOptions)
     return [{ label, start: offset + 1, end: offset + peptide.length, tone: "muted" }]
   }
   return features.map(({ name, start, end }) => ({
-    label: name,
+    label: getFeatureLabel(name),
     start: offset + start,
     end: offset + end,
     tone: getFeatureTone(name, options),

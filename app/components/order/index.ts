@@ -8,6 +8,12 @@ export { OrderDetails } from "./OrderDetails"
 export { OrderSections } from "./OrderSections"
 export { OrderStatusBadge } from "./OrderStatusBadge"
 export { OrderTimeline } from "./OrderTimeline"
-export { formatCulture, formatMass, formatSequenceLength, getOrderTitle } from "./orderText"
+export {
+  formatCulture,
+  formatMass,
+  formatSequenceLength,
+  getFeatureLabel,
+  getOrderTitle,
+} from "./orderText"
 export { ServiceIcon } from "./ServiceIcon"
 export { SpeciesText } from "./SpeciesText"

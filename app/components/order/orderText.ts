@@ -17,3 +17,8 @@ export function formatCulture({ temperatureC, hours }: { temperatureC: number; h
 export function formatMass(massDaltons: number): string {
   return `${(massDaltons / 1000).toFixed(1)} kDa`
 }
+
+/** Returns the display name of a key of `OrderOptions.featureMotifs`. */
+export function getFeatureLabel(name: string): string {
+  return i18n.t(`order.features.${name}`, { defaultValue: name })
+}

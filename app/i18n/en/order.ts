@@ -48,6 +48,12 @@ export const order = {
         "There is no preview, because the 5′ site is outside this vector’s reading frame.",
     },
   },
+  features: {
+    thrombin: "Thrombin",
+    enterokinase: "Enterokinase",
+    "alpha-factor": "α-factor",
+    "T7 tag": "T7 tag",
+  },
   sections: {
     sequence: "Target",
     hostVector: "Host and vector",

@@ -45,6 +45,12 @@ export const order: Translation<typeof english> = {
       unknownJunction: "5′ 位点不在该载体的阅读框内，无法预览。",
     },
   },
+  features: {
+    thrombin: "凝血酶",
+    enterokinase: "肠激酶",
+    "alpha-factor": "α 因子",
+    "T7 tag": "T7 标签",
+  },
   sections: {
     sequence: "目标",
     hostVector: "宿主与载体",

@@ -43,7 +43,7 @@ describe("sequence step", () => {
     await pressButton("Replace U with T")
 
     expect(screen.getByLabelText("Sequence")).toHaveDisplayValue(GFP_DNA)
-    expect(getNextButton()).toBeEnabled()
+    await waitFor(() => expect(getNextButton()).toBeEnabled())
   })
 
   it("refuses a 5 MB paste and keeps the previous text", async () => {

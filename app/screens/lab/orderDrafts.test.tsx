@@ -5,6 +5,7 @@ import { navigationRef } from "@/navigators/navigationRef"
 import type { OrderPrefill } from "@/navigators/routes"
 import type { Attachment, NamedSequence } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
+import { createDriveFile, createPreview } from "@dev/fakeApi/routes/drive"
 import {
   buildOrderFromRequest,
   GFP_DNA,
@@ -43,7 +44,8 @@ async function createDraftWithLostResponse() {
 
 function renderFilePrefill(sequences: NamedSequence[]) {
   const fakeApi = createFakeApi()
-  fakeApi.on("GET /files/:id/preview", () => ({ kind: "sequences", sequences }))
+  fakeApi.drive.files.push(createDriveFile(FILE))
+  fakeApi.drive.previews[FILE.id] = createPreview({ sequences })
   return renderOrderForm({ service: "expression", prefill: { kind: "file", file: FILE } }, fakeApi)
 }
 

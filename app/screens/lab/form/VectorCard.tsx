@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import { Badge, Card, KeyValueRow, SectionHeader } from "@/components"
-import { getFeatureTone, SpeciesText } from "@/components/order"
+import { getFeatureLabel, getFeatureTone, SpeciesText } from "@/components/order"
 import { findHost } from "@/domain/orderOptions"
 import { getVectorFeatures } from "@/domain/vectorFeatures"
 import { i18n } from "@/i18n"
@@ -35,7 +35,11 @@ export function VectorCard({ vector, options, showsHosts }: VectorCardProps) {
           value={
             features[terminus].length > 0
               ? features[terminus].map((name) => (
-                  <Badge key={name} label={name} tone={getFeatureTone(name, options)} />
+                  <Badge
+                    key={name}
+                    label={getFeatureLabel(name)}
+                    tone={getFeatureTone(name, options)}
+                  />
                 ))
               : none
           }

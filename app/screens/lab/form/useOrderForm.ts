@@ -1,13 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useCallback, useDeferredValue, useEffect, useMemo } from "react"
+import { useCallback, useEffect, useMemo } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { addDependentChanges } from "@/domain/orderChanges"
-import { buildOrderDesign } from "@/domain/orderDesign"
 import { createOrderSchema, type FieldErrorCode, type OrderField } from "@/domain/orderSchema"
 import type { OrderValues } from "@/domain/orderValues"
 import type { NumberRange, OrderOptions } from "@/services/api"
+
+import { useOrderDesign } from "./useOrderDesign"
 
 export type ApplyChanges = (changes: Partial<OrderValues>) => void
 export type OrderFormState = ReturnType<typeof useOrderForm>
@@ -29,13 +30,7 @@ export function useOrderForm(defaultValues: OrderValues, options: OrderOptions) 
     control,
     compute: (currentValues: OrderValues) => ({ ...currentValues }),
   })
-
-  // The checks follow the deferred values, so they never delay a keystroke.
-  const deferredValues = useDeferredValue(values)
-  const design = useMemo(
-    () => buildOrderDesign(deferredValues, options, new Date()),
-    [deferredValues, options],
-  )
+  const design = useOrderDesign(control, options)
 
   // Rules span fields, so a change to any field can resolve an error that is shown on another.
   useEffect(() => {

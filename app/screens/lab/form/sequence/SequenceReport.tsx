@@ -16,7 +16,7 @@ interface SequenceReportProps {
   onScrollTo: (offset: number) => void
 }
 
-/** The findings, statistics and numbered view. Memoized so that only the deferred render runs it. */
+/** The findings, statistics and numbered view. Memoized, so a keystroke alone does not run it. */
 export const SequenceReport = memo(function SequenceReport({
   design,
   onCorrect,
