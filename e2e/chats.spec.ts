@@ -164,7 +164,7 @@ test("a long press saves an answer to the drive", async ({ page, researcher }) =
   await openApp(page, researcher)
   await getChatRow(page).tap()
 
-  await longPress(page.getByRole("img", { name: "Hydropathy" }))
+  await longPress(page.getByRole("cell", { name: "Isoelectric point" }))
   await tapButton(page, "Save to drive")
   await tapButton(page, "Open")
 

@@ -28,7 +28,13 @@ export { Skeleton, SkeletonList } from "./feedback/Skeleton"
 export { useToast } from "./feedback/Toast"
 export { useCopyText } from "./feedback/useCopyText"
 export { FieldError, FieldFrame } from "./form/FieldFrame"
-export { FormSegmentedControl, FormSelect, FormSwitchRow, FormTextField } from "./form/FormFields"
+export {
+  FormSegmentedControl,
+  FormSelect,
+  FormSwitchRow,
+  FormTextField,
+  useBoundField,
+} from "./form/FormFields"
 export { PickerField } from "./form/PickerField"
 export { SearchField } from "./form/SearchField"
 export { Select } from "./form/Select"

@@ -2,7 +2,7 @@ import type { UnknownAction } from "@reduxjs/toolkit"
 
 import {
   chatDraftsReducer,
-  draftSendStarted,
+  draftIdempotencyKeyChanged,
   draftSent,
   draftTextChanged,
   draftTextPrefilled,
@@ -34,7 +34,7 @@ it("adds a starter after typed text", () => {
 it("clears the idempotency key when the text changes", () => {
   const drafts = reduceActions(
     draftTextChanged({ draftKey, text: "Why" }),
-    draftSendStarted({ draftKey, idempotencyKey: "key" }),
+    draftIdempotencyKeyChanged({ draftKey, idempotencyKey: "key" }),
     draftTextChanged({ draftKey, text: "How" }),
   )
 

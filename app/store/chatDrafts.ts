@@ -52,7 +52,7 @@ const slice = createSlice({
         attachments: [...others, payload.attachment].slice(-MAX_ATTACHMENT_COUNT),
       })
     },
-    draftSendStarted(drafts, { payload }: DraftAction<{ idempotencyKey: string }>) {
+    draftIdempotencyKeyChanged(drafts, { payload }: DraftAction<{ idempotencyKey?: string }>) {
       updateDraft(drafts, payload.draftKey, { idempotencyKey: payload.idempotencyKey })
     },
     /** Clears the draft. Text typed during the request becomes the draft of `conversationId`. */
@@ -79,7 +79,7 @@ export const {
   draftAttachmentAdded,
   draftAttachmentsChanged,
   draftDiscarded,
-  draftSendStarted,
+  draftIdempotencyKeyChanged,
   draftSent,
   draftTextChanged,
   draftTextPrefilled,

@@ -2,11 +2,12 @@ import { randomUUID } from "expo-crypto"
 
 import { api, isApiError, type Message, type NewMessage, type Turn } from "@/services/api"
 
-import { draftSendStarted, draftSent, NEW_CHAT_KEY, selectChatDraft } from "./chatDrafts"
+import { draftIdempotencyKeyChanged, draftSent, NEW_CHAT_KEY, selectChatDraft } from "./chatDrafts"
 
 import type { AppThunk } from "."
 
 const HTTP_CONFLICT = 409
+const HTTP_SERVER_ERROR = 500
 /** No component reads these mutations' states, so the store does not keep them. */
 const UNTRACKED = { track: false }
 
@@ -95,11 +96,20 @@ export function sendDraft(conversationId: string | undefined): AppThunk<Promise<
       attachments,
       idempotencyKey = randomUUID(),
     } = selectChatDraft(getState(), draftKey)
-    dispatch(draftSendStarted({ draftKey, idempotencyKey }))
+    dispatch(draftIdempotencyKeyChanged({ draftKey, idempotencyKey }))
 
     const id = conversationId ?? (await dispatch(createConversation(idempotencyKey)))
     const attachmentFileIds = attachments.map((attachment) => attachment.id)
-    await dispatch(sendMessage(id, { text: text.trim(), attachmentFileIds, idempotencyKey }))
+    try {
+      await dispatch(sendMessage(id, { text: text.trim(), attachmentFileIds, idempotencyKey }))
+    } catch (error) {
+      // Only a refusal proves that the new conversation is empty. After a lost response it may not be.
+      if (!conversationId && isRefusal(error)) {
+        dispatch(draftIdempotencyKeyChanged({ draftKey, idempotencyKey: undefined }))
+        await dispatch(endpoints.deleteConversation.initiate({ id }, UNTRACKED))
+      }
+      throw error
+    }
     dispatch(draftSent({ draftKey, sentText: text, conversationId: id }))
     return id
   }
@@ -141,6 +151,10 @@ export function stopTurn(message: Message): AppThunk<Promise<void>> {
       if (!isConflict(cancelError)) throw cancelError
     })
   }
+}
+
+function isRefusal(error: unknown): boolean {
+  return isApiError(error) && error.status !== null && error.status < HTTP_SERVER_ERROR
 }
 
 function isConflict(error: unknown): boolean {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 
 import type { Message } from "@/services/api"
 
 import { createFakeApi } from "../fakeApi"
+import { pressButton } from "./interactions"
 import { renderApp } from "./renderApp"
 
 /** Opens a conversation that has one turn, "Question N", for each of `answers`. */
@@ -19,11 +20,6 @@ export async function renderChat(answers: Partial<Message>[], fakeApi = createFa
   })
   await screen.findByTestId("turn-list")
   return { ...app, conversationId, answerIds }
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name })
-  await act(async () => fireEvent.press(button))
 }
 
 export function getMessageInput() {

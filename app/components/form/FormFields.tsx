@@ -14,7 +14,9 @@ interface Binding<Values extends FieldValues, Output> {
 type Unbound<Props> = Omit<Props, "value" | "onChange">
 
 /** Binds one form field. An error message that is a translation key is translated. */
-function useBoundField<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
+export function useBoundField<Values extends FieldValues, Output>(
+  binding: Binding<Values, Output>,
+) {
   const { t, i18n } = useTranslation()
   const { field, fieldState } = useController(binding)
   const message = fieldState.error?.message

@@ -5,7 +5,8 @@ import * as textModule from "@/components/base/Text"
 import type { Message } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
 import { createParagraph } from "@dev/fakeApi/routes/chats"
-import { pressButton, renderChat } from "@dev/testing/renderChat"
+import { pressButton } from "@dev/testing/interactions"
+import { renderChat } from "@dev/testing/renderChat"
 
 function createAnswers(count: number): Partial<Message>[] {
   return Array.from({ length: count }, (_, index) => ({

@@ -2,8 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native"
 
 import type { Conversation } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
+import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
-import { getMessageInput, pressButton } from "@dev/testing/renderChat"
+import { getMessageInput } from "@dev/testing/renderChat"
 
 function renderChats(...conversations: Partial<Conversation>[]) {
   const fakeApi = createFakeApi()

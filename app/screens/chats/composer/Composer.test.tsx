@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
+import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
-import { getMessageInput, pressButton, renderChat, sendQuestion } from "@dev/testing/renderChat"
+import { getMessageInput, renderChat, sendQuestion } from "@dev/testing/renderChat"
 
 const SEND_ROUTE = "POST /conversations/:id/messages"
 
@@ -14,6 +15,16 @@ describe("sending", () => {
     expect(await screen.findByText("Thinking")).toBeOnTheScreen()
     expect(fakeApi.chats.conversations).toHaveLength(1)
     expect(getMessageInput()).toHaveDisplayValue("")
+  })
+
+  it("leaves no empty conversation when the first send is refused", async () => {
+    const { fakeApi } = await renderApp({ initialRoute: { name: "Chat", params: {} } })
+    fakeApi.refuseRoute(SEND_ROUTE, { status: 404, message: "That file was deleted." })
+
+    await sendQuestion("Is lysozyme stable?")
+
+    expect(await screen.findByText("That file was deleted.")).toBeOnTheScreen()
+    expect(fakeApi.chats.conversations).toEqual([])
   })
 
   it("sends a file that arrives from the drive without text", async () => {

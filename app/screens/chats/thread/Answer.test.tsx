@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import type { Block, ToolCall } from "@/services/api"
 import { createParagraph } from "@dev/fakeApi/routes/chats"
+import { pressButton } from "@dev/testing/interactions"
 import { getCurrentRoute } from "@dev/testing/renderApp"
-import { pressButton, renderChat } from "@dev/testing/renderChat"
+import { renderChat } from "@dev/testing/renderChat"
 
 const TOOL_CALL: ToolCall = {
   id: "call-1",
