@@ -1,3 +1,47 @@
 export const staff = {
-  title: "Staff",
+  title: "Queue",
+  kinds: {
+    order: "Orders",
+    consultation: "Consultations",
+  },
+  emptyTitles: {
+    order: "No open orders",
+    consultation: "No open consultations",
+  },
+  emptyMessage: "New requests appear here, oldest first. Pull down to check now.",
+  needsReply: "Needs a reply",
+  requester: {
+    deleted: "Account deleted",
+    deletedDetail: "The order is kept for 30 days, without contact details.",
+    copyEmail: "Copy the e-mail address",
+  },
+  order: {
+    update: "Update",
+    updateTitle: "Update the order",
+    cancelTitle: "Cancel the order",
+    note: "Note to the researcher",
+    reason: "Reason, shown to the researcher",
+    addNote: "Add the note only",
+    updated: "Order updated",
+    screeningTitle: "Screen the sequence first",
+    screeningMessage: "Foldwell does not check for sequences of concern.",
+    actions: {
+      accepted: "Accept order",
+      in_progress: "Start work",
+      shipped: "Mark as shipped",
+      completed: "Mark as completed",
+      cancelled: "Cancel order",
+    },
+  },
+  meeting: {
+    schedule: "Schedule a meeting",
+    reschedule: "Reschedule the meeting",
+    time: "Meeting time",
+    timePlaceholder: "Choose a time",
+    link: "Meeting link",
+    confirm: "Confirm meeting",
+    scheduled: "Meeting scheduled",
+    timeRequired: "Choose a time in the future.",
+    linkNotHttps: "Enter a full link that starts with https://",
+  },
 }
