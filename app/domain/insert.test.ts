@@ -34,6 +34,10 @@ describe("extractInsert", () => {
     expect(getInsert(dna, "BamHI", "XhoI")?.protein).toBe(`NE${GFP_PROTEIN.slice(1)}`)
   })
 
+  it("reads from the ATG after a Kozak sequence despite a premature stop", () => {
+    expect(getInsert(`GGATCC CACC ATGAGTTGA${GFP_DNA}`, "BamHI", "XhoI")?.protein).toBe("MS")
+  })
+
   it("does not trim a fusion insert to a distant ATG", () => {
     expect(getInsert(`GGATCC${GFP_DNA.slice(3)}`, "BamHI", "XhoI")?.protein).toBe(
       GFP_PROTEIN.slice(1),

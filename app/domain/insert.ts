@@ -101,16 +101,13 @@ function findStartIndex(dna: string, flank: SequenceRange, enzyme: Enzyme): numb
   const startCodonIndex = dna.indexOf(START_CODON, flank.end)
   if (startCodonIndex < 0 || startCodonIndex - flank.end > MAX_LEADER_LENGTH) return flank.end
   // A fusion insert has no start codon, but can have an out-of-frame ATG in its first codons.
-  const isOpenFrame =
-    findFrameEnd(dna, startCodonIndex) + CODON_LENGTH > findFrameEnd(dna, flank.end)
-  return isOpenFrame ? startCodonIndex : flank.end
+  const isFusion = isFrameOpen(dna, flank.end) && !isFrameOpen(dna, startCodonIndex)
+  return isFusion ? flank.end : startCodonIndex
 }
 
-/** Returns the index of the first stop codon in the frame of `startIndex`, or of the frame's end. */
-function findFrameEnd(dna: string, startIndex: number): number {
-  const [protein] = translateDna(dna.slice(startIndex)).split(STOP_SYMBOL, 1)
-  // Frames that end within the 3′ flank region are equally open.
-  return Math.min(startIndex + protein.length * CODON_LENGTH, dna.length - MAX_TAIL_LENGTH)
+/** Reports whether the frame of `startIndex` has no stop codon before the region of a 3′ flank. */
+function isFrameOpen(dna: string, startIndex: number): boolean {
+  return !translateDna(dna.slice(startIndex, -MAX_TAIL_LENGTH)).includes(STOP_SYMBOL)
 }
 
 function findEndIndex(flank: SequenceRange, stopCodons: SequenceRange | null): number {

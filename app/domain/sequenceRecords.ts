@@ -38,6 +38,11 @@ export function formatFasta(name: string, sequence: string): string {
   return name ? `>${name}\n${sequence}` : sequence
 }
 
+/** Returns the single-record `input` with `sequence` in place of its own, under the same name. */
+export function replaceRecordSequence(input: string, sequence: string): string {
+  return formatFasta(readSequenceRecords(input).at(0)?.name ?? "", sequence)
+}
+
 /** Returns a short name for a record: the whole `header` if it is short, or else its identifier. */
 export function getRecordLabel(header: string): string {
   if (header.length <= MAX_LABEL_LENGTH && !header.includes("|")) return header

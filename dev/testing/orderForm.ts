@@ -1,21 +1,14 @@
-import { fireEventAsync, screen } from "@testing-library/react-native"
 import { View } from "react-native"
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native"
 
 import type { StackRoutes } from "@/navigators/routes"
 import type { FakeApi } from "@dev/fakeApi"
 
+import { pressButton } from "./interactions"
 import { renderApp } from "./renderApp"
 
 export function renderOrderForm(params: StackRoutes["OrderForm"], fakeApi?: FakeApi) {
   return renderApp({ fakeApi, initialTab: "Lab", initialRoute: { name: "OrderForm", params } })
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole("button", { name }))
-}
-
-export async function fillField(label: string | RegExp, text: string): Promise<void> {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text)
 }
 
 export async function selectOption(label: string, name: RegExp): Promise<void> {
@@ -29,4 +22,13 @@ export async function selectOption(label: string, name: RegExp): Promise<void> {
 
 export async function advanceSteps(stepCount: number): Promise<void> {
   for (let index = 0; index < stepCount; index++) await pressButton(/^Next: /)
+}
+
+export async function waitForSubmitButton(): Promise<void> {
+  await waitFor(() => expect(screen.getByRole("button", { name: "Submit order" })).toBeEnabled())
+}
+
+export async function submitOrder(): Promise<void> {
+  await waitForSubmitButton()
+  await pressButton("Submit order")
 }

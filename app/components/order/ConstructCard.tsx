@@ -1,5 +1,5 @@
-import Copy from "lucide-react-native/icons/copy"
 import { useState } from "react"
+import Copy from "lucide-react-native/icons/copy"
 import { useTranslation } from "react-i18next"
 
 import { Card, LinkButton, Row, SectionHeader, SequenceView, Text, useCopyText } from "@/components"

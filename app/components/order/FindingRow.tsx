@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useTranslation } from "react-i18next"
 
 import { Button, type ButtonAction, Column, getToneIcon, Icon, Row, Text } from "@/components"
 import type { Finding } from "@/domain/checks/finding"

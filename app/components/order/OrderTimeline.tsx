@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useTranslation } from "react-i18next"
 
 import { Card, Column, Row, Text } from "@/components"
 import { buildTimelineStages } from "@/domain/orderTimeline"

@@ -1,6 +1,6 @@
+import { View } from "react-native"
 import Check from "lucide-react-native/icons/check"
 import X from "lucide-react-native/icons/x"
-import { View } from "react-native"
 
 import { Icon } from "@/components"
 import type { TimelineStage } from "@/domain/orderTimeline"

@@ -3,7 +3,6 @@ import type { Correction, Finding, Severity } from "@/domain/checks/finding"
 import { i18n } from "@/i18n"
 import type { SequenceRange } from "@/services/api"
 import type { Tone } from "@/theme"
-import { formatNumber } from "@/utils/formatNumber"
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {
   error: "danger",
@@ -14,8 +13,9 @@ export const SEVERITY_TONES: Record<Severity, Tone> = {
 
 const MAX_LISTED_RANGE_COUNT = 4
 
+/** Digits are not grouped, because ranges are listed with commas between them. */
 export function formatRange({ start, end }: SequenceRange): string {
-  return start === end ? formatNumber(start) : `${formatNumber(start)}–${formatNumber(end)}`
+  return start === end ? String(start) : `${start}–${end}`
 }
 
 /** Returns the text of `finding` in the interface language. A passed check has no message. */

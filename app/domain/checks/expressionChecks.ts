@@ -4,7 +4,7 @@ import { START_CODON } from "../dna"
 import type { OrderDesign } from "../orderDesign"
 import { findInducerRange } from "../orderOptions"
 import { getDefaultInduction } from "../orderValues"
-import { formatFasta, readSequenceRecords } from "../sequenceRecords"
+import { replaceRecordSequence } from "../sequenceRecords"
 import { type Correction, createFinding, type Finding, reportOutcome } from "./finding"
 
 export function checkHostAndVector(design: OrderDesign): Finding[] {
@@ -85,7 +85,7 @@ function checkStartCodon(design: OrderDesign): Finding[] {
   const startIndex = insert.range.start - 1
   const start = values.seqType === "dna" ? START_CODON : "M"
   const sequence = parsed.sequence.slice(0, startIndex) + start + parsed.sequence.slice(startIndex)
-  const [{ name }] = readSequenceRecords(values.sequenceText)
+  const sequenceText = replaceRecordSequence(values.sequenceText, sequence)
   return [
     createFinding("missingStartCodon", {
       parameters: { vector: vector.name },
@@ -93,7 +93,7 @@ function checkStartCodon(design: OrderDesign): Finding[] {
         {
           kind: "addStartCodon",
           name: start,
-          changes: { sequenceText: formatFasta(name, sequence) },
+          changes: { sequenceText },
         },
       ],
     }),

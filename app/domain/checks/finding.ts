@@ -75,6 +75,8 @@ export type CorrectionKind =
   | "switchToDna"
   | "switchToProtein"
   | "switchToExpression"
+  | "useOpenFrame"
+  | "useReverseFrame"
   | "addStartCodon"
   | "swapSites"
   | "keepCTerminalTag"
@@ -85,7 +87,7 @@ export type CorrectionKind =
 /** A one-tap fix: merging `changes` into the order values resolves the finding. */
 export interface Correction {
   kind: CorrectionKind
-  /** The enzyme, host, vector, record or value that the button names. */
+  /** The enzyme, host, vector, record, range or value that the button names. */
   name?: string
   changes: Partial<OrderValues>
 }

@@ -70,7 +70,17 @@ describe("coding sequence", () => {
       kind: "internalStop",
       ranges: [{ start: 91, end: 93 }],
       parameters: { residueCount: 30 },
+      corrections: [],
     })
+  })
+
+  it.each([
+    ["useOpenFrame", "11–727", `CTTGACTACC${GFP_DNA}GCCTTAGC`],
+    ["useReverseFrame", "3–719", `CC${getReverseComplement(GFP_DNA)}`],
+  ])("offers %s for the gene at %s", (kind, name, sequenceText) => {
+    expect(runChecks({ sequenceText }).flatMap(({ corrections }) => corrections)).toEqual([
+      { kind, name, changes: { sequenceText: GFP_DNA } },
+    ])
   })
 
   it("accepts two final stop codons", () => {

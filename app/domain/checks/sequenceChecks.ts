@@ -5,6 +5,7 @@ import type { OrderDesign } from "../orderDesign"
 import { findPatternRanges, matchesAlphabet } from "../sequence"
 import { createFinding, type Finding, reportOutcome } from "./finding"
 import { detectFlanks } from "./flankDetection"
+import { suggestOpenFrame } from "./openFrame"
 import { describeSequenceError } from "./sequenceErrors"
 import { checkSynthesizability } from "./synthesisChecks"
 
@@ -17,7 +18,7 @@ export function checkSequence(design: OrderDesign): Finding[] {
   const unknownRanges = findPatternRanges(parsed.sequence, /N+/g)
   return [
     ...detectFlanks(design),
-    ...(insert && values.service !== "synthesis" ? checkReadingFrame(insert) : []),
+    ...(insert && values.service !== "synthesis" ? checkReadingFrame(design, insert) : []),
     ...(unknownRanges.length > 0 ? [createFinding("unknownBases", { ranges: unknownRanges })] : []),
     ...checkSynthesizability(parsed.sequence),
   ]
@@ -37,7 +38,7 @@ function checkResidues(protein: string): Finding[] {
   return reportOutcome(findings, "residuesValid")
 }
 
-function checkReadingFrame(insert: Insert): Finding[] {
+function checkReadingFrame(design: OrderDesign, insert: Insert): Finding[] {
   const { range, protein, translation } = insert
   const findings: Finding[] = []
 
@@ -57,6 +58,7 @@ function checkReadingFrame(insert: Insert): Finding[] {
       createFinding("internalStop", {
         ranges: [{ start, end: start + CODON_LENGTH - 1 }],
         parameters: { residueCount: protein.length, codonCount: translation.length },
+        corrections: suggestOpenFrame(design),
       }),
     )
   }

@@ -1,7 +1,12 @@
 import type { OrderDesign } from "../orderDesign"
 import type { OrderValues } from "../orderValues"
 import { detectSequenceType, getLengthLimits, parseSequence } from "../sequence"
-import { formatFasta, getRecordLabel, readSequenceRecords } from "../sequenceRecords"
+import {
+  formatFasta,
+  getRecordLabel,
+  readSequenceRecords,
+  replaceRecordSequence,
+} from "../sequenceRecords"
 import { type Correction, createFinding, type Finding } from "./finding"
 
 const MAX_RECORD_CHOICES = 6
@@ -72,10 +77,9 @@ function describeInvalidCharacters({ parsed, values }: OrderDesign): Finding {
   const { sequence, suggestedSequence, invalidPositions } = parsed
   const corrections: Correction[] = []
   if (suggestedSequence) {
-    const [{ name }] = readSequenceRecords(values.sequenceText)
     corrections.push({
       kind: getSuggestionKind(sequence),
-      changes: { sequenceText: formatFasta(name, suggestedSequence) },
+      changes: { sequenceText: replaceRecordSequence(values.sequenceText, suggestedSequence) },
     })
   }
   return createFinding(values.seqType === "dna" ? "invalidBases" : "invalidResidues", {

@@ -15,6 +15,8 @@ export const findings = {
     switchToDna: "Read as DNA",
     switchToProtein: "Read as protein",
     switchToExpression: "Order protein expression",
+    useOpenFrame: "Keep only the gene at {{name}}",
+    useReverseFrame: "Use the reverse strand, {{name}}",
     addStartCodon: "Add {{name}} at the start",
     swapSites: "Swap the two sites",
     keepCTerminalTag: "Keep the C-terminal tag",
@@ -142,7 +144,7 @@ export const findings = {
     earlyDeadline: "The lab will tell you whether it can meet the date.",
     flanksDetected:
       "Choose them as the cloning sites, and the checks will cover only the gene between them.",
-    flankPresent: `${POSITIONS} The lab will use this site instead of adding another.`,
+    flankPresent: `${POSITIONS} The lab will use this site, so bases beyond it are not cloned.`,
     insertTrimmed:
       "The flanking bases outside this range are left out of the frame check and the preview.",
     labChoosesSites: "Choose both ends if your construct needs particular ones.",

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native"
 
 import { createFakeApi } from "@dev/fakeApi"
 import { buildOrder } from "@dev/fixtures/orders"
-import { pressButton } from "@dev/testing/orderForm"
+import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
 async function renderOrderHistory() {

@@ -1,5 +1,5 @@
-import FlaskConical from "lucide-react-native/icons/flask-conical"
 import { useState } from "react"
+import FlaskConical from "lucide-react-native/icons/flask-conical"
 import { useTranslation } from "react-i18next"
 
 import { Column, EmptyState, FilterChipRow, Screen, SectionHeader, TabHeader } from "@/components"

@@ -4,7 +4,7 @@ import type { Order } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
 import { appendTimelineEntry } from "@dev/fakeApi/routes/orders"
 import { buildOrder } from "@dev/fixtures/orders"
-import { pressButton } from "@dev/testing/orderForm"
+import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
 async function renderOrderDetail(order: Order) {

@@ -2,12 +2,13 @@ import { screen, waitFor } from "@testing-library/react-native"
 
 import type { OrderService } from "@/services/api"
 import { GFP_DNA, GFP_PROTEIN } from "@dev/fixtures/orders"
+import { fillField, pressButton } from "@dev/testing/interactions"
 import {
   advanceSteps,
-  fillField,
-  pressButton,
   renderOrderForm,
   selectOption,
+  submitOrder,
+  waitForSubmitButton,
 } from "@dev/testing/orderForm"
 
 async function openStep(service: OrderService, stepNumber: number, text = `>gfp\n${GFP_DNA}`) {
@@ -115,7 +116,7 @@ describe("submission", () => {
   ] as const)("submits a %s order in %i steps and opens it", async (service, stepCount) => {
     const { fakeApi, store } = await openStep(service, stepCount)
 
-    await pressButton("Submit order")
+    await submitOrder()
 
     expect(await screen.findByRole("button", { name: "Cancel order" })).toBeOnTheScreen()
     expect(fakeApi.orders.orders).toMatchObject([{ service, name: "gfp", sequence: GFP_DNA }])
@@ -126,7 +127,7 @@ describe("submission", () => {
     const { device } = await openStep("synthesis", 5)
     expect(device.notifications.permission).toBe("undetermined")
 
-    await pressButton("Submit order")
+    await submitOrder()
 
     await waitFor(() => expect(device.notifications.permission).toBe("granted"))
   })
@@ -135,7 +136,7 @@ describe("submission", () => {
     const { fakeApi, store } = await openStep("synthesis", 5)
     fakeApi.refuseRoute("POST /orders", { message: "The deadline is in the past." })
 
-    await pressButton("Submit order")
+    await submitOrder()
 
     expect(await screen.findByText("The deadline is in the past.")).toBeOnTheScreen()
     expect(store.getState().orderDrafts).toHaveProperty("synthesis")
@@ -143,6 +144,7 @@ describe("submission", () => {
 
   it("is disabled offline", async () => {
     const { setOnline } = await openStep("synthesis", 5)
+    await waitForSubmitButton()
 
     await setOnline(false)
 

@@ -13,7 +13,8 @@ import {
   LYSOZYME_PROTEIN,
   orderOptions,
 } from "@dev/fixtures/orders"
-import { advanceSteps, fillField, pressButton, renderOrderForm } from "@dev/testing/orderForm"
+import { fillField, pressButton } from "@dev/testing/interactions"
+import { advanceSteps, renderOrderForm, submitOrder } from "@dev/testing/orderForm"
 
 const LYSOZYME: NamedSequence = { name: "Lysozyme", sequence: LYSOZYME_PROTEIN, seqType: "protein" }
 const CHAT_PREFILL: OrderPrefill = { kind: "sequence", sequence: LYSOZYME }
@@ -109,7 +110,7 @@ describe("retrying after a lost response", () => {
   it("makes one order", async () => {
     const { fakeApi } = await createDraftWithLostResponse()
 
-    await pressButton("Submit order")
+    await submitOrder()
 
     expect(await screen.findByText("Order FW-1038 submitted")).toBeOnTheScreen()
     expect(fakeApi.orders.orders).toHaveLength(1)
@@ -121,7 +122,7 @@ describe("retrying after a lost response", () => {
     await fillField("Notes (optional)", "Keep on ice.")
     await pressButton("Back to review")
 
-    await pressButton("Submit order")
+    await submitOrder()
 
     expect(await screen.findByText(/submitted before your last changes/)).toBeOnTheScreen()
     expect(store.getState().orderDrafts.expression?.values.notes).toBe("Keep on ice.")

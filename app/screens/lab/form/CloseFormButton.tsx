@@ -1,9 +1,9 @@
+import { useState } from "react"
+import { StyleSheet } from "react-native"
 import PencilLine from "lucide-react-native/icons/pencil-line"
 import Trash from "lucide-react-native/icons/trash"
 import X from "lucide-react-native/icons/x"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 import { ActionSheet, IconButton, useToast } from "@/components"
 import { useAppDispatch } from "@/store/hooks"

@@ -1,10 +1,10 @@
+import { StyleSheet } from "react-native"
 import { startOfToday } from "date-fns/startOfToday"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 import { FieldError, FieldFrame, FormTextField, Select } from "@/components"
-import { DateField } from "@/containers/DateField"
 import { AttachmentsField } from "@/containers/AttachmentsField"
+import { DateField } from "@/containers/DateField"
 import { OTHER_OPTION_ID } from "@/domain/orderOptions"
 import { MAX_ATTACHMENT_COUNT, MAX_TEXT_LENGTHS } from "@/domain/orderSchema"
 import { formatCalendarDate } from "@/domain/orderValues"

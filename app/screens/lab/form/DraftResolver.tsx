@@ -1,5 +1,5 @@
-import { randomUUID } from "expo-crypto"
 import { useState } from "react"
+import { randomUUID } from "expo-crypto"
 import { useStore } from "react-redux"
 
 import { getSequenceChanges } from "@/domain/orderChanges"

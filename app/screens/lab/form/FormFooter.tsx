@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next"
+import { useDebounce } from "use-debounce"
 
 import { Button, Column, FieldError, Row } from "@/components"
 import { useIsOnline } from "@/hooks/useIsOnline"
@@ -12,11 +13,15 @@ interface FormFooterProps extends StepProps {
   idempotencyKey: string
 }
 
+/** Submit replaces Next, so it stays disabled for the second tap of a double tap on Next. */
+const DOUBLE_TAP_INTERVAL_MS = 350
+
 export function FormFooter({ form, steps, idempotencyKey }: FormFooterProps) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
   const { submitOrder, submitError } = useSubmitOrder(form, idempotencyKey, steps.editStep)
   const { step, nextStep } = steps
+  const [settledStep] = useDebounce(step, DOUBLE_TAP_INTERVAL_MS)
 
   return (
     <>
@@ -42,7 +47,7 @@ export function FormFooter({ form, steps, idempotencyKey }: FormFooterProps) {
             <Button
               key="submit"
               label={t("lab.form.submit")}
-              isDisabled={!isOnline}
+              isDisabled={!isOnline || step !== settledStep}
               onPress={submitOrder}
             />
           )}

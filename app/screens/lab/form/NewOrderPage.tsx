@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
+import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import { Screen, StackHeader } from "@/components"

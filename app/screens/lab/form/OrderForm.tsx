@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from "react"
-import { useTranslation } from "react-i18next"
 import { type ScrollView, StyleSheet } from "react-native"
+import { useTranslation } from "react-i18next"
 import Animated, { FadeIn } from "react-native-reanimated"
 
 import { Column, OfflineBanner, Screen, StackHeader, StepSegments } from "@/components"

@@ -1,6 +1,6 @@
+import { StyleSheet } from "react-native"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 import { Card, Icon, Row, Text } from "@/components"
 import { formatCulture } from "@/components/order"

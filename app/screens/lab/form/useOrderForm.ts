@@ -1,5 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod"
 import { useCallback, useEffect, useMemo } from "react"
+import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
@@ -23,7 +23,7 @@ export function useOrderForm(defaultValues: OrderValues, options: OrderOptions) 
     () => zodResolver(createOrderSchema(options, () => new Date())),
     [options],
   )
-  const { control, formState, getFieldState, getValues, setValue, trigger, handleSubmit } =
+  const { control, formState, getFieldState, getValues, setValues, trigger, handleSubmit } =
     useForm<OrderValues>({ defaultValues, resolver, mode: "onBlur" })
   const { errors } = formState
   const values = useWatch({
@@ -34,17 +34,14 @@ export function useOrderForm(defaultValues: OrderValues, options: OrderOptions) 
 
   // Rules span fields, so a change to any field can resolve an error that is shown on another.
   useEffect(() => {
-    const invalidFields = getFieldNames(values).filter((name) => getFieldState(name).invalid)
+    const fields = Object.keys(values) as OrderField[]
+    const invalidFields = fields.filter((name) => getFieldState(name).invalid)
     if (invalidFields.length > 0) void trigger(invalidFields)
   }, [values, getFieldState, trigger])
 
   const applyChanges = useCallback<ApplyChanges>(
-    (changes) => {
-      const allChanges = addDependentChanges(getValues(), changes, options)
-      const nextValues = { ...getValues(), ...allChanges }
-      for (const name of getFieldNames(allChanges)) setValue(name, nextValues[name])
-    },
-    [getValues, setValue, options],
+    (changes) => setValues(addDependentChanges(getValues(), changes, options)),
+    [getValues, setValues, options],
   )
 
   function getError(name: OrderField, limits?: NumberRange) {
@@ -73,8 +70,4 @@ export function useOrderForm(defaultValues: OrderValues, options: OrderOptions) 
     getError,
     bindField,
   }
-}
-
-function getFieldNames(values: Partial<OrderValues>) {
-  return Object.keys(values) as OrderField[]
 }

@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { type RefObject, useRef, useState } from "react"
 import { Keyboard, type ScrollView } from "react-native"
+import { useNavigation, usePreventRemove } from "@react-navigation/native"
 
 import { STEP_FIELDS } from "@/domain/orderSchema"
 import { ORDER_STEPS, type OrderStep } from "@/domain/orderSteps"

@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from "@react-navigation/native"
 import { randomUUID } from "expo-crypto"
+import { StackActions, useNavigation } from "@react-navigation/native"
 import type { FieldErrors } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 

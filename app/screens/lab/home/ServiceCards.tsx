@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet, useWindowDimensions } from "react-native"
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
 
 import { Card, Column, Row, Sheet, Text } from "@/components"
 import { ServiceIcon } from "@/components/order"
@@ -19,7 +19,6 @@ import { ServiceList } from "../ServiceList"
 const MIN_THREE_COLUMN_WIDTH = 360
 
 export function ServiceCards() {
-  const { t } = useTranslation()
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
   const drafts = useAppSelector(selectOrderDrafts)

@@ -1,5 +1,5 @@
-import Folder from "lucide-react-native/icons/folder"
 import { useState } from "react"
+import Folder from "lucide-react-native/icons/folder"
 import { useTranslation } from "react-i18next"
 
 import { Button, ListGroup, ListRow, Sheet } from "@/components"
@@ -32,7 +32,7 @@ export function DriveImportButton({ sequenceImport }: { sequenceImport: Sequence
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         maxCount={1}
-        onConfirm={([file]) => void importFile(file)}
+        onConfirm={([file]) => importFile(file)}
       />
       <Sheet
         isOpen={recordChoice !== undefined}

@@ -35,7 +35,7 @@ export function SequenceFindingCallout({
     label:
       severity === "error"
         ? t("lab.sequence.invalidCharacter", {
-            character: letters[range.start - 1],
+            character: describeCharacter(letters[range.start - 1]),
             position: range.start,
           })
         : t("lab.sequence.showRange", { range: formatRange(range) }),
@@ -52,4 +52,11 @@ export function SequenceFindingCallout({
   }
 
   return <FindingCallout finding={finding} onCorrect={onCorrect} extraActions={actions} />
+}
+
+/** Adds the code point to a character that may be invisible or, like Cyrillic А, look valid. */
+function describeCharacter(character: string): string {
+  if (/^[!-~]$/.test(character)) return character
+  const codePoint = character.codePointAt(0) ?? 0
+  return `${character} (U+${codePoint.toString(16).toUpperCase().padStart(4, "0")})`
 }

@@ -1,7 +1,6 @@
-import { useNavigation } from "@react-navigation/native"
-import { useCallback, useState } from "react"
-import { useTranslation } from "react-i18next"
+import { useState } from "react"
 import { StyleSheet } from "react-native"
+import { useTranslation } from "react-i18next"
 
 import {
   Card,
@@ -14,15 +13,14 @@ import {
 } from "@/components"
 import { createFinding } from "@/domain/checks/finding"
 import { getLengthLimits, MAX_INPUT_LENGTH } from "@/domain/sequence"
-import { readSequenceRecords } from "@/domain/sequenceRecords"
-import type { ScreenProps } from "@/navigators/routes"
 import { spacing } from "@/theme"
 
 import { FindingCallout } from "../FindingCallout"
 import { StepTitle } from "../StepTitle"
-import type { ApplyChanges, StepProps } from "../useOrderForm"
+import type { StepProps } from "../useOrderForm"
 import { DriveImportButton } from "./DriveImportButton"
 import { SequenceReport } from "./SequenceReport"
+import { useSequenceCorrection } from "./useSequenceCorrection"
 import type { SequenceImport } from "./useSequenceImport"
 
 interface SequenceStepProps extends StepProps {
@@ -32,9 +30,9 @@ interface SequenceStepProps extends StepProps {
 
 export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepProps) {
   const { t } = useTranslation()
-  const navigation = useNavigation<ScreenProps<"OrderForm">["navigation"]>()
+  const applyCorrection = useSequenceCorrection(form)
   const [isPasteRefused, setIsPasteRefused] = useState(false)
-  const { values, design, getValues, applyChanges } = form
+  const { values, design, applyChanges } = form
   const hasText = design.values.sequenceText.trim() !== ""
 
   function changeText(sequenceText: string) {
@@ -42,20 +40,6 @@ export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepP
     setIsPasteRefused(isTooLarge)
     if (!isTooLarge) applyChanges({ sequenceText })
   }
-
-  const applyCorrection = useCallback<ApplyChanges>(
-    ({ service, ...changes }) => {
-      if (!service) return applyChanges(changes)
-      // Another service has its own draft, so the sequence goes there as a pre-fill.
-      const { name, sequenceText, seqType } = { ...getValues(), ...changes }
-      const [{ sequence }] = readSequenceRecords(sequenceText)
-      navigation.replace("OrderForm", {
-        service,
-        prefill: { kind: "sequence", sequence: { name, sequence, seqType } },
-      })
-    },
-    [applyChanges, getValues, navigation],
-  )
 
   return (
     <>
@@ -124,6 +108,7 @@ export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepP
 }
 
 const styles = StyleSheet.create({
-  input: { height: 104, minHeight: 104 },
+  // A margin instead of padding keeps scrolled lines off the border.
+  input: { height: 80, minHeight: 80, marginVertical: spacing.md, paddingVertical: 0 },
   clearRow: { marginVertical: -spacing.sm },
 })

@@ -1,10 +1,16 @@
-import { useEffect, useEffectEvent, useState } from "react"
+import { useEffect, useEffectEvent, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useToast } from "@/components"
 import { getSequenceChanges } from "@/domain/orderChanges"
 import type { OrderValues } from "@/domain/orderValues"
-import { api, type Attachment, getErrorMessage, type NamedSequence } from "@/services/api"
+import {
+  api,
+  type Attachment,
+  type FilePreview,
+  getErrorMessage,
+  type NamedSequence,
+} from "@/services/api"
 
 import type { OrderFormState } from "../useOrderForm"
 
@@ -19,6 +25,7 @@ export function useSequenceImport(
   const showToast = useToast()
   const [fetchPreview, { isFetching }] = api.useLazyGetFilePreviewQuery()
   const [recordChoice, setRecordChoice] = useState<{ file: Attachment; records: NamedSequence[] }>()
+  const sourceFileIdRef = useRef<string>(undefined)
 
   /** Applies `changes`, and offers to undo them if they overwrite a sequence. */
   function replaceSequence(changes: Partial<OrderValues>, message: string) {
@@ -31,21 +38,21 @@ export function useSequenceImport(
 
   function importRecord(file: Attachment, record: NamedSequence) {
     const { service, attachments } = getValues()
+    // The file of the replaced sequence is detached, so the lab does not receive two targets.
+    const replacedFileIds = [file.id, sourceFileIdRef.current]
+    sourceFileIdRef.current = file.id
     setRecordChoice(undefined)
     replaceSequence(
       {
         ...getSequenceChanges(record, service),
-        attachments: [file, ...attachments.filter(({ id }) => id !== file.id)],
+        attachments: [file, ...attachments.filter(({ id }) => !replacedFileIds.includes(id))],
       },
       t("lab.sequence.replaced"),
     )
   }
 
-  async function importFile(file: Attachment) {
-    const { data: preview, error } = await fetchPreview({ id: file.id })
-    if (!preview) {
-      showToast(getErrorMessage(error), { tone: "danger" })
-    } else if (preview.sequences.length === 0) {
+  function importPreview(file: Attachment, preview: FilePreview) {
+    if (preview.sequences.length === 0) {
       showToast(preview.problem ?? t("lab.sequence.noRecords", { name: file.name }), {
         tone: "danger",
       })
@@ -56,9 +63,16 @@ export function useSequenceImport(
     }
   }
 
+  function importFile(file: Attachment) {
+    fetchPreview({ id: file.id })
+      .unwrap()
+      .then((preview) => importPreview(file, preview))
+      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: "danger" }))
+  }
+
   const importInitialFile = useEffectEvent(importFile)
   useEffect(() => {
-    if (initialFile) void importInitialFile(initialFile)
+    if (initialFile) importInitialFile(initialFile)
   }, [initialFile])
 
   return {

@@ -1,6 +1,6 @@
 import { Fragment, memo } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
+import { useTranslation } from "react-i18next"
 
 import { Card, Chart, Column, Divider, Row, SequenceView, Text } from "@/components"
 import { checkSites } from "@/domain/checks/siteChecks"

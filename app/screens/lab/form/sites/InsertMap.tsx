@@ -1,6 +1,6 @@
 import { useState } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { useTranslation } from "react-i18next"
 import Svg, { Path } from "react-native-svg"
 
 import { Badge, Column, Row, Text } from "@/components"
