@@ -55,9 +55,9 @@ func findAlignmentFileID(question Question) string {
 func writeMutationAnswer(question Question, ranking tools.MutationRanking) string {
 	best := ranking.Mutations[0]
 	lead := question.Localize(Text{
-		"## Try %[1]s first\n\nWhere homologs prefer another residue, that residue usually fits the fold. " +
-			"%[2]d%% of the homologs aligned at the position already carry the residue of **%[1]s**.",
-		"## 建议先试 %[1]s\n\n同源蛋白偏好的残基通常能适应该折叠。在比对到这一位置的同源蛋白中，有 %[2]d%% 本来就带有 **%[1]s** 的突变残基。",
+		"## Try %[1]s first\n\nA residue that homologs already have usually fits the fold. " +
+			"**%[1]s** scores best, and %[2]d%% of the homologs have its new residue at that position.",
+		"## 建议先试 %[1]s\n\n同源蛋白中已有的残基通常能适应该折叠。在比对到这一位置的同源蛋白中，有 %[2]d%% 本来就带有 **%[1]s** 的突变残基。",
 	}, best.Mutation, best.HomologPercent)
 	if best.HomologPercent == 0 {
 		lead = question.Localize(Text{

@@ -14,9 +14,13 @@ const (
 // candidate is a subject with its best ungapped alignment.
 type candidate struct {
 	subject subject
-	score   int
-	// diagonal is the subject offset minus the query offset.
-	diagonal int
+	seed
+}
+
+// seed is a pair of aligned offsets, with the score of its ungapped extension.
+type seed struct {
+	score                      int
+	queryOffset, subjectOffset int
 }
 
 type wordHit struct {
@@ -41,15 +45,15 @@ func scanShard(shard *shard, query []uint8, words *wordTable) []candidate {
 	var candidates []candidate
 	for _, subject := range shard.subjects {
 		s.basePosition += maxHitDistance + 1
-		if score, diagonal := s.scanSubject(subject.residues); score >= minUngappedScore {
-			candidates = append(candidates, candidate{subject: subject, score: score, diagonal: diagonal})
+		if best := s.scanSubject(subject.residues); best.score >= minUngappedScore {
+			candidates = append(candidates, candidate{subject: subject, seed: best})
 		}
 		s.basePosition += len(subject.residues)
 	}
 	return candidates
 }
 
-func (s *scanner) scanSubject(residues []uint8) (bestScore, bestDiagonal int) {
+func (s *scanner) scanSubject(residues []uint8) (best seed) {
 	if len(s.hits) < len(residues) {
 		s.hits = make([]wordHit, 2*len(residues))
 	}
@@ -69,13 +73,13 @@ func (s *scanner) scanSubject(residues []uint8) (bestScore, bestDiagonal int) {
 			} else if distance >= wordLength {
 				score, length := extendUngapped(s.query, residues, int(queryOffset), subjectOffset)
 				*lastPosition = position + int32(max(0, length-wordLength))
-				if score > bestScore {
-					bestScore, bestDiagonal = score, diagonal
+				if score > best.score {
+					best = seed{score, int(queryOffset), subjectOffset}
 				}
 			}
 		}
 	}
-	return bestScore, bestDiagonal
+	return best
 }
 
 // findWordHits writes the words of residues that are in the table to hits, and returns their count.

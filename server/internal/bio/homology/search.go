@@ -17,9 +17,12 @@ import (
 const (
 	// MaxQueryLength is the length in residues of the longest query.
 	MaxQueryLength = 5000
-	// MaxHitCount is the number of candidates that a search aligns, and so the most hits it returns.
-	MaxHitCount = 350
 
+	maxCandidateCount = 700
+	// Most weak seeds are chance matches. One is aligned in full only if a gapped alignment within
+	// screeningRadius residues of it reaches minScreeningScore.
+	screeningRadius   = 60
+	minScreeningScore = 60
 	minAlignmentScore = 80
 	// alignmentMargin is how far an alignment may extend, in subject residues, beyond the span of
 	// the query on the seed's diagonal. It bounds the cost of very long subjects.
@@ -78,12 +81,24 @@ func (d *Database) findCandidates(ctx context.Context, query []uint8) ([]candida
 
 func selectBestCandidates(candidates []candidate) []candidate {
 	slices.SortStableFunc(candidates, func(a, b candidate) int { return b.score - a.score })
-	return candidates[:min(len(candidates), MaxHitCount)]
+	return slices.Clone(candidates[:min(len(candidates), maxCandidateCount)])
 }
 
+func (c candidate) computeScreeningScore(query string) int {
+	residues := c.subject.residues
+	queryWindow := query[max(0, c.queryOffset-screeningRadius):min(len(query), c.queryOffset+screeningRadius)]
+	subjectWindow := residues[max(0, c.subjectOffset-screeningRadius):min(len(residues), c.subjectOffset+screeningRadius)]
+	return align.AlignLocal(queryWindow, protein.Decode(subjectWindow)).Score
+}
+
+// alignCandidate returns the zero Hit for a candidate that fails screening.
 func (d *Database) alignCandidate(query string, c candidate) Hit {
-	start := max(0, c.diagonal-alignmentMargin)
-	end := min(len(c.subject.residues), c.diagonal+len(query)+alignmentMargin)
+	if c.score < minScreeningScore && c.computeScreeningScore(query) < minScreeningScore {
+		return Hit{}
+	}
+	diagonal := c.subjectOffset - c.queryOffset
+	start := max(0, diagonal-alignmentMargin)
+	end := min(len(c.subject.residues), diagonal+len(query)+alignmentMargin)
 	alignment := align.AlignLocal(query, protein.Decode(c.subject.residues[start:end]))
 	alignment.SubjectStart += start
 	alignment.SubjectEnd += start

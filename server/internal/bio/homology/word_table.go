@@ -10,7 +10,6 @@ import (
 
 const (
 	wordLength     = 4
-	minWordScore   = 17
 	bitsPerResidue = 5
 	wordCount      = 1 << (wordLength * bitsPerResidue)
 	// A block holds the words that differ only in their last residue.
@@ -31,6 +30,7 @@ type wordTable struct {
 
 func newWordTable(query []uint8) *wordTable {
 	const offsetBitCount = 16
+	minWordScore := selectMinWordScore(len(query))
 	var entries []uint64
 	for offset := range max(0, len(query)-wordLength+1) {
 		visitSimilarWords(query[offset:offset+wordLength], 0, minWordScore, func(word uint32) {
@@ -53,6 +53,21 @@ func newWordTable(query []uint8) *wordTable {
 	}
 	table.starts = append(table.starts, int32(len(entries)))
 	return table
+}
+
+// selectMinWordScore is more permissive for a shorter query, which has fewer words to seed a hit
+// with and costs less to scan.
+func selectMinWordScore(queryLength int) int {
+	switch {
+	case queryLength < 120:
+		return 14
+	case queryLength < 200:
+		return 15
+	case queryLength < 350:
+		return 16
+	default:
+		return 17
+	}
 }
 
 // visitSimilarWords visits each extension of prefix that scores at least minScore against residues.

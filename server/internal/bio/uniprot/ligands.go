@@ -22,14 +22,15 @@ const (
 // The first group of each pattern is the ligand.
 var (
 	receptorActivityPattern = regexp.MustCompile(
-		`^(?:G.protein.coupled |nuclear |extracellularly )?(.+?)(?:-gated .*|(?:-activated)? receptor )activity`)
+		`^(?:G.protein.coupled |\S+-coupled |nuclear |extracellularly )?(.+?)(?:-gated .*|(?:-activated)? receptor )activity`)
 	functionPattern = regexp.MustCompile(
 		`(?:^|\. )[\w -]{0,45}?[Rr]eceptor for (?:the )?(.{2,80}?)(?:[.,;:](?: |$)| (?:that|which|with|in|on|and (?:also|is|plays)) )`)
 	receptorNamePattern    = regexp.MustCompile(`^(.+?) receptor(?: (?:type |subunit )?\S{1,7})?$`)
 	bindingActivityPattern = regexp.MustCompile(`^(.+) binding$`)
 
+	negationPattern = regexp.MustCompile(`(?i)\b(not|no|neither)\b`)
 	// genericLigandPattern matches the classes that stand where these patterns expect a ligand.
-	genericLigandPattern = regexp.MustCompile(`(?i)(^|\s)(receptor|protein|coupled|signaling|transmembrane|nuclear|` +
+	genericLigandPattern = regexp.MustCompile(`(?i)\b(receptor|protein|coupled|signaling|transmembrane|nuclear|` +
 		`virus|cargo|kinase|phosphatase|ligase|ATPase|enzyme|domain|specific|complex|subunit|family)$|` +
 		`^(drug|peptide|hormone|peptide hormone|ligand|substrate|metal ion|(extracellular |neuro)?(ligand|transmitter))$`)
 )
@@ -71,7 +72,7 @@ func (e *Entry) ListLigandEvidence() []LigandEvidence {
 		evidence = append(evidence, LigandEvidence{partner.Gene, EvidenceInteraction, partner.Accession})
 	}
 	return slices.DeleteFunc(slices.Compact(evidence), func(item LigandEvidence) bool {
-		return item.Ligand == "" || genericLigandPattern.MatchString(item.Ligand)
+		return item.Ligand == "" || genericLigandPattern.MatchString(item.Ligand) || negationPattern.MatchString(item.Text)
 	})
 }
 

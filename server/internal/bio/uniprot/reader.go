@@ -55,7 +55,9 @@ func scanFlatFile(text io.Reader) iter.Seq2[*Entry, error] {
 				return
 			}
 		}
-		if err := scanner.Err(); err != nil {
+		if err := scanner.Err(); errors.Is(err, bufio.ErrTooLong) {
+			yield(nil, fmt.Errorf("line %d: %w", lineNumber+1, err))
+		} else if err != nil {
 			yield(nil, err)
 		} else if parser.contentsByCode != nil {
 			yield(nil, fmt.Errorf("line %d: %w", lineNumber, errUnterminatedEntry))

@@ -1,0 +1,95 @@
+package mutation_test
+
+import (
+	"math"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"foldwell/server/internal/bio"
+	"foldwell/server/internal/bio/mutation"
+	"foldwell/server/internal/bio/protein"
+)
+
+func newFamilyProfile(t *testing.T, homologVariants ...string) *mutation.Profile {
+	t.Helper()
+	var rows []string
+	for _, text := range homologVariants {
+		rows = append(rows, parseVariant(t, text).Apply(ubiquitin))
+	}
+	return mutation.NewProfile(ubiquitin, rows)
+}
+
+func TestConsensusResidueRanksFirst(t *testing.T) {
+	profile := newFamilyProfile(t, "E24D/P19S", "E24D/A28S", "E24D/T22N", "E16D")
+
+	best := profile.RankSubstitutions(mutation.GoalActivity, nil)[0]
+
+	assert.Equal(t, "E24D", best.String())
+	assert.Equal(t, 0.75, best.HomologFrequency)
+}
+
+func TestConservedPositionToleratesLessThanVariablePosition(t *testing.T) {
+	profile := newFamilyProfile(t, "K6A", "K6E", "K6S", "K6T")
+
+	assert.Less(t, profile.ScoreVariant(parseVariant(t, "K11G")), profile.ScoreVariant(parseVariant(t, "K6G")))
+}
+
+func TestProfileWithoutHomologsFollowsBLOSUM62(t *testing.T) {
+	profile := newFamilyProfile(t)
+
+	assert.False(t, profile.IsReliable())
+	assert.Less(t, profile.ScoreVariant(parseVariant(t, "I3D")), profile.ScoreVariant(parseVariant(t, "I3V")))
+}
+
+func TestManyNearIdenticalHomologsAreNotReliable(t *testing.T) {
+	assert.False(t, newFamilyProfile(t, slices.Repeat([]string{"K6R"}, 50)...).IsReliable())
+}
+
+func TestStabilityGoalRewardsHydropathy(t *testing.T) {
+	profile, substitution := newFamilyProfile(t), parseVariant(t, "S20A")[0]
+
+	bonus := profile.ScoreSubstitution(substitution, mutation.GoalStability) - profile.ScoreSubstitution(substitution, mutation.GoalActivity)
+
+	assert.InDelta(t, 0.4*(1.8+0.8), bonus, 1e-9)
+}
+
+func TestSolubilityGoalNeverRaisesHydropathy(t *testing.T) {
+	candidates := newFamilyProfile(t).RankSubstitutions(mutation.GoalSolubility, nil)
+
+	require.NotEmpty(t, candidates)
+	for _, candidate := range candidates {
+		assert.LessOrEqual(t, protein.GetHydropathy(candidate.Mutant), protein.GetHydropathy(candidate.WildType))
+	}
+}
+
+func TestRankingSkipsLockedAndUnknownResidues(t *testing.T) {
+	candidates := mutation.NewProfile("AXW", []string{"-CW"}).RankSubstitutions(mutation.GoalActivity, []int{3})
+
+	require.Len(t, candidates, 19)
+	for _, candidate := range candidates {
+		assert.Equal(t, 1, candidate.Position)
+		assert.False(t, math.IsNaN(candidate.Score))
+	}
+}
+
+func TestSuggestionsSkipRepeatedPositionsCysteinesAndUnsupportedChanges(t *testing.T) {
+	var candidates []mutation.Candidate
+	for _, text := range []string{"K6R", "K6Q", "A28C", "Q2L", "I3V"} {
+		candidates = append(candidates, mutation.Candidate{Substitution: parseVariant(t, text)[0]})
+	}
+	candidates[2].HomologFrequency = 0.5
+
+	assert.Equal(t, []mutation.Candidate{candidates[0], candidates[4]}, mutation.SelectSuggestions(candidates, 5))
+}
+
+func TestProjectAlignmentAllowsTagOnQuery(t *testing.T) {
+	homolog := parseVariant(t, "K6R").Apply(ubiquitin)
+
+	rows, err := mutation.ProjectAlignment("HHHHHH"+ubiquitin, []bio.SequenceRecord{{Sequence: ubiquitin}, {Sequence: homolog}})
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"------" + homolog}, rows)
+}

@@ -1,0 +1,136 @@
+package tools_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"foldwell/server/dev/samplecatalog/catalogtest"
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/bio/protein"
+	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/tools"
+	"foldwell/server/internal/tools/toolstest"
+)
+
+const (
+	flavodoxinAccession = "P0A3E0"
+	// The sample catalog has no homolog of ubiquitin.
+	humanUbiquitin = "MQIFVKTLTGKTITLEVEPSDTIENVKAKIQDKEGIPPDQQRLIFAGKQLEDGRTLSDYNIQKESTLHLVLRLRGG"
+)
+
+var bothLanguages = []api.Language{api.LanguageEn, api.LanguageZh}
+
+func newSampleWorkspace(t *testing.T) *toolstest.Workspace {
+	t.Helper()
+	workspace := toolstest.NewWorkspace()
+	workspace.Catalog = catalogtest.OpenSample(t)
+	return workspace
+}
+
+func requireToolData[Data any](t *testing.T, outcome toolstest.Outcome) Data {
+	t.Helper()
+	require.NoError(t, outcome.Err)
+	data, isExpectedType := outcome.Data.(Data)
+	require.True(t, isExpectedType, "data is %#v", outcome.Data)
+	return data
+}
+
+func TestSequenceToolsRefuseUnusableSequences(t *testing.T) {
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
+	gene := workspace.LabelSequence(tools.Sequence{Residues: strings.Repeat("ATGGCC", 20), Type: api.SeqTypeDNA})
+	expectedErrors := map[string]error{
+		gene.Label: tools.ErrProteinRequired,
+		workspace.AddProtein("Masked", strings.Repeat("X", 50)):       tools.ErrSequenceLength,
+		workspace.AddProtein("Overlong", strings.Repeat("L", 40_001)): tools.ErrSequenceLength,
+	}
+	for _, toolName := range []string{"analyze_sequence", "predict_solubility", "find_homologs", "predict_activity", "predict_kcat"} {
+		for reference, expected := range expectedErrors {
+			assert.ErrorIs(t, workspace.RunTool(t, toolName, map[string]any{"sequence": reference}).Err, expected, toolName)
+		}
+	}
+}
+
+func TestAnalysisSaysThatUnknownResiduesMakeItApproximate(t *testing.T) {
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
+
+	outcome := workspace.RunTool(t, "analyze_sequence", map[string]any{"sequence": workspace.AddProtein("Partial", henLysozyme+"XU")})
+
+	assert.Contains(t, blocks.FormatMarkdown(outcome.Blocks), "2 residues are not standard amino acids")
+}
+
+func TestMembraneHelixOverridesSolubleComposition(t *testing.T) {
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
+	label := workspace.AddProtein("Anchored", strings.Repeat("EK", 100)+strings.Repeat("L", 21))
+
+	outcome := workspace.RunTool(t, "predict_solubility", map[string]any{"sequence": label})
+
+	assert.Equal(t, protein.SolubilityLow, requireToolData[tools.SolubilityPrediction](t, outcome).Band)
+}
+
+func TestToolsWithoutEvidenceStateTheCatalogSize(t *testing.T) {
+	t.Parallel()
+	emptyWorkspace := toolstest.NewWorkspace()
+	emptyWorkspace.Catalog = catalogtest.OpenEmpty(t)
+	for expectedPattern, workspace := range map[string]*toolstest.Workspace{`\b0 `: emptyWorkspace, `\b260 `: newSampleWorkspace(t)} {
+		label := workspace.AddProtein("Ubiquitin", humanUbiquitin)
+		for toolName, arguments := range map[string]map[string]any{
+			"get_protein":        {"name": "luciferase"},
+			"search_proteins":    {"keywords": "luciferase"},
+			"match_receptors":    {"ligand": "luciferin"},
+			"find_homologs":      {"sequence": label},
+			"predict_optimum_ph": {"sequence": label},
+			"predict_kcat":       {"sequence": label},
+		} {
+			for _, workspace.Language = range bothLanguages {
+				outcome := workspace.RunTool(t, toolName, arguments)
+
+				assert.Regexp(t, expectedPattern, requireToolData[tools.MissingEvidence](t, outcome).Statement, toolName)
+				assert.Empty(t, outcome.Blocks, toolName)
+			}
+		}
+	}
+}
+
+func TestGeneNameIsNotASequenceReference(t *testing.T) {
+	t.Parallel()
+
+	outcome := newSampleWorkspace(t).RunTool(t, "analyze_sequence", map[string]any{"sequence": "ARF3"})
+
+	assert.ErrorIs(t, outcome.Err, tools.ErrUnknownSequence)
+}
+
+func TestAmbiguousLookupListsOtherMatches(t *testing.T) {
+	t.Parallel()
+
+	outcome := newSampleWorkspace(t).RunTool(t, "get_protein", map[string]any{"name": "ARF3"})
+
+	assert.Len(t, requireToolData[tools.ProteinRecord](t, outcome).OtherMatches, 3)
+	assert.Equal(t, api.ConfidenceMedium, outcome.Confidence)
+}
+
+func TestHomologsOfCatalogEntryExcludeItselfAndRespectMinIdentity(t *testing.T) {
+	t.Parallel()
+
+	outcome := newSampleWorkspace(t).RunTool(t, "find_homologs", map[string]any{"sequence": flavodoxinAccession, "minIdentityPercent": 60})
+
+	for _, homolog := range requireToolData[tools.HomologSearch](t, outcome).Homologs {
+		assert.NotEqual(t, flavodoxinAccession, homolog.Accession)
+		assert.GreaterOrEqual(t, homolog.IdentityPercent, 60)
+	}
+}
+
+func TestLigandsOfReceptorKinaseSeparateItsSignalFromATP(t *testing.T) {
+	t.Parallel()
+
+	outcome := newSampleWorkspace(t).RunTool(t, "match_receptors", map[string]any{"receptor": "EGFR"})
+
+	pairings := requireToolData[tools.ReceptorMatches](t, outcome).Pairings
+	assert.Equal(t, []string{"epidermal growth factor", "ATP"}, []string{pairings[0].Ligand, pairings[1].Ligand})
+	assert.Equal(t, []bool{false, true}, []bool{pairings[0].IsBindingOnly, pairings[1].IsBindingOnly})
+}
