@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmarks", testDir: "e2e/benchmarks", testMatch: "*.ts" },
     {
       name: "screenshots",
       testDir: "e2e/screenshots",

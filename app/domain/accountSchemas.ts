@@ -1,7 +1,8 @@
 import { z } from "zod"
 
-import type { TranslationKey } from "@/i18n"
 import { countCharacters } from "@/utils/countCharacters"
+
+import { createIssue, createTextSchema } from "./textSchema"
 
 export const CODE_LENGTH = 6
 export const MAX_FEEDBACK_LENGTH = 2000
@@ -9,16 +10,6 @@ export const MAX_FEEDBACK_LENGTH = 2000
 const MIN_PASSWORD_LENGTH = 8
 // bcrypt hashes at most 72 bytes.
 const MAX_PASSWORD_BYTES = 72
-
-/** Form fields translate an error message that is a translation key. */
-const createIssue = (error: TranslationKey) => ({ error })
-
-function createTextSchema(maxLength: number, messageKey: TranslationKey) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= maxLength, createIssue(messageKey))
-}
 
 // NFKC converts the full-width letters, digits and @ of a Chinese keyboard.
 export const emailSchema = z

@@ -16,6 +16,7 @@ import { DriveScreen } from "@/screens/drive/DriveScreen"
 import { ExpertsScreen } from "@/screens/experts/ExpertsScreen"
 import { LabScreen } from "@/screens/lab/LabScreen"
 import { MeScreen } from "@/screens/me/MeScreen"
+import { useGetOrderOptionsQuery } from "@/services/api"
 
 import type { TabRoutes } from "./routes"
 import { TabBar } from "./TabBar"
@@ -34,6 +35,8 @@ function createTabOptions(title: string, icon: IconComponent): BottomTabNavigati
 export function TabNavigator() {
   const { t } = useTranslation(undefined, { keyPrefix: "common.tabs" })
   useUploadResumption()
+  // Loaded in advance, so that an order can be drafted offline.
+  useGetOrderOptionsQuery()
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

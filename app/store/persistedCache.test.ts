@@ -5,7 +5,7 @@ import { type CacheEntry, MAX_CACHE_LENGTH, selectPersistedEntries } from "./per
 function createEntry(overrides: Partial<CacheEntry>): CacheEntry {
   return {
     status: QueryStatus.fulfilled,
-    endpointName: "getOrder",
+    endpointName: "getOrderOptions",
     data: "x".repeat(1000),
     fulfilledTimeStamp: 1,
     ...overrides,
@@ -39,7 +39,7 @@ it("keeps the first three pages with their cursors", () => {
 
 it.each([
   ["the older entry", { fulfilledTimeStamp: 0 }],
-  ["a newer message history", { fulfilledTimeStamp: 2, endpointName: "messagePages" }],
+  ["a newer entry with arguments", { fulfilledTimeStamp: 2, originalArgs: { id: "order-1" } }],
   ["a newer entry that exceeds it alone", { fulfilledTimeStamp: 2, data: "x".repeat(2000) }],
 ])("above the limit, drops %s", (_description, overrides) => {
   const entries = { dropped: createEntry(overrides), kept: createEntry({}) }

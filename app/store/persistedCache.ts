@@ -58,11 +58,14 @@ function prepareEntry(source: CacheEntry) {
   return prepared
 }
 
-/** Orders message histories, which are large, after everything else, and the newest first. */
+function hasArguments({ originalArgs }: CacheEntry): boolean {
+  return Object.values(originalArgs ?? {}).some(Boolean)
+}
+
+/** Orders queries without arguments (the tabs' lists, the order options) first, then by recency. */
 function compareEntries(first: CacheEntry, second: CacheEntry): number {
-  const isHistory = ({ endpointName }: CacheEntry) => Number(endpointName === "messagePages")
   return (
-    isHistory(first) - isHistory(second) ||
+    Number(hasArguments(first)) - Number(hasArguments(second)) ||
     (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0)
   )
 }

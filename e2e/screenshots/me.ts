@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
 import { captureScreen, openTab, pickFiles, tapButton } from "../support"
+import { createChat, LYSOZYME_SEQUENCE, waitForAnswers } from "../support/chats"
+import { createOrder } from "../support/orderForm"
 
 type Context = { page: Page; t: TFunction }
 
@@ -18,6 +20,15 @@ captureScreen("me", {
 captureScreen("profile", { open: (context) => openMeRow(context, context.t("me.profile.title")) })
 
 captureScreen("points", {
+  async seed({ researcher }) {
+    const conversations = [
+      await createChat(researcher, "Serotonin receptors", ["Which receptors bind serotonin?"]),
+      await createChat(researcher, "Lysozyme properties", [
+        `Is this soluble? ${LYSOZYME_SEQUENCE}`,
+      ]),
+    ]
+    for (const conversation of conversations) await waitForAnswers(researcher, conversation)
+  },
   open: (context) => openMeRow(context, context.t("me.points.seeUsage")),
   dataPath: /^\/points$/,
 })
@@ -56,6 +67,10 @@ captureScreen("account", {
 })
 
 captureScreen("account-delete", {
+  async seed({ researcher, staff }) {
+    const { id } = await createOrder(researcher)
+    await staff.api.post(`/staff/orders/${id}/timeline`, { status: "accepted" })
+  },
   async open({ page, t }) {
     await openMeRow({ page, t }, t("me.account.title"))
     await tapButton(page, t("me.account.delete"))

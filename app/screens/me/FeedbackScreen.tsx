@@ -20,13 +20,10 @@ import type { ScreenProps } from "@/navigators/routes"
 import { getErrorMessage, useCreateFeedbackMutation } from "@/services/api"
 import { feedbackDraftChanged, selectFeedbackDraft } from "@/store/feedbackDraft"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
+import { appendPrefill } from "@/utils/appendPrefill"
 
 import { ScreenshotField } from "./ScreenshotField"
 import { useScreenshot } from "./useScreenshot"
-
-function appendPrefill(draft: string, prefill = ""): string {
-  return draft.includes(prefill.trim()) ? draft : `${draft}\n\n${prefill}`.trimStart()
-}
 
 export function FeedbackScreen({ navigation, route }: ScreenProps<"Feedback">) {
   const { t } = useTranslation()
