@@ -9,6 +9,7 @@ import (
 	"strings"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/bio"
 	"foldwell/server/internal/bio/paste"
 	"foldwell/server/internal/llm"
 	"foldwell/server/internal/prompt"
@@ -30,6 +31,7 @@ type Question struct {
 	// Results are those of this turn's tool calls so far.
 	Results          []prompt.ToolResult
 	unavailableTools map[string]string
+	pastedRecords    []bio.SequenceRecord
 }
 
 // Localize returns text in the language of the question, formatted with values as by fmt.Sprintf.
@@ -68,7 +70,7 @@ func (q Question) FindSequenceReference() (string, bool) {
 // findNamedSequence returns the first sequence pasted in the question or, without one, the sequence
 // with the longest name that occurs in it.
 func (q Question) findNamedSequence() (prompt.Sequence, bool) {
-	records, _ := paste.ExtractSequences(q.RawText)
+	records := q.pastedRecords
 	var best prompt.Sequence
 	for _, sequence := range slices.Backward(q.Sequences) {
 		if len(records) > 0 {
@@ -114,7 +116,7 @@ func parseQuestion(request llm.Request) (Question, error) {
 		case llm.RoleSystem, llm.RoleAssistant:
 		}
 	}
-	_, question.Text = paste.ExtractSequences(question.RawText)
+	question.pastedRecords, question.Text = paste.ExtractSequences(question.RawText)
 	return question, nil
 }
 

@@ -33,10 +33,13 @@ var (
 func (m *Model) buildReply(question Question, offeredTools []llm.ToolDefinition) (llm.Message, error) {
 	reply := llm.Message{Role: llm.RoleAssistant}
 	intents := selectIntents(m.intents, question)
+	// A sequence without a known keyword is a request for its analysis.
+	if len(intents) == 0 && (len(question.Results) > 0 || len(question.pastedRecords) > 0) {
+		intents = []Intent{buildDefaultIntent(question)}
+	}
 	if len(intents) == 0 {
-		var err error
-		reply.Content, err = m.writeDefaultAnswer(question)
-		return reply, err
+		reply.Content = m.writeHelp(question)
+		return reply, nil
 	}
 	var sections []string
 	for _, intent := range intents {
@@ -100,18 +103,22 @@ func writeResult(intent Intent, question Question, result prompt.ToolResult) (st
 	return intent.WriteAnswer(question, result.Output)
 }
 
-// writeDefaultAnswer describes the automatic analysis if there was one, and otherwise the intents.
-func (m *Model) writeDefaultAnswer(question Question) (string, error) {
-	for _, intent := range slices.Backward(m.intents) {
-		if len(question.Results) > 0 && question.Results[0].Tool == intent.Tool {
-			return writeResult(intent, question, question.Results[0])
-		}
+// buildDefaultIntent returns the analysis intent, bound to the automatic analysis if there was one.
+func buildDefaultIntent(question Question) Intent {
+	intent := newAnalysisIntent()
+	intent.ReusesEarlierResult = true
+	if len(question.Results) > 0 {
+		intent.BuildArguments = func(Question) (any, bool) { return question.Results[0].Arguments, true }
 	}
+	return intent
+}
+
+func (m *Model) writeHelp(question Question) string {
 	lines := []string{question.Localize(helpText)}
 	for _, intent := range slices.Backward(m.intents) {
 		if capability := question.Localize(intent.Capability); capability != "" {
 			lines = append(lines, "- "+capability)
 		}
 	}
-	return strings.Join(lines, "\n"), nil
+	return strings.Join(lines, "\n")
 }

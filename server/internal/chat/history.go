@@ -36,15 +36,31 @@ func (r *turnRunner) labelSequences(ctx context.Context) ([]tools.Sequence, erro
 	for _, turn := range turns {
 		r.workspace.RestoreSequences(turn.Output.LabeledSequences)
 	}
-	sequences := tools.ExtractPastedSequences(r.turn.Question)
-	for _, fileID := range r.turn.AttachmentFileIDs {
-		fileSequences, err := r.readAttachedSequences(ctx, fileID)
-		if err != nil {
-			return nil, err
-		}
-		sequences = append(sequences, fileSequences...)
+	sequences, notices, err := r.readQuestionSequences(ctx, r.turn)
+	if err != nil {
+		return nil, err
+	}
+	for _, notice := range notices {
+		r.writer.addNotice(notice)
+	}
+	if len(sequences) == 0 {
+		return nil, r.labelSequencesOfFailedTurn(ctx)
 	}
 	return r.workspace.LabelUserSequences(sequences), nil
+}
+
+// labelSequencesOfFailedTurn makes a follow-up to a failed question refer to that question's protein
+// and not to an older one.
+func (r *turnRunner) labelSequencesOfFailedTurn(ctx context.Context) error {
+	var previous turnRow
+	err := r.service.DB.WithContext(ctx).Select("status", "question", "attachment_file_ids").
+		Where("conversation_id = ? AND status IN ('done', 'failed')", r.turn.ConversationID).Order("ordinal DESC").Limit(1).Find(&previous).Error
+	if err != nil || previous.Status != api.MessageStatusFailed {
+		return err
+	}
+	sequences, _, err := r.readQuestionSequences(ctx, previous)
+	r.workspace.LabelUserSequences(sequences)
+	return err
 }
 
 // buildMessages returns the system prompt, the history and the question. It works from the question

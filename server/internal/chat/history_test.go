@@ -150,3 +150,15 @@ func TestAnotherUsersFileReachesNeitherAMessageNorATool(t *testing.T) {
 	assert.Equal(t, "That file is not in your drive. Attach it again.", card.OutputSummary)
 	assert.Empty(t, card.InputRows)
 }
+
+func TestFollowUpToAFailedQuestionUsesItsSequence(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.getAnswer(t, lysozyme)
+	f.getAnswer(t, failingQuestion+" "+ubiquitin)
+
+	answer := f.getAnswer(t, "Is it soluble?")
+
+	require.Len(t, answer.ToolCalls, 1)
+	assert.Contains(t, answer.ToolCalls[0].InputRows[0].Value, "76 aa")
+}

@@ -59,8 +59,9 @@ func (s *segmenter) endLine() {
 // emitVisibleText withholds trailing whitespace, bare markers and the next-steps block.
 func (s *segmenter) emitVisibleText() {
 	visible := strings.TrimRightFunc(s.segment.String(), unicode.IsSpace)
-	isNextSteps := strings.HasPrefix(visible, prompt.NextStepsFence) || strings.HasPrefix(prompt.NextStepsFence, visible)
-	if isNextSteps || len(visible) == s.visibleLength || strings.TrimLeft(visible, "#-*_ \t\r\n") == "" {
+	prefixLength := min(len(visible), len(prompt.NextStepsFence))
+	mayBeNextSteps := visible[:prefixLength] == prompt.NextStepsFence[:prefixLength]
+	if mayBeNextSteps || len(visible) == s.visibleLength || strings.TrimLeft(visible, "#-*_ \t\r\n") == "" {
 		return
 	}
 	s.onText(visible[s.visibleLength:])

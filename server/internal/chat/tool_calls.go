@@ -62,7 +62,8 @@ func (r *turnRunner) answerToolCall(ctx context.Context, request llm.ToolCall, a
 	if len(r.toolResults) == maxToolCallCount {
 		return r.withdrawTools(request, "chat.notices.tool_limit", maxToolCallCount), nil
 	}
-	err := r.service.reserveToolPoints(ctx, r.turn)
+	// A stop during the commit could otherwise leave a reservation for a call that has no card.
+	err := r.service.reserveToolPoints(context.WithoutCancel(ctx), r.turn)
 	if errors.Is(err, points.ErrInsufficientPoints) {
 		return r.withdrawTools(request, "chat.notices.tool_points_spent", points.ToolCost), nil
 	}

@@ -15,7 +15,7 @@ import (
 const (
 	maxRetryCount     = 2
 	minRetryDelay     = 250 * time.Millisecond
-	maxErrorBodyBytes = 500
+	maxErrorBodyBytes = 64 << 10
 )
 
 // Client is a Model backed by an OpenAI-compatible chat-completions endpoint.
@@ -65,8 +65,10 @@ func (c *Client) StreamCompletion(ctx context.Context, request Request, onOutput
 	}
 	defer response.Body.Close()
 	if response.StatusCode != http.StatusOK {
-		errorBody, _ := io.ReadAll(io.LimitReader(response.Body, maxErrorBodyBytes))
-		return Message{}, fmt.Errorf("completion request returned status %d: %s", response.StatusCode, errorBody)
+		var chunk streamChunk
+		// A body that is not JSON leaves the status code as the only detail.
+		_ = json.NewDecoder(io.LimitReader(response.Body, maxErrorBodyBytes)).Decode(&chunk)
+		return Message{}, fmt.Errorf("completion request returned status %d: %s", response.StatusCode, chunk.describeError())
 	}
 	return readStream(response.Body, onOutput)
 }

@@ -16,11 +16,20 @@ const maxLineBytes = 16 << 20
 var ErrIncompleteStream = errors.New("completion stream ended without finish_reason or [DONE]")
 
 type streamChunk struct {
-	Error   *json.RawMessage `json:"error"`
+	Error   any `json:"error"`
 	Choices []struct {
 		Delta        streamDelta `json:"delta"`
 		FinishReason string      `json:"finish_reason"`
 	} `json:"choices"`
+}
+
+// describeError omits the error's message, which may quote the user's text and so must not be logged.
+func (c streamChunk) describeError() string {
+	fields, isObject := c.Error.(map[string]any)
+	if !isObject {
+		return "no error code"
+	}
+	return fmt.Sprintf("type %v, code %v, param %v", fields["type"], fields["code"], fields["param"])
 }
 
 type streamDelta struct {
@@ -69,7 +78,7 @@ func (b *messageBuilder) addChunk(data string) error {
 		return fmt.Errorf("decode completion chunk: %w", err)
 	}
 	if chunk.Error != nil {
-		return fmt.Errorf("completion stream returned an error: %.*s", maxErrorBodyBytes, *chunk.Error)
+		return fmt.Errorf("completion stream returned an error: %s", chunk.describeError())
 	}
 	for _, choice := range chunk.Choices {
 		b.addDelta(choice.Delta)

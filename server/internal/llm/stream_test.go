@@ -128,8 +128,8 @@ func TestToolCallsWithoutIDsReceiveDistinctOnes(t *testing.T) {
 
 func TestFailingStreams(t *testing.T) {
 	for name, testCase := range map[string]struct{ body, expected string }{
-		"error object after a 200": {formatContent("Hi") + `data: {"error":{"message":"overloaded"}}` + "\n\n" + doneLine, "overloaded"},
-		"error string":             {`data: {"error":"out of memory"}` + "\n\n" + doneLine, "out of memory"},
+		"error object after a 200": {formatContent("Hi") + `data: {"error":{"type":"overloaded"}}` + "\n\n" + doneLine, "overloaded"},
+		"error string":             {`data: {"error":"out of memory"}` + "\n\n" + doneLine, "returned an error"},
 		"no finish reason or DONE": {formatContent("Hi"), llm.ErrIncompleteStream.Error()},
 		"not an event stream":      {"<html>Welcome</html>", llm.ErrIncompleteStream.Error()},
 		"malformed chunk":          {"data: {\"choices\n\n" + doneLine, "decode completion chunk"},

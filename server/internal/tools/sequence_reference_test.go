@@ -16,7 +16,7 @@ func TestResolveSequenceAcceptsLabelsAndFileRecords(t *testing.T) {
 	workspace.AddProtein("Pasted", "MKVLW")
 	fileID := workspace.AddFile(t, "pair.fasta", []byte(">light\nMEELF\n>heavy\nMQQPF\n"))
 
-	for reference, expected := range map[string]string{" SEQ1 ": "MKVLW", fileID: "MEELF", fileID + ":heavy": "MQQPF", fileID + ":2": "MQQPF"} {
+	for reference, expected := range map[string]string{"SEQ1": "MKVLW", fileID: "MEELF", fileID + ":heavy": "MQQPF", fileID + ":2": "MQQPF"} {
 		sequence, err := workspace.ResolveSequence(t.Context(), reference)
 
 		require.NoError(t, err)

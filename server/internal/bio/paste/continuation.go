@@ -12,7 +12,11 @@ const (
 	maxAcronymLength = 4
 )
 
-var blankLinePattern = regexp.MustCompile(`\n[ \t\r]*\n`)
+var (
+	blankLinePattern = regexp.MustCompile(`\n[ \t\r]*\n`)
+	// invisiblePattern matches the zero-width characters with which web pages wrap long words.
+	invisiblePattern = regexp.MustCompile(`^\p{Cf}+$`)
+)
 
 // sequenceRun is the groups or lines of one sequence that have been read so far.
 type sequenceRun struct {
@@ -39,6 +43,8 @@ func readResidues(text string, first word, hasHeader bool) (string, int) {
 func (r sequenceRun) isContinuedBy(next word) bool {
 	separator := r.text[r.last.end:next.start]
 	switch {
+	case invisiblePattern.MatchString(separator):
+		return !next.isHeader()
 	case next.isHeader(), len(r.last.text) < groupLength, !separatorPattern.MatchString(separator):
 		return false
 	case next.isUpperCase() != r.first.isUpperCase(), next.isCapitalized():

@@ -22,6 +22,8 @@ var (
 	wordPattern = regexp.MustCompile(`>|[A-Za-z]+(?:-+[A-Za-z]+)*`)
 	// separatorPattern matches what may stand between two parts of one sequence.
 	separatorPattern = regexp.MustCompile(`^[\s\p{Z}\p{Cf}\d-]*$`)
+	// trailingResiduesPattern matches a line that ends in the start of a sequence, so is no header.
+	trailingResiduesPattern = regexp.MustCompile(`([A-Z]{20}|[a-z]{30}|[A-Z]{10} [A-Z]{10})\s*$`)
 	// These match the position numbers, gaps and stop symbol around a sequence.
 	leadingNumberPattern  = regexp.MustCompile(`(?:(?:^|\n)[ \t]*\d+[ \t]+)?-*$`)
 	trailingNumberPattern = regexp.MustCompile(`^-*\*?(?:[ \t]+\d+[ \t\r]*(?:\n|$))?`)
@@ -79,6 +81,7 @@ func readRecord(text string, first word) (bio.SequenceRecord, int, bool) {
 
 func readHeaderedRecord(text string, header word) (bio.SequenceRecord, int, bool) {
 	first, isFound := findWord(text, header.end)
+	isFound = isFound && !trailingResiduesPattern.MatchString(header.text)
 	if isFound && !first.isHeader() && separatorPattern.MatchString(text[header.end:first.start]) {
 		residues, end := readResidues(text, first, true)
 		startsLine := header.start == 0 || text[header.start-1] == '\n'
