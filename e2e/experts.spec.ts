@@ -30,6 +30,8 @@ test("a meeting goes from requested to scheduled to closed", async ({
   researcher,
   staff,
 }) => {
+  // Without a name, the queue shows the e-mail address, which is unique to this test.
+  await researcher.api.patch("/account", { displayName: "" })
   await openApp(page, researcher)
   await fillMeetingRequest(page, 48)
   await tapButton(page, "Request meeting")

@@ -1,9 +1,9 @@
 import { type ReactNode, useRef } from "react"
-import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native"
+import { FlatList, type ListRenderItemInfo, StyleSheet, View } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 import { isSameDay } from "date-fns/isSameDay"
 
-import { Column, Text } from "@/components"
+import { Column, Row, Text } from "@/components"
 import { ConsultMessageRow } from "@/components/consult"
 import { AttachmentChip } from "@/components/files"
 import { usePullToRefresh } from "@/hooks/usePullToRefresh"
@@ -44,38 +44,42 @@ export function ConsultMessageList({ consultation, summary, refetch }: ConsultMe
           </Text>
         )}
         <ConsultMessageRow message={message} isOwn={message.authorRole === ownRole}>
-          {isQuestion &&
-            attachments.map((attachment) => (
-              <AttachmentChip
-                key={attachment.id}
-                attachment={attachment}
-                onPress={() => navigation.navigate("FileDetail", { fileId: attachment.id })}
-              />
-            ))}
+          {isQuestion && attachments.length > 0 && (
+            <Row isWrapping>
+              {attachments.map((attachment) => (
+                <AttachmentChip
+                  key={attachment.id}
+                  attachment={attachment}
+                  onPress={() => navigation.navigate("FileDetail", { fileId: attachment.id })}
+                />
+              ))}
+            </Row>
+          )}
         </ConsultMessageRow>
       </Column>
     )
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      data={messages}
-      renderItem={renderMessage}
-      initialNumToRender={messages.length}
-      ListHeaderComponent={<Column gap="md">{summary}</Column>}
-      onContentSizeChange={scrollToNewMessage}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.viewport}>
+      <FlatList
+        ref={listRef}
+        data={messages}
+        renderItem={renderMessage}
+        initialNumToRender={messages.length}
+        ListHeaderComponent={<Column gap="md">{summary}</Column>}
+        onContentSizeChange={scrollToNewMessage}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
+  viewport: { flex: 1, marginHorizontal: -spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 })

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { LinkButton, Screen, StackHeader } from "@/components"
 import { useAutoRefresh } from "@/hooks/useAutoRefresh"
 import { useIsOnline } from "@/hooks/useIsOnline"
+import type { Consultation } from "@/services/api"
 import { consultApi } from "@/services/api/consultApi"
 import { formatShortDate } from "@/utils/formatDate"
 
@@ -13,8 +14,6 @@ import { QueryView } from "../QueryView"
 import { CloseConsultationSheet } from "./CloseConsultationSheet"
 import { ConsultMessageList } from "./ConsultMessageList"
 import { ReplyBar } from "./ReplyBar"
-
-import type { Consultation } from "@/services/api"
 
 interface ConsultThreadProps {
   consultationId: string
