@@ -10,10 +10,21 @@ import (
 	"foldwell/server/internal/bio/structure"
 )
 
-// PrepareTemplate returns chain as ProMod3 needs it: standard amino acids with a complete backbone,
-// numbered from 1. A modified residue becomes its parent without a side chain.
-func PrepareTemplate(chain structure.Chain) structure.Chain {
-	template := structure.Chain{ID: "A"}
+// modelChainID is the chain ID of the template that ProMod3 reads, and of the model.
+const modelChainID = "A"
+
+// PrepareTemplates returns chains as ProMod3 needs them: standard amino acids with a complete
+// backbone, numbered from 1. A modified residue becomes its parent without a side chain.
+func PrepareTemplates(chains []structure.Chain) []structure.Chain {
+	templates := make([]structure.Chain, len(chains))
+	for index, chain := range chains {
+		templates[index] = prepareTemplate(chain)
+	}
+	return templates
+}
+
+func prepareTemplate(chain structure.Chain) structure.Chain {
+	template := structure.Chain{ID: chain.ID}
 	for _, residue := range chain.AminoAcids() {
 		name, backbone := structure.GetResidueName(residue.Code()), residue.BackboneAtoms()
 		if name == structure.UnknownResidueName || len(backbone) != structure.BackboneAtomCount {
@@ -29,9 +40,9 @@ func PrepareTemplate(chain structure.Chain) structure.Chain {
 }
 
 // BuildHomologyModel models the aligned range of the query on template, the alignment's subject
-// and a result of PrepareTemplate. The model has the residue numbers of the query.
+// and a result of PrepareTemplates. The model has the residue numbers of the query.
 func BuildHomologyModel(ctx context.Context, alignment align.Alignment, template structure.Chain) (structure.Chain, error) {
-	template.Residues = template.Residues[alignment.SubjectStart:alignment.SubjectEnd]
+	template = structure.Chain{ID: modelChainID, Residues: template.Residues[alignment.SubjectStart:alignment.SubjectEnd]}
 	templatePDB, err := structure.FormatPDB(&structure.Structure{Chains: []structure.Chain{template}})
 	if err != nil {
 		return structure.Chain{}, err
@@ -53,7 +64,7 @@ func BuildHomologyModel(ctx context.Context, alignment align.Alignment, template
 	if err != nil {
 		return structure.Chain{}, fmt.Errorf("read model.pdb: %w", err)
 	}
-	model := structure.Chain{ID: template.ID, Residues: structure.ListResidues(parsed.Chains)}
+	model := structure.Chain{ID: modelChainID, Residues: structure.ListResidues(parsed.Chains)}
 	for index := range model.Residues {
 		model.Residues[index].Number += alignment.QueryStart
 	}

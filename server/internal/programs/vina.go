@@ -1,28 +1,30 @@
 package programs
 
 import (
-	"bytes"
+	"cmp"
 	"context"
 	"fmt"
 	"math"
 	"slices"
 	"strconv"
+	"strings"
 
 	"gonum.org/v1/gonum/spatial/r3"
 
 	"foldwell/server/internal/bio/structure"
 )
 
-// LigandResidueName names a docked ligand in its pose.
-const LigandResidueName = "LIG"
+// ligandResidueName names a docked ligand in its pose.
+const ligandResidueName = "LIG"
 
 const (
 	// vinaCutoff is the range of Vina's scoring function, in Å.
 	vinaCutoff = 8
 	// atomEvaluationBudget caps each Monte Carlo run. Without a cap, a drug-sized ligand takes minutes.
-	atomEvaluationBudget = 900_000
-	minEvaluationCount   = 25_000
+	atomEvaluationBudget = 2_000_000
 	maxEvaluationCount   = 100_000
+	// atomTypeColumn is the 0-based column of the AutoDock atom type in a PDBQT record.
+	atomTypeColumn = 77
 )
 
 const vinaConfigFormat = `receptor = receptor.pdbqt
@@ -59,7 +61,7 @@ func DockLigand(ctx context.Context, receptor []structure.Chain, ligand Ligand, 
 	if err != nil {
 		return nil, err
 	}
-	evaluationCount := min(maxEvaluationCount, max(minEvaluationCount, atomEvaluationBudget/ligand.HeavyAtomCount))
+	evaluationCount := min(maxEvaluationCount, atomEvaluationBudget/ligand.HeavyAtomCount)
 	inputFiles := map[string][]byte{
 		"receptor.pdb": receptorPDB,
 		"ligand.smi":   []byte(ligand.SMILES + "\n"),
@@ -79,7 +81,7 @@ func DockLigand(ctx context.Context, receptor []structure.Chain, ligand Ligand, 
 		if err != nil {
 			return nil, err
 		}
-		return parsePoses(poses)
+		return parsePoses(string(poses))
 	})
 }
 
@@ -102,25 +104,38 @@ func cropReceptor(chains []structure.Chain, center r3.Vec, halfEdge float64) *st
 	return &cropped
 }
 
-func parsePoses(pdbqt []byte) ([]LigandPose, error) {
+func parsePoses(pdbqt string) ([]LigandPose, error) {
 	var poses []LigandPose
-	for _, model := range bytes.Split(pdbqt, []byte("REMARK VINA RESULT:"))[1:] {
-		pose := LigandPose{Ligand: structure.Residue{Name: LigandResidueName, Number: 1}}
-		if _, err := fmt.Sscan(string(model), &pose.Score); err != nil {
-			return nil, fmt.Errorf("parse score of pose %d: %w", len(poses)+1, err)
-		}
-		parsed, err := structure.Read(bytes.NewReader(model), MaxLigandAtomCount)
+	for _, model := range strings.Split(pdbqt, "REMARK VINA RESULT:")[1:] {
+		pose, err := parsePose(model)
 		if err != nil {
-			return nil, fmt.Errorf("parse atoms of pose %d: %w", len(poses)+1, err)
-		}
-		for _, residue := range parsed.Ligands {
-			for _, atom := range residue.Atoms {
-				// Open Babel names each atom after its element, and PDB readers need unique names.
-				name := atom.Name + strconv.Itoa(len(pose.Ligand.Atoms)+1)
-				pose.Ligand.Atoms = append(pose.Ligand.Atoms, structure.Atom{Name: name, Element: atom.Name, Position: atom.Position})
-			}
+			return nil, fmt.Errorf("parse pose %d: %w", len(poses)+1, err)
 		}
 		poses = append(poses, pose)
 	}
 	return poses, nil
+}
+
+// parsePose names the atoms itself, because Open Babel's names are not unique.
+func parsePose(model string) (LigandPose, error) {
+	pose := LigandPose{Ligand: structure.Residue{Name: ligandResidueName, Number: 1}}
+	if _, err := fmt.Sscan(model, &pose.Score); err != nil {
+		return pose, err
+	}
+	for line := range strings.Lines(model) {
+		if !strings.HasPrefix(line, "ATOM") && !strings.HasPrefix(line, "HETATM") || len(line) <= atomTypeColumn {
+			continue
+		}
+		// A is aromatic carbon. As a suffix, A marks a hydrogen-bond acceptor and D a donor.
+		element := cmp.Or(strings.ToUpper(strings.TrimRight(strings.TrimSpace(line[atomTypeColumn:]), "AD")), "C")
+		atom := structure.Atom{Name: element + strconv.Itoa(len(pose.Ligand.Atoms)+1), Element: element}
+		coordinates := line[30:38] + " " + line[38:46] + " " + line[46:54]
+		if _, err := fmt.Sscan(coordinates, &atom.Position.X, &atom.Position.Y, &atom.Position.Z); err != nil {
+			return pose, err
+		}
+		if element != "H" {
+			pose.Ligand.Atoms = append(pose.Ligand.Atoms, atom)
+		}
+	}
+	return pose, nil
 }

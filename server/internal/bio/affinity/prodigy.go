@@ -43,6 +43,27 @@ const (
 	polar
 )
 
+// FindLargestInterface returns the two chains with the most contacts, or false if none touch.
+func FindLargestInterface(chains []structure.Chain) ([2]structure.Chain, bool) {
+	var chainIndexes []int
+	for index, chain := range chains {
+		chainIndexes = append(chainIndexes, slices.Repeat([]int{index}, len(chain.Residues))...)
+	}
+	residues := structure.ListResidues(chains)
+	counts := map[[2]int]int{}
+	var best [2]int
+	for _, contact := range structure.FindContacts(residues, residues, ContactDistance) {
+		pair := [2]int{chainIndexes[contact.FirstIndex], chainIndexes[contact.SecondIndex]}
+		if pair[0] >= pair[1] {
+			continue
+		}
+		if counts[pair]++; counts[pair] > counts[best] {
+			best = pair
+		}
+	}
+	return [2]structure.Chain{chains[best[0]], chains[best[1]]}, len(counts) > 0
+}
+
 // AnalyzeInterface returns the interface of two partners, or false if they do not touch.
 func AnalyzeInterface(first, second []structure.Residue) (Interface, bool) {
 	contacts := structure.FindContacts(first, second, ContactDistance)

@@ -61,6 +61,17 @@ type Backbone struct {
 	Chains []structure.Chain
 }
 
+// ListCorePositions returns the 1-based numbers of the residues at heptad positions a and d.
+func (b Backbone) ListCorePositions() []int {
+	var positions []int
+	for index, residue := range b.Chains[0].Residues {
+		if register := "gabcdef"[index%heptadLength]; register == 'a' || register == 'd' {
+			positions = append(positions, residue.Number)
+		}
+	}
+	return positions
+}
+
 // GenerateBackbone returns helixCount helices of residueCount residues each.
 func GenerateBackbone(helixCount, residueCount int) (Backbone, error) {
 	parameters, ok := parametersByHelixCount[helixCount]

@@ -8,11 +8,8 @@ import (
 	"foldwell/server/internal/bio/structure"
 )
 
-const (
-	contactDistance = 4.5
-	// Residues up to four apart touch in a helix.
-	minSequenceDistance = 5
-)
+// Residues up to four apart touch in a helix.
+const minSequenceDistance = 5
 
 // Constraints are what a structure adds to a design, in 1-based positions of the designed sequence.
 // The zero value stands for no structure.
@@ -27,7 +24,7 @@ type Constraints struct {
 func DeriveConstraints(s *structure.Structure, chain structure.Chain, positions map[int]int) Constraints {
 	aminoAcids := chain.AminoAcids()
 	constraints := Constraints{contacts: map[[2]int]bool{}}
-	for _, contact := range structure.FindContacts(aminoAcids, aminoAcids, contactDistance) {
+	for _, contact := range structure.FindContacts(aminoAcids, aminoAcids, structure.ContactDistance) {
 		constraints.contacts[[2]int{positions[contact.FirstIndex+1], positions[contact.SecondIndex+1]}] = true
 	}
 
@@ -37,7 +34,7 @@ func DeriveConstraints(s *structure.Structure, chain structure.Chain, positions 
 		lockedIndexes = append(lockedIndexes, bond.FirstIndex, bond.SecondIndex)
 	}
 	ligands := slices.DeleteFunc(slices.Concat(s.Ligands, s.Nucleotides), structure.Residue.IsAdditive)
-	for _, contact := range structure.FindContacts(aminoAcids, ligands, contactDistance) {
+	for _, contact := range structure.FindContacts(aminoAcids, ligands, structure.ContactDistance) {
 		lockedIndexes = append(lockedIndexes, contact.FirstIndex)
 	}
 	slices.Sort(lockedIndexes)

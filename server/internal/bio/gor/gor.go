@@ -50,9 +50,8 @@ func mustParseParameters() *modelParameters {
 // Prediction has one entry for each residue.
 type Prediction struct {
 	// States holds Helix, Strand or Coil.
-	States              string
-	HelixProbabilities  []float64
-	StrandProbabilities []float64
+	States             string
+	HelixProbabilities []float64
 }
 
 // Segment is a run of one state. First and Last are 1-based and inclusive.
@@ -78,7 +77,6 @@ func PredictStates(sequence string) Prediction {
 		logTotal := floats.LogSumExp(scores[:])
 		states[index] = model.States[floats.MaxIdx(scores[:])]
 		prediction.HelixProbabilities = append(prediction.HelixProbabilities, math.Exp(scores[0]-logTotal))
-		prediction.StrandProbabilities = append(prediction.StrandProbabilities, math.Exp(scores[1]-logTotal))
 	}
 	prediction.States = string(states)
 	return prediction

@@ -17,7 +17,7 @@ import (
 	"foldwell/server/internal/bio/structure"
 )
 
-// MaxSpan is the largest sum of the receptor's extent and the ligand's diameter, in Å.
+// MaxSpan is the largest sum of the larger protein's extent and the smaller one's diameter, in Å.
 const MaxSpan = maxSpacing*gridSize - cutoffDistance
 
 const (
@@ -49,14 +49,15 @@ type Partner struct {
 type Pose struct {
 	Motion
 	Score float64
-	// ClusterSize is the number of refined poses within 5 Å RMSD of this one, itself included.
-	ClusterSize int
 }
 
 // MeasureSpan returns the length that the grid must cover, to compare with MaxSpan.
-func MeasureSpan(receptorAtoms, ligandAtoms []r3.Vec) float64 {
-	extent := structure.ComputeBounds(receptorAtoms).Size()
-	return max(extent.X, extent.Y, extent.Z) + 2*measureRadius(ligandAtoms)
+func MeasureSpan(receptor, ligand Partner) float64 {
+	if len(ligand.Atoms) > len(receptor.Atoms) {
+		receptor, ligand = ligand, receptor
+	}
+	extent := structure.ComputeBounds(receptor.Atoms).Size()
+	return max(extent.X, extent.Y, extent.Z) + 2*measureRadius(ligand.Atoms)
 }
 
 func measureRadius(atoms []r3.Vec) float64 {
@@ -71,7 +72,19 @@ func measureRadius(atoms []r3.Vec) float64 {
 // DockProteins returns up to 10 distinct poses of ligand on receptor, best first.
 // The result does not depend on workerCount.
 func DockProteins(ctx context.Context, receptor, ligand Partner, workerCount int) ([]Pose, error) {
-	span := MeasureSpan(receptor.Atoms, ligand.Atoms)
+	if len(ligand.Atoms) <= len(receptor.Atoms) {
+		return searchPoses(ctx, receptor, ligand, workerCount)
+	}
+	// A step in rotation displaces the atoms of the smaller protein less, so the search moves that one.
+	poses, err := searchPoses(ctx, ligand, receptor, workerCount)
+	for index := range poses {
+		poses[index].Motion = poses[index].computeInverse()
+	}
+	return poses, err
+}
+
+func searchPoses(ctx context.Context, receptor, ligand Partner, workerCount int) ([]Pose, error) {
+	span := MeasureSpan(receptor, ligand)
 	if span > MaxSpan {
 		return nil, fmt.Errorf("span %.0f Å exceeds %.0f Å: %w", span, MaxSpan, ErrTooLarge)
 	}
@@ -97,7 +110,7 @@ func DockProteins(ctx context.Context, receptor, ligand Partner, workerCount int
 		return nil, fmt.Errorf("dock proteins: %w", err)
 	}
 
-	poses = clusterPoses(rankPoses(poses), s.ligand.Atoms)
+	poses = s.selectPoses(rankPoses(poses))
 	for index := range poses {
 		poses[index].translation = r3.Add(receptorCenter, poses[index].Apply(r3.Scale(-1, ligandCenter)))
 	}
@@ -127,23 +140,4 @@ func rankPoses(poses []Pose) []Pose {
 	poses = slices.DeleteFunc(poses, func(pose Pose) bool { return pose.Score < 1 })
 	slices.SortStableFunc(poses, func(a, b Pose) int { return cmp.Compare(b.Score, a.Score) })
 	return poses
-}
-
-// clusterPoses keeps the first of each group of similar poses.
-func clusterPoses(rankedPoses []Pose, ligandAtoms []r3.Vec) []Pose {
-	var representatives []Pose
-	var representativeAtoms [][]r3.Vec
-	for _, pose := range rankedPoses {
-		atoms := pose.ApplyAll(ligandAtoms)
-		clusterIndex := slices.IndexFunc(representativeAtoms, func(other []r3.Vec) bool {
-			return structure.ComputeRMSD(atoms, other) < clusterRMSD
-		})
-		if clusterIndex >= 0 {
-			representatives[clusterIndex].ClusterSize++
-		} else if len(representatives) < maxPoseCount {
-			pose.ClusterSize = 1
-			representatives, representativeAtoms = append(representatives, pose), append(representativeAtoms, atoms)
-		}
-	}
-	return representatives
 }

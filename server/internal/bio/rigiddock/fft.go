@@ -1,10 +1,14 @@
 package rigiddock
 
-import "math"
+import (
+	"math"
+	"slices"
+)
 
 const (
-	gridSize       = 64
-	gridPointCount = gridSize * gridSize * gridSize
+	gridSize        = 64
+	planePointCount = gridSize * gridSize
+	gridPointCount  = gridSize * planePointCount
 )
 
 // sample is a complex number. Go multiplies complex64 values in double precision, which is slower.
@@ -17,11 +21,9 @@ func (a sample) multiply(b sample) sample {
 }
 
 // complexGrid is a periodic 64³ grid with a radix-4 fast Fourier transform. A convolution needs no
-// order in its spectrum, so the forward transform leaves it digit-reversed and the inverse reads
-// it that way. With whole rows as operands, this is several times faster than a general 1D FFT.
+// order in its spectrum, so the forward transform leaves it digit-reversed and transposed, and the
+// inverse reads it that way. Whole rows are the operands, which a general 1D FFT cannot offer.
 type complexGrid [gridPointCount]sample
-
-var axisStrides = []int{gridSize * gridSize, gridSize, 1}
 
 var forwardTwiddles, inverseTwiddles = computeTwiddles(-1), computeTwiddles(1)
 
@@ -34,65 +36,92 @@ func computeTwiddles(sign float64) *[gridSize]sample {
 	return &twiddles
 }
 
-// transformForward decimates in frequency.
 func (g *complexGrid) transformForward() {
-	for _, stride := range axisStrides {
-		for quarter := gridSize / 4; quarter >= 1; quarter /= 4 {
-			g.applyStage(stride, quarter, forwardTwiddles, applyForwardButterflies)
+	for plane := range slices.Chunk(g[:], planePointCount) {
+		// Most planes of a ligand's grid are empty.
+		if slices.ContainsFunc(plane, func(value sample) bool { return value != sample{} }) {
+			transformRowsForward(plane)
+			transposePlane(plane)
+			transformRowsForward(plane)
 		}
 	}
+	transformRowsForward(g[:])
 }
 
-// transformInverse decimates in time, and multiplies the result by gridPointCount.
+// transformInverse multiplies the result by gridPointCount.
 func (g *complexGrid) transformInverse() {
-	for _, stride := range axisStrides {
-		for quarter := 1; quarter < gridSize; quarter *= 4 {
-			g.applyStage(stride, quarter, inverseTwiddles, applyInverseButterflies)
+	transformRowsInverse(g[:])
+	for plane := range slices.Chunk(g[:], planePointCount) {
+		transformRowsInverse(plane)
+		transposePlane(plane)
+		transformRowsInverse(plane)
+	}
+}
+
+func transposePlane(plane []sample) {
+	for row := range gridSize {
+		for column := range row {
+			plane[row*gridSize+column], plane[column*gridSize+row] = plane[column*gridSize+row], plane[row*gridSize+column]
 		}
 	}
 }
 
-// butterflies is a run of 4-point transforms that share their twiddle factors. The operands of
-// each are span apart, and the first operands are at start, start+step, and so on below end.
-type butterflies struct {
-	start, end, step, span int
-	w1, w2, w3             sample
+// transformRowsForward transforms along the first axis of 64 equal rows, decimating in frequency.
+func transformRowsForward(values []sample) {
+	for quarter := gridSize / 4; quarter >= 1; quarter /= 4 {
+		applyStage(values, quarter, forwardTwiddles, applyForwardButterflies)
+	}
 }
 
-func (g *complexGrid) applyStage(stride, quarter int, twiddles *[gridSize]sample, apply func(*complexGrid, butterflies)) {
-	span := quarter * stride
-	blockLength, runLength, step := 4*span, stride, 1
-	if stride == 1 {
-		// Along the contiguous axis, a run crosses all the rows of one plane.
-		blockLength, runLength, step = gridSize*gridSize, gridSize*gridSize, 4*span
+// transformRowsInverse undoes transformRowsForward, decimating in time.
+func transformRowsInverse(values []sample) {
+	for quarter := 1; quarter < gridSize; quarter *= 4 {
+		applyStage(values, quarter, inverseTwiddles, applyInverseButterflies)
 	}
-	for block := 0; block < gridPointCount; block += blockLength {
-		for index := range quarter {
-			start, turn := block+index*stride, index*gridSize/(4*quarter)
-			apply(g, butterflies{start, start + runLength, step, span, twiddles[turn], twiddles[2*turn], twiddles[3*turn]})
+}
+
+// butterflyFunc applies a 4-point transform to each column of four rows. w1 is 1 only if all are.
+type butterflyFunc func(row0, row1, row2, row3 []sample, w1, w2, w3 sample)
+
+func applyStage(values []sample, quarter int, twiddles *[gridSize]sample, applyButterflies butterflyFunc) {
+	rowLength := len(values) / gridSize
+	getRow := func(index int) []sample { return values[index*rowLength:][:rowLength] }
+	for block := 0; block < gridSize; block += 4 * quarter {
+		for offset := range quarter {
+			first, turn := block+offset, offset*gridSize/(4*quarter)
+			applyButterflies(getRow(first), getRow(first+quarter), getRow(first+2*quarter), getRow(first+3*quarter),
+				twiddles[turn], twiddles[2*turn], twiddles[3*turn])
 		}
 	}
 }
 
-func applyForwardButterflies(g *complexGrid, run butterflies) {
-	for index := run.start; index < run.end; index += run.step {
-		p0, p1, p2, p3 := &g[index], &g[index+run.span], &g[index+2*run.span], &g[index+3*run.span]
-		evenSum, evenDifference := p0.add(*p2), p0.subtract(*p2)
-		oddSum, oddRotated := p1.add(*p3), sample{p1.im - p3.im, p3.re - p1.re}
-		*p0 = evenSum.add(oddSum)
-		*p1 = evenDifference.add(oddRotated).multiply(run.w1)
-		*p2 = evenSum.subtract(oddSum).multiply(run.w2)
-		*p3 = evenDifference.subtract(oddRotated).multiply(run.w3)
+func applyForwardButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample) {
+	row1, row2, row3 = row1[:len(row0)], row2[:len(row0)], row3[:len(row0)]
+	hasTwiddles := w1 != sample{re: 1}
+	for index, x0 := range row0 {
+		x1, x2, x3 := row1[index], row2[index], row3[index]
+		evenSum, evenDifference := x0.add(x2), x0.subtract(x2)
+		oddSum, oddRotated := x1.add(x3), sample{x1.im - x3.im, x3.re - x1.re}
+		row0[index] = evenSum.add(oddSum)
+		x1, x2, x3 = evenDifference.add(oddRotated), evenSum.subtract(oddSum), evenDifference.subtract(oddRotated)
+		if hasTwiddles {
+			x1, x2, x3 = x1.multiply(w1), x2.multiply(w2), x3.multiply(w3)
+		}
+		row1[index], row2[index], row3[index] = x1, x2, x3
 	}
 }
 
-func applyInverseButterflies(g *complexGrid, run butterflies) {
-	for index := run.start; index < run.end; index += run.step {
-		p0, p1, p2, p3 := &g[index], &g[index+run.span], &g[index+2*run.span], &g[index+3*run.span]
-		x1, x2, x3 := p1.multiply(run.w1), p2.multiply(run.w2), p3.multiply(run.w3)
-		evenSum, evenDifference := p0.add(x2), p0.subtract(x2)
+func applyInverseButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample) {
+	row1, row2, row3 = row1[:len(row0)], row2[:len(row0)], row3[:len(row0)]
+	hasTwiddles := w1 != sample{re: 1}
+	for index := range row0 {
+		x1, x2, x3 := row1[index], row2[index], row3[index]
+		if hasTwiddles {
+			x1, x2, x3 = x1.multiply(w1), x2.multiply(w2), x3.multiply(w3)
+		}
+		evenSum, evenDifference := row0[index].add(x2), row0[index].subtract(x2)
 		oddSum, oddRotated := x1.add(x3), sample{x3.im - x1.im, x1.re - x3.re}
-		*p0, *p1 = evenSum.add(oddSum), evenDifference.add(oddRotated)
-		*p2, *p3 = evenSum.subtract(oddSum), evenDifference.subtract(oddRotated)
+		row0[index], row1[index] = evenSum.add(oddSum), evenDifference.add(oddRotated)
+		row2[index], row3[index] = evenSum.subtract(oddSum), evenDifference.subtract(oddRotated)
 	}
 }

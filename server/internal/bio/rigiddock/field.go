@@ -13,12 +13,13 @@ const (
 	cutoffDistance      = 6.0
 	clashDistance       = 3.2
 	maxOverlap          = 1.5
-	clashWeight         = 12
+	// The soft weight tolerates side chains that would move on binding. The hard one separates them.
+	softClashWeight = 12
+	hardClashWeight = 60
 )
 
-// scoreAtomPair rewards a contact and penalizes an overlap. The cap on the overlap tolerates side
-// chains that would move on binding.
-func scoreAtomPair(distance float64) float64 {
+// scoreAtomPair rewards a contact and penalizes an overlap.
+func scoreAtomPair(distance, clashWeight float64) float64 {
 	contact := min(1, (cutoffDistance-distance)/(cutoffDistance-fullContactDistance))
 	overlap := min(maxOverlap, max(0, clashDistance-distance))
 	return contact - clashWeight*overlap*overlap
@@ -34,7 +35,7 @@ type field struct {
 	scores []float32
 }
 
-func newField(atoms []r3.Vec, spacing float64) *field {
+func newField(atoms []r3.Vec, spacing, clashWeight float64) *field {
 	bounds := structure.ComputeBounds(atoms)
 	low, extent := r3.Scale(1/spacing, bounds.Min), r3.Scale(1/spacing, bounds.Size())
 	margin := math.Ceil(cutoffDistance/spacing) + 1
@@ -45,13 +46,13 @@ func newField(atoms []r3.Vec, spacing float64) *field {
 	}
 	f.scores = make([]float32, f.size[0]*f.size[1]*f.size[2])
 	for _, atom := range atoms {
-		f.addAtom(f.convertToGrid(atom))
+		f.addAtom(f.convertToGrid(atom), clashWeight)
 	}
 	return f
 }
 
 // addAtom adds the score of one atom to the points within cutoffDistance of its grid position.
-func (f *field) addAtom(center r3.Vec) {
+func (f *field) addAtom(center r3.Vec, clashWeight float64) {
 	reach := cutoffDistance / f.spacing
 	for x := math.Ceil(center.X - reach); x <= center.X+reach; x++ {
 		for y := math.Ceil(center.Y - reach); y <= center.Y+reach; y++ {
@@ -62,7 +63,7 @@ func (f *field) addAtom(center r3.Vec) {
 			halfChord := math.Sqrt(reach*reach - squaredOffset)
 			row := f.scores[(int(x)*f.size[1]+int(y))*f.size[2]:]
 			for z := math.Ceil(center.Z - halfChord); z <= center.Z+halfChord; z++ {
-				row[int(z)] += float32(scoreAtomPair(f.spacing * math.Sqrt(squaredOffset+(z-center.Z)*(z-center.Z))))
+				row[int(z)] += float32(scoreAtomPair(f.spacing*math.Sqrt(squaredOffset+(z-center.Z)*(z-center.Z)), clashWeight))
 			}
 		}
 	}

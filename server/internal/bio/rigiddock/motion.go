@@ -2,8 +2,11 @@ package rigiddock
 
 import (
 	"math"
+	"slices"
 
 	"gonum.org/v1/gonum/spatial/r3"
+
+	"foldwell/server/internal/bio/structure"
 )
 
 // Motion is a rotation about the origin followed by a translation.
@@ -29,6 +32,22 @@ func (m *Motion) ApplyAll(positions []r3.Vec) []r3.Vec {
 	moved := make([]r3.Vec, len(positions))
 	for index, position := range positions {
 		moved[index] = m.Apply(position)
+	}
+	return moved
+}
+
+// MoveChains returns a moved copy of chains.
+func (m *Motion) MoveChains(chains []structure.Chain) []structure.Chain {
+	moved := make([]structure.Chain, len(chains))
+	for chainIndex, chain := range chains {
+		moved[chainIndex].ID = chain.ID
+		for _, residue := range chain.Residues {
+			residue.Atoms = slices.Clone(residue.Atoms)
+			for index, atom := range residue.Atoms {
+				residue.Atoms[index].Position = m.Apply(atom.Position)
+			}
+			moved[chainIndex].Residues = append(moved[chainIndex].Residues, residue)
+		}
 	}
 	return moved
 }

@@ -1,7 +1,11 @@
 package rigiddock
 
 import (
+	"slices"
+
 	"gonum.org/v1/gonum/spatial/r3"
+
+	"foldwell/server/internal/bio/structure"
 )
 
 const (
@@ -12,7 +16,7 @@ const (
 	maxSweepCount     = 60
 )
 
-// search holds the read-only state of one docking run. Both proteins are centered on the origin.
+// search holds the state that the workers of one run read. Both proteins are centered on the origin.
 type search struct {
 	receptor, ligand Partner
 	ligandRadius     float64
@@ -26,8 +30,8 @@ func newSearch(receptor, ligand Partner, ligandRadius, spacing float64) *search 
 	s := &search{
 		receptor: receptor, ligand: ligand, ligandRadius: ligandRadius, spacing: spacing,
 		receptorSpectrum: new(complexGrid),
-		receptorField:    newField(receptor.Atoms, refinementSpacing),
-		ligandField:      newField(ligand.Atoms, siteSpacing),
+		receptorField:    newField(receptor.Atoms, refinementSpacing, softClashWeight),
+		ligandField:      newField(ligand.Atoms, siteSpacing, 0),
 	}
 	for index := range s.receptorSpectrum {
 		s.receptorSpectrum[index].re = s.receptorField.interpolateScore(s.convertToPosition(index)) / gridPointCount
@@ -39,7 +43,7 @@ func newSearch(receptor, ligand Partner, ligandRadius, spacing float64) *search 
 // convertToPosition maps the upper half of each periodic axis to negative coordinates.
 func (s *search) convertToPosition(index int) r3.Vec {
 	convert := func(step int) float64 { return s.spacing * float64((step+gridSize/2)%gridSize-gridSize/2) }
-	return r3.Vec{X: convert(index / (gridSize * gridSize)), Y: convert(index / gridSize), Z: convert(index)}
+	return r3.Vec{X: convert(index / planePointCount), Y: convert(index / gridSize), Z: convert(index)}
 }
 
 func (s *search) convertToIndex(position r3.Vec) int {
@@ -110,4 +114,25 @@ func (s *search) refinePose(start Motion) Pose {
 		}
 	}
 	return best
+}
+
+// selectPoses keeps the first of each group of similar poses. The soft score ranks well but presses
+// the proteins together, so each pose is relaxed under the hard score, and dropped if its clashes
+// still outweigh half of its score. This replaces receptorField, and so ends the search.
+func (s *search) selectPoses(rankedPoses []Pose) []Pose {
+	s.receptorField = newField(s.receptor.Atoms, refinementSpacing, hardClashWeight)
+	var selected []Pose
+	var selectedAtoms [][]r3.Vec
+	for _, pose := range rankedPoses {
+		relaxed := s.refinePose(pose.Motion)
+		atoms := relaxed.ApplyAll(s.ligand.Atoms)
+		isDuplicate := slices.ContainsFunc(selectedAtoms, func(other []r3.Vec) bool { return structure.ComputeRMSD(atoms, other) < clusterRMSD })
+		if !isDuplicate && relaxed.Score > pose.Score/2 {
+			selected, selectedAtoms = append(selected, Pose{Motion: relaxed.Motion, Score: pose.Score}), append(selectedAtoms, atoms)
+		}
+		if len(selected) == maxPoseCount {
+			break
+		}
+	}
+	return selected
 }

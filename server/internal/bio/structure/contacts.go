@@ -1,11 +1,15 @@
 package structure
 
 import (
+	"cmp"
 	"maps"
 	"slices"
 
 	"gonum.org/v1/gonum/spatial/r3"
 )
+
+// ContactDistance is the largest distance between heavy atoms that are in van der Waals contact.
+const ContactDistance = 4.5
 
 // maxDisulfideLength allows for coordinate error around the ideal S–S bond of 2.05 Å.
 const maxDisulfideLength = 2.5
@@ -54,6 +58,28 @@ func FindResiduesNear(residues []Residue, positions []r3.Vec, maxDistance float6
 		}
 	}
 	return nearResidues
+}
+
+// FindMainContacts returns, in their given order, the maxCount residues that have the most atom
+// pairs within ContactDistance of positions.
+func FindMainContacts(residues []Residue, positions []r3.Vec, maxCount int) []Residue {
+	neighborIndex := NewNeighborIndex(positions, ContactDistance)
+	pairCounts := map[int]int{}
+	for index, residue := range residues {
+		for _, atom := range residue.Atoms {
+			for range neighborIndex.FindNeighbors(atom.Position) {
+				pairCounts[index]++
+			}
+		}
+	}
+	indexes := slices.SortedFunc(maps.Keys(pairCounts), func(a, b int) int { return cmp.Or(pairCounts[b]-pairCounts[a], a-b) })
+	indexes = indexes[:min(len(indexes), maxCount)]
+	slices.Sort(indexes)
+	var mainResidues []Residue
+	for _, index := range indexes {
+		mainResidues = append(mainResidues, residues[index])
+	}
+	return mainResidues
 }
 
 // HasStackedAtoms reports whether several atoms share a position, as in a file of zero coordinates

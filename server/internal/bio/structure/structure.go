@@ -106,6 +106,12 @@ func (c Chain) Traces() [][]r3.Vec {
 	return traces
 }
 
+// HasGaps reports whether Sequence omits residues inside the chain, because they have no
+// coordinates or no one-letter code.
+func (c Chain) HasGaps() bool {
+	return len(Chain{Residues: c.AminoAcids()}.Traces()) > 1
+}
+
 // Code returns the one-letter code of the amino acid or of its unmodified parent, or 0.
 func (r Residue) Code() byte {
 	return aminoAcidCodes[r.Name]

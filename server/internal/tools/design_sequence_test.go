@@ -1,0 +1,76 @@
+package tools_test
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"foldwell/server/dev/samplecatalog/catalogtest"
+	"foldwell/server/dev/samplestructures"
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/bio/mutation"
+	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/tools"
+	"foldwell/server/internal/tools/toolstest"
+)
+
+func newDesignWorkspace(t *testing.T) *toolstest.Workspace {
+	t.Helper()
+	workspace := toolstest.NewWorkspace()
+	workspace.Catalog = catalogtest.OpenEmpty(t)
+	return workspace
+}
+
+func TestDesignSequenceReturnsThreeNestedVariants(t *testing.T) {
+	workspace, parent := newDesignWorkspace(t), samplestructures.Trypsin.MustParse().Chains[0].Sequence()
+	fileID := addSampleStructure(t, workspace, samplestructures.Trypsin)
+
+	outcome := workspace.RunTool(t, "design_sequence", map[string]any{"sequence": fileID, "structureFileId": fileID})
+
+	require.NoError(t, outcome.Err)
+	designs, sequenceBlocks := outcome.Data.(tools.SequenceDesign).Variants, blocks.Filter[api.SequenceBlock](outcome.Blocks)
+	require.Len(t, designs, 3)
+	var previous mutation.Variant
+	for index, expectedCount := range []int{3, 6, 12} {
+		variant, err := mutation.ParseVariant(designs[index].Substitutions, parent)
+		require.NoError(t, err)
+		assert.Len(t, variant, expectedCount)
+		assert.Subset(t, variant, previous)
+		assert.Equal(t, variant.Apply(parent), sequenceBlocks[index].Content.Sequence)
+		previous = variant
+	}
+}
+
+func TestDesignSequenceWithoutHomologsLeadsWithExpertReview(t *testing.T) {
+	workspace := newDesignWorkspace(t)
+
+	outcome := workspace.RunTool(t, "design_sequence", map[string]any{"sequence": workspace.AddProtein("APPI", kunitzDomain)})
+
+	require.NoError(t, outcome.Err)
+	assert.Equal(t, api.ConfidenceLow, outcome.Confidence)
+	assert.Equal(t, api.NextStepKindConsult, outcome.NextSteps[0].Kind)
+}
+
+func TestDesignSequenceWarnsWhenParentChainHasUnresolvedResidues(t *testing.T) {
+	workspace, inhibitor := newDesignWorkspace(t), samplestructures.BPTI.MustParse()
+	inhibitor.Chains[0].Residues = slices.Delete(inhibitor.Chains[0].Residues, 24, 28)
+	fileID := addStructure(t, workspace, "gapped.pdb", inhibitor)
+
+	outcome := workspace.RunTool(t, "design_sequence", map[string]any{"sequence": fileID, "structureFileId": fileID})
+
+	require.NoError(t, outcome.Err)
+	assert.Contains(t, blocks.FormatMarkdown(outcome.Blocks), "Do not order these sequences")
+}
+
+func TestDesignSequenceRefusesStructureOfAnotherProtein(t *testing.T) {
+	workspace := toolstest.NewWorkspace()
+
+	outcome := workspace.RunTool(t, "design_sequence", map[string]any{
+		"sequence":        workspace.AddProtein("APPI", kunitzDomain),
+		"structureFileId": addSampleStructure(t, workspace, samplestructures.Trypsin),
+	})
+
+	assert.ErrorIs(t, outcome.Err, tools.ErrUnrelatedStructure)
+}
