@@ -5,6 +5,7 @@ import { GFP_DNA, GFP_PROTEIN, LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
 
 import { type Account, expect, openApp, openTab, tapButton, test } from "./support"
 import { selectOption } from "./support/orderForm"
+import { advanceOrder, openQueueItem } from "./support/staff"
 
 async function openOrderForm(page: Page, researcher: Account, serviceName: RegExp): Promise<void> {
   await openApp(page, researcher)
@@ -32,7 +33,7 @@ async function getOnlyOrder({ api }: Account): Promise<Order> {
   return api.get(`/orders/${items[0].id}`)
 }
 
-test("6: a Z is highlighted at its position and blocks submission", async ({
+test("acceptance 6: a Z is highlighted at its position and blocks submission", async ({
   page,
   researcher,
 }) => {
@@ -46,8 +47,9 @@ test("6: a Z is highlighted at its position and blocks submission", async ({
   await expect(page.getByRole("button", { name: "Next: host and vector" })).toBeDisabled()
 })
 
-test("7: acceptance reaches the timeline, notifies and removes Cancel", async ({
+test("acceptance 7: acceptance reaches the timeline, notifies and removes Cancel", async ({
   page,
+  secondPage,
   researcher,
   staff,
 }) => {
@@ -59,20 +61,22 @@ test("7: acceptance reaches the timeline, notifies and removes Cancel", async ({
   await submitSynthesisOrder(page)
   await registration
   const order = await getOnlyOrder(researcher)
+  await openApp(secondPage, staff)
+  await openQueueItem(secondPage, order.orderNumber)
 
-  await staff.api.post(`/staff/orders/${order.id}/timeline`, {
-    status: "accepted",
-    note: "Synthesis starts tomorrow.",
-  })
+  // The banner dismisses itself, so the assertion starts together with the change.
+  await Promise.all([
+    advanceOrder(secondPage, "Accept order", "Synthesis starts tomorrow."),
+    expect(page.getByRole("alert", { name: "Notification" })).toContainText(order.orderNumber),
+  ])
 
-  await expect(page.getByRole("alert", { name: "Notification" })).toContainText(order.orderNumber)
   await expect(page.getByRole("listitem").filter({ hasText: "Accepted" })).toContainText(
     "Synthesis starts tomorrow.",
   )
   await expect(page.getByRole("button", { name: "Cancel order" })).toBeHidden()
 })
 
-test("11: an order opens its attachment after the file is deleted from the drive", async ({
+test("acceptance 11: an order opens its attachment after the file is deleted from the drive", async ({
   page,
   researcher,
 }) => {
@@ -106,9 +110,11 @@ test("an expression order from one record of a file is made once on a double tap
     "targets.fasta",
     `>gfp\n${GFP_PROTEIN}\n>lysozyme\n${LYSOZYME_PROTEIN}\n`,
   )
-  await openOrderForm(page, researcher, /^Protein expression/)
-  await tapButton(page, "From drive")
-  await page.getByRole("dialog").getByText("targets.fasta").tap()
+  await openApp(page, researcher)
+  await openTab(page, "Drive")
+  await tapButton(page, /^targets\.fasta/)
+  await tapButton(page, "Use in order")
+  await tapButton(page, /^Protein expression/)
   await tapButton(page, /^lysozyme/)
   await openNextSteps(page, "host and vector")
   await selectOption(page, "Host", "P. pastoris")
