@@ -34,6 +34,7 @@ export function ConstructDiagram({ parts, signalLabel }: ConstructDiagramProps) 
             <Text
               variant="caption"
               color="onAccent"
+              style={styles.insertLength}
             >{` · ${formatSequenceLength(end - start + 1, "protein")}`}</Text>
           </View>
         ) : (
@@ -59,5 +60,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   insert: { flexGrow: 1, flexBasis: 110, backgroundColor: colors.accent },
   insertName: { flexShrink: 1 },
+  insertLength: { flexShrink: 0 },
   cleaved: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.textMuted },
 }))

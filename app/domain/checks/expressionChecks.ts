@@ -27,7 +27,10 @@ export function checkConditions({ values, options, host, vector }: OrderDesign):
 
   const findings = conditions.flatMap(({ kind, field, range, unit }) => {
     const value = parseDecimal(values[field])
-    if (!host || !range || Number.isNaN(value) || isInRange(value, range)) return []
+    // The schema reports an invalid value as an error on its field.
+    const isValid =
+      field === "inducerConc" ? value > 0 : isInRange(value, options.hardLimits[field])
+    if (!host || !range || !isValid || isInRange(value, range)) return []
     return createFinding(kind, {
       parameters: { value, min: range.min, max: range.max, unit, host: host.name },
       corrections: [

@@ -79,6 +79,7 @@ export type CorrectionKind =
   | "useReverseFrame"
   | "addStartCodon"
   | "swapSites"
+  | "replaceFlank"
   | "keepCTerminalTag"
   | "useUsualDeadline"
   | "useInducer"

@@ -106,6 +106,10 @@ describe("checkOrder", () => {
     expect(getWarnings({ vector: "pet-21a", fivePrimeSite: "", threePrimeSite: "" })).toEqual([])
   })
 
+  it("leaves a temperature beyond the hard limits to the schema", () => {
+    expect(getWarnings({ temperatureC: "95" })).toEqual([])
+  })
+
   it("needs no start codon where the vector supplies it", () => {
     expect(getWarnings({ sequenceText: GFP_DNA.slice(3) })).toEqual([])
   })

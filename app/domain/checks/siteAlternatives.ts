@@ -1,9 +1,16 @@
 import { getInsertProtein } from "../construct"
-import { extractInsert, findFivePrimeFlank, findSiteRanges, MAX_TAIL_LENGTH } from "../insert"
+import {
+  extractInsert,
+  findFivePrimeFlank,
+  findSiteRanges,
+  MAX_TAIL_LENGTH,
+  suppliesStartCodon,
+} from "../insert"
 import type { OrderDesign } from "../orderDesign"
 import { getSiteIndex, getVectorEnzymes } from "../orderOptions"
 import type { Enzyme, SequenceRange } from "../orderTypes"
 import { hasCompatibleEnds } from "../restrictionSites"
+import { replaceRecordSequence } from "../sequenceRecords"
 import type { Correction } from "./finding"
 
 export const SITE_FIELDS = ["fivePrimeSite", "threePrimeSite"] as const
@@ -72,9 +79,35 @@ export function findSiteAlternatives(design: OrderDesign, field: SiteField): Cor
         findInternalCuts(design, field, enzyme).length === 0,
     )
     .sort((first, second) => getRank(first.index) - getRank(second.index))
-    .map(({ enzyme }) => ({
-      kind: "useOption",
-      name: enzyme.name,
-      changes: { [field]: enzyme.name },
-    }))
+    .map(({ enzyme }) => createSiteCorrection(design, field, enzyme))
+}
+
+/** A flank of the current enzyme is replaced too, because it would otherwise join the insert. */
+function createSiteCorrection(design: OrderDesign, field: SiteField, enzyme: Enzyme): Correction {
+  const { name } = enzyme
+  const sequence = replaceFlank(design, field, enzyme)
+  if (sequence === null) return { kind: "useOption", name, changes: { [field]: name } }
+
+  const sequenceText = replaceRecordSequence(design.values.sequenceText, sequence)
+  return { kind: "replaceFlank", name, changes: { [field]: name, sequenceText } }
+}
+
+/** Returns the sequence with the site of `enzyme` as its flank at `field`, or null if it has none. */
+function replaceFlank(
+  { insert, parsed: { sequence } }: OrderDesign,
+  field: SiteField,
+  enzyme: Enzyme,
+) {
+  if (!insert) return null
+  const { range, fivePrimeFlank, threePrimeFlank } = insert
+  if (field === "threePrimeSite") {
+    return (
+      threePrimeFlank &&
+      sequence.slice(0, Math.max(threePrimeFlank.start - 1, range.end)) + enzyme.site
+    )
+  }
+  if (!fivePrimeFlank) return null
+  // The lab overlaps NdeI or NcoI with the start codon, so no base may precede the insert.
+  if (suppliesStartCodon(enzyme.name)) return sequence.slice(range.start - 1)
+  return enzyme.site + sequence.slice(Math.min(fivePrimeFlank.end, range.start - 1))
 }

@@ -73,6 +73,27 @@ describe("sites in the target", () => {
     ])
   })
 
+  it.each([
+    ["an NdeI flank", "NdeI", `GGCAT${GFP_DNA}`, `GCTAGC${GFP_DNA}`],
+    [
+      "a flank before a Kozak sequence",
+      "BamHI",
+      `GGATCC CACC ATGGGATCC${GFP_DNA}`,
+      `GAATTCCACCATGGGATCC${GFP_DNA}`,
+    ],
+    ["a 3′ flank", "BamHI", `ATGCTCGAG${GFP_DNA}CTCGAG CG`, `ATGCTCGAG${GFP_DNA}GCGGCCGC`],
+  ])(
+    "replaces %s together with its enzyme",
+    (_description, fivePrimeSite, sequenceText, expectedText) => {
+      const [{ corrections }] = runChecks(fivePrimeSite, "XhoI", { sequenceText })
+
+      expect(corrections[0]).toMatchObject({
+        kind: "replaceFlank",
+        changes: { sequenceText: expectedText },
+      })
+    },
+  )
+
   it("takes the 3′ enzyme at the 5′ end as a cut", () => {
     expect(getWarningKinds("BamHI", "XhoI", { sequenceText: `CTCGAG${GFP_DNA}` })).toEqual([
       "siteCutsInsert",

@@ -18,6 +18,7 @@ export const findings = {
     useOpenFrame: "Keep only the gene at {{name}}",
     useReverseFrame: "Use the reverse strand, {{name}}",
     addStartCodon: "Add {{name}} at the start",
+    replaceFlank: "Change the flank to {{name}}",
     swapSites: "Swap the two sites",
     keepCTerminalTag: "Keep the C-terminal tag",
     useUsualDeadline: "Use the usual time",

@@ -14,7 +14,7 @@ export const lab = {
   },
   draft: {
     title: "Draft",
-    summary: "{{name}}, step {{step}} of {{stepCount}}",
+    summary: "{{name}}, step\u00A0{{step}}\u00A0of\u00A0{{stepCount}}",
     conflictTitle: "You have a draft",
     conflictMessage:
       "Continue it, or replace it with a new order. A replaced draft cannot be restored.",
@@ -91,7 +91,7 @@ export const lab = {
     invalidCharacter: "{{character}} at {{position, number}}",
     morePositions: "{{remainder, number}} more",
     firstPositions: "Back to the first",
-    showRange: "Show {{range}}",
+    showRange: "Go to {{range}}",
     length: "Length",
     gcContent: "GC content",
     mass: "Mass",
@@ -154,7 +154,7 @@ export const lab = {
     buffer: "Final buffer",
     otherBuffer: "Another buffer",
     bufferComposition: "Buffer composition",
-    bufferPlaceholder: "Such as 50 mM Tris pH 7.5, 10% glycerol",
+    bufferPlaceholder: "Such as 50 mM Tris pH 7.5",
     purity: "Minimum purity",
   },
   delivery: {

@@ -20,6 +20,7 @@ export const findings: Translation<typeof english> = {
     useOpenFrame: "只保留 {{name}} 的基因",
     useReverseFrame: "改用 {{name}} 的反向互补链",
     addStartCodon: "在开头添加 {{name}}",
+    replaceFlank: "将末端位点换成 {{name}}",
     swapSites: "交换两个位点",
     keepCTerminalTag: "保留 C 端标签",
     useUsualDeadline: "使用常规周期",

@@ -154,7 +154,7 @@ export const lab: Translation<typeof english> = {
     buffer: "最终缓冲液",
     otherBuffer: "其他缓冲液",
     bufferComposition: "缓冲液配方",
-    bufferPlaceholder: "例如 50 mM Tris pH 7.5，10% 甘油",
+    bufferPlaceholder: "例如 50 mM Tris pH 7.5",
     purity: "最低纯度",
   },
   delivery: {

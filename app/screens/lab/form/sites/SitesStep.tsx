@@ -57,7 +57,6 @@ export function SitesStep({ form }: StepProps) {
           />
         </Card>
       )}
-      {Boolean(fivePrimeSite && threePrimeSite) && <ConstructCard design={design} />}
       {hasSites && (
         <EnzymeSelect
           design={design}
@@ -73,6 +72,7 @@ export function SitesStep({ form }: StepProps) {
           ))}
         </Row>
       )}
+      {Boolean(fivePrimeSite && threePrimeSite) && <ConstructCard design={design} />}
     </>
   )
 }
