@@ -122,7 +122,7 @@ func findInteger(pattern *regexp.Regexp, text string) int {
 func writeLigandDockingAnswer(question Question, docking tools.LigandDocking) string {
 	lead := question.Localize(Text{
 		"## A pose for %s\n\nThe best pose around %s scores **%.1f kcal/mol**.",
-		"## %s 的对接构象\n\n搜索位点为%s，最佳构象得分为 **%.1f kcal/mol**。",
+		"## 对接构象：%s\n\n搜索中心：%s。最佳构象得分为 **%.1f kcal/mol**。",
 	}, docking.Ligand, docking.Site, docking.Scores[0])
 	var polarResidues []string
 	for _, contact := range docking.Contacts {

@@ -7,7 +7,8 @@ import (
 )
 
 var (
-	pocketPattern = compileKeywords(`pocket|cavit|口袋|空腔`)
+	pocketPattern    = compileKeywords(`pocket|cavit|口袋|空腔`)
+	interfacePattern = compileKeywords(`interface|affinity|\bKd\b|complex|界面|亲和力|复合物`)
 	// sequenceTaskPattern matches a question for a sequence tool, even if it says "this structure".
 	sequenceTaskPattern = compileKeywords(`mutat|solub|stab[il]|activity|k_?cat|\bpH\b|homolog|突变|溶解|可溶|稳定|活性[^位中口]|同源`)
 )
@@ -27,8 +28,8 @@ func listStructureIntents() []Intent {
 func newStructureAnalysisIntent() Intent {
 	return Intent{
 		Tool: "analyze_structure",
-		Keywords: compileKeywords(pocketPattern.String() + `|structure|(binding|active) site|interface|affinity|\bKd\b|complex|\bchains\b|` +
-			`disul(f|ph)ide|resolution|结构[^域]|结构$|结合位点|活性(位点|中心)|界面|亲和力|复合物|二硫键|分辨率`),
+		Keywords: compileKeywords(pocketPattern.String() + `|` + interfacePattern.String() + `|structure|(binding|active) site|\bchains\b|` +
+			`disul(f|ph)ide|resolution|结构[^域]|结构$|结合位点|活性(位点|中心)|二硫键|分辨率`),
 		Applies: func(question Question) bool {
 			files, text := findStructureFiles(question)
 			return (len(files) > 0 || pocketPattern.MatchString(text)) && !sequenceTaskPattern.MatchString(text)
@@ -39,7 +40,12 @@ func newStructureAnalysisIntent() Intent {
 			if len(files) == 0 {
 				return nil, false
 			}
-			return toolArguments{"fileId": files[0].FileID}.addList("chains", findChainIDs(text)), true
+			chainIDs := findChainIDs(text)
+			arguments := toolArguments{"fileId": files[0].FileID}.addList("chains", chainIDs)
+			if lastIndex := len(chainIDs) - 1; lastIndex > 0 {
+				arguments.addList("chains", chainIDs[:lastIndex]).addList("partnerChains", chainIDs[lastIndex:])
+			}
+			return arguments, true
 		},
 		MissingInput: Text{
 			"## Which structure?\n\nAttach a **PDB or mmCIF file** from your drive and ask again.",
@@ -60,6 +66,9 @@ func writeStructureAnswer(question Question, analysis tools.StructureAnalysis) s
 			"The contacts between %s and %s suggest a Kd of the order of **%s**. Measure it by SPR, BLI or ITC before you rely on it.",
 			"根据 %s 与 %s 之间的接触，Kd 约在 **%s** 量级。使用前请用 SPR、BLI 或 ITC 实测。",
 		}, contact.Partners[0], contact.Partners[1], contact.DissociationConstant))
+		if interfacePattern.MatchString(question.Text) {
+			sections[1], sections[2] = sections[2], sections[1]
+		}
 	}
 	if analysis.MeanPLDDT > 0 {
 		sections = append(sections, question.Localize(Text{

@@ -31,7 +31,7 @@ func TestStructureQuestionSelectsToolAndArguments(t *testing.T) {
 		expectedArguments string
 	}{
 		{"Where are the pockets in this structure?", 1, "analyze_structure", `"fileId"`},
-		{"What is the affinity of chains A and D?", 1, "analyze_structure", `"chains":["A","D"]`},
+		{"What is the affinity of chains A and D?", 1, "analyze_structure", `"partnerChains":["D"]`},
 		{"分析这个结构的结合口袋", 1, "analyze_structure", `"fileId"`},
 		{"Find the pockets of biotin_docking.pdb", 2, "analyze_structure", `"fileId"`},
 		{"Dock benzamidine into pocket 2", 1, "dock_ligand", `"pocket":2,"smiles":"NC(=N)c1ccccc1"`},

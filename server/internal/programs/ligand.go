@@ -45,11 +45,12 @@ type Ligand struct {
 	// SMILES is the largest fragment of the input, protonated for pH 7.4.
 	SMILES             string
 	Formula            string
+	Charge             int
 	HeavyAtomCount     int
 	RotatableBondCount int
 }
 
-// ParseLigand validates smiles and removes its counter-ions. It takes a few milliseconds.
+// ParseLigand validates smiles and removes its counter-ions.
 func ParseLigand(ctx context.Context, smiles string) (Ligand, error) {
 	if len(smiles) > maxSMILESLength {
 		return Ligand{}, ErrLigandTooLarge
@@ -87,6 +88,9 @@ func (d workDirectory) protonateLigand(ctx context.Context) (Ligand, error) {
 	if _, err := fmt.Sscan(string(description), &ligand.SMILES, &ligand.Formula, &ligand.HeavyAtomCount, &ligand.RotatableBondCount); err != nil {
 		return Ligand{}, fmt.Errorf("parse descriptors %q: %w", description, ErrInvalidSMILES)
 	}
+	// Open Babel appends one sign to the formula for each unit of charge.
+	ligand.Charge = strings.Count(ligand.Formula, "+") - strings.Count(ligand.Formula, "-")
+	ligand.Formula = strings.TrimRight(ligand.Formula, "+-")
 	return ligand, nil
 }
 

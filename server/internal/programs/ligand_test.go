@@ -13,7 +13,7 @@ import (
 
 func TestParseLigandProtonatesLargestFragment(t *testing.T) {
 	programstest.SkipUnlessInstalled(t, programs.OpenBabel)
-	expected := programs.Ligand{SMILES: "NC(=[NH2+])c1ccccc1", Formula: "C7H9N2+", HeavyAtomCount: 9, RotatableBondCount: 1}
+	expected := programs.Ligand{SMILES: "NC(=[NH2+])c1ccccc1", Formula: "C7H9N2", Charge: 1, HeavyAtomCount: 9, RotatableBondCount: 1}
 
 	actual, err := programs.ParseLigand(t.Context(), "NC(=N)c1ccccc1.Cl")
 

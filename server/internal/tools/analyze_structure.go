@@ -83,7 +83,8 @@ func analyzeStructure(ctx context.Context, call *Call, input analyzeStructureInp
 	data := locale.Data{
 		"FileName": file.name, "Count": analysis.ChainCount, "ResidueCount": formatCount(analysis.ResidueCount),
 		"PocketCount": len(pockets), "HasMoreModels": file.HasMoreModels, "HasNucleotides": len(file.Nucleotides) > 0,
-		"HasGaps": slices.ContainsFunc(file.Chains, structure.Chain.HasGaps),
+		"HasGaps":       slices.ContainsFunc(file.Chains, structure.Chain.HasGaps),
+		"HasOtherPairs": analysis.Interface != nil && len(input.PartnerChains) == 0 && len(file.Chains) > 2,
 	}
 	note := blocks.NewParagraph(call.Translate("tools.analyze_structure.note", data))
 	return Result{

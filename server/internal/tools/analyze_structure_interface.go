@@ -22,6 +22,8 @@ const (
 	minBuriedArea       = 600
 )
 
+const maxComparedPairCount = 10
+
 // ErrNoInterface reports partners that the user named and that do not touch.
 var ErrNoInterface = apperror.New(apperror.KindInvalid, "chains_not_in_contact")
 
@@ -68,6 +70,8 @@ func summarizeInterface(file structureFile, partnerChainIDs []string) (*Interfac
 		summary.NoAffinityReason = "generated_pose"
 	case !file.hasSideChains():
 		summary.NoAffinityReason = "no_side_chains"
+	case len(partnerChainIDs) == 0 && areCopiesOfOneProtein(first[0], second[0]):
+		summary.NoAffinityReason = "identical_chains"
 	case contact.BuriedArea < minBuriedArea:
 		summary.NoAffinityReason = "small_contact"
 	case contact.FreeEnergy < minFittedFreeEnergy || contact.FreeEnergy > maxFittedFreeEnergy:
@@ -78,18 +82,28 @@ func summarizeInterface(file structureFile, partnerChainIDs []string) (*Interfac
 	return summary, nil
 }
 
+// areCopiesOfOneProtein tolerates copies in which different residues are unresolved.
+func areCopiesOfOneProtein(first, second structure.Chain) bool {
+	const minSharedFraction = 0.8
+	_, alignment, _ := alignToChains(first.Sequence(), []structure.Chain{second})
+	identicalCount := alignment.Identity() * float64(len(alignment.QueryRow))
+	return identicalCount >= minSharedFraction*float64(max(len(first.Residues), len(second.Residues)))
+}
+
 // splitPartners returns the other chains and the chains in partnerChainIDs or, without any, the two
-// chains with the most contacts.
+// chains with the most contacts, of different proteins if possible.
 func splitPartners(file structureFile, partnerChainIDs []string) (first, second []structure.Chain, err error) {
 	if len(partnerChainIDs) > 0 {
 		partner, err := file.selectChains(partnerChainIDs)
 		isPartner := func(chain structure.Chain) bool { return slices.Contains(partnerChainIDs, chain.ID) }
 		return slices.DeleteFunc(slices.Clone(file.Chains), isPartner), partner.Chains, err
 	}
-	if pair, isFound := affinity.FindLargestInterface(file.Chains); isFound {
-		return pair[:1], pair[1:], nil
+	pairs := takeFirstItems(affinity.ListTouchingChains(file.Chains), maxComparedPairCount)
+	if len(pairs) == 0 {
+		return nil, nil, nil
 	}
-	return nil, nil, nil
+	pair := pairs[max(0, slices.IndexFunc(pairs, func(pair [2]structure.Chain) bool { return !areCopiesOfOneProtein(pair[0], pair[1]) }))]
+	return pair[:1], pair[1:], nil
 }
 
 // formatConcentration gives one significant digit, since the estimate is uncertain by over tenfold.

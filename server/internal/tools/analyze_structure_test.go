@@ -61,6 +61,17 @@ func TestAnalyzeStructureGivesNoAffinityForDockedPose(t *testing.T) {
 	assert.Contains(t, blocks.FormatMarkdown(outcome.Blocks), "this arrangement was computed, not observed")
 }
 
+func TestAnalyzeStructureScoresHomodimerOnlyWhenItsChainsAreNamed(t *testing.T) {
+	workspace := toolstest.NewWorkspace()
+	fileID := addSampleStructure(t, workspace, samplestructures.HIVProtease)
+
+	unnamed := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": fileID})
+	named := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": fileID, "partnerChains": []string{"B"}})
+
+	assert.Equal(t, "identical_chains", unnamed.Data.(tools.StructureAnalysis).Interface.NoAffinityReason)
+	assert.Negative(t, named.Data.(tools.StructureAnalysis).Interface.FreeEnergy)
+}
+
 func TestAnalyzeStructureRefusesPartnersThatDoNotTouch(t *testing.T) {
 	workspace := toolstest.NewWorkspace()
 	chains := append(samplestructures.Trypsin.MustParse().Chains, samplestructures.BPTI.MustParse().Chains...)

@@ -117,6 +117,7 @@ func (c *Call) buildLigandDockingBlocks(receptor structureFile, ligand programs.
 		{"score_per_atom", formatDecimal(docking.ScorePerAtom, 2) + " kcal/mol"},
 		{"other_scores", strings.Join(otherScores, ", ")},
 		{"docked_formula", ligand.Formula},
+		{"docked_charge", formatSignedDecimal(float64(ligand.Charge), 0)},
 	}
 	if docking.RedockingRMSD != nil {
 		properties = append(properties, propertyRow{"redocking_rmsd", formatDecimal(*docking.RedockingRMSD, 1) + " Å"})

@@ -1,13 +1,18 @@
 package tools_test
 
 import (
+	"context"
 	"maps"
+	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"foldwell/server/dev/samplestructures"
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/apitest"
 	"foldwell/server/internal/programs"
 	"foldwell/server/internal/programs/programstest"
 	"foldwell/server/internal/tools"
@@ -52,4 +57,29 @@ func TestDockLigandIsWithheldWithoutItsPrograms(t *testing.T) {
 
 	assert.Len(t, reasons, 1)
 	assert.Contains(t, reasons["dock_ligand"], "AutoDock Vina")
+}
+
+func TestStoppedDockingLeavesNoTemporaryFile(t *testing.T) {
+	programstest.SkipUnlessInstalled(t, programs.Vina, programs.OpenBabel)
+	temporaryRoot := t.TempDir()
+	t.Setenv("TMPDIR", temporaryRoot)
+	workspace := toolstest.NewWorkspace()
+	call := workspace.PrepareCall(t, "dock_ligand", map[string]any{"fileId": addSampleStructure(t, workspace, samplestructures.Trypsin), "smiles": "CCCCCCCCCCO"})
+	ctx, stopTurn := context.WithCancel(t.Context())
+	errs := make(chan error)
+	go func() {
+		_, err := call.Run(ctx, func(api.ToolCall) {})
+		errs <- err
+	}()
+	require.Eventually(t, func() bool {
+		paths, _ := filepath.Glob(filepath.Join(temporaryRoot, "*", "receptor.pdbqt"))
+		return len(paths) > 0
+	}, apitest.WaitTimeout, apitest.PollInterval)
+
+	stopTurn()
+
+	require.ErrorIs(t, <-errs, context.Canceled)
+	entries, err := os.ReadDir(temporaryRoot)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
 }

@@ -53,7 +53,7 @@ type ComplexPose struct {
 func newDockProteinsTool(jobs longJobs) Tool {
 	return Define(Definition[dockProteinsInput]{
 		Name: "dock_proteins",
-		Description: "Docks two small protein structures (about 350 residues together) as rigid bodies, by shape alone, and saves " +
+		Description: "Docks two small protein structures (about 300 residues together) as rigid bodies, by shape alone, and saves " +
 			"up to 10 candidate poses. They are hypotheses: they do not show that the proteins bind, and have no affinity. " +
 			"Known interface residues improve them greatly.",
 		Run: jobs.dockProteins,

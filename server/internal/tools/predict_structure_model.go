@@ -44,6 +44,9 @@ type modelingAttempt struct {
 func alignToChains(residues string, chains []structure.Chain) (structure.Chain, align.Alignment, bool) {
 	closest, best := chains[0], align.Alignment{}
 	for _, chain := range chains {
+		if max(len(residues), len(chain.Residues)) > predictionLimits.maxLength {
+			continue
+		}
 		if alignment := align.AlignLocal(residues, chain.Sequence()); alignment.Score > best.Score {
 			closest, best = chain, alignment
 		}
@@ -91,7 +94,7 @@ func (jobs longJobs) attemptHomologyModel(ctx context.Context, call *Call, seque
 	saved, fileBlock, err := call.saveStructure(ctx, []string{sequence.Name, "model"},
 		"HOMOLOGY MODEL (PROMOD3), NOT AN EXPERIMENTAL STRUCTURE", &structure.Structure{Chains: []structure.Chain{chain}})
 	return modelingAttempt{fileBlock: fileBlock, model: &HomologyModel{
-		Template:        strings.TrimSpace(file.name + " " + template.ID),
+		Template:        call.describeSelection(file.name, strings.Fields(template.ID)),
 		IdentityPercent: convertToPercent(alignment.Identity()),
 		CoveragePercent: convertToPercent(alignment.Coverage(len(sequence.Residues))),
 		FirstResidue:    alignment.QueryStart + 1,

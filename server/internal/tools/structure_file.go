@@ -52,9 +52,9 @@ func (c *Call) openStructure(ctx context.Context, labelName, fileID string, chai
 		return structureFile{}, err
 	}
 	defer content.Close()
-	data := locale.Data{"FileName": content.File.Name, "Chains": joinFirstItems(chainIDs, maxListedItemCount), "Count": len(chainIDs)}
-	c.addInputRows(propertyRow{labelName, c.Translate("tools.structures.selection", data)})
+	c.addInputRows(propertyRow{labelName, c.describeSelection(content.File.Name, chainIDs)})
 
+	data := locale.Data{"FileName": content.File.Name}
 	parsed, err := structure.Read(content.NewReader(), maxStructureAtomCount)
 	switch {
 	case errors.Is(err, structure.ErrNoAtoms):
@@ -69,6 +69,12 @@ func (c *Call) openStructure(ctx context.Context, labelName, fileID string, chai
 		return structureFile{}, ErrStackedAtoms.WithData(data)
 	}
 	return structureFile{Structure: *parsed, name: content.File.Name}.selectChains(chainIDs)
+}
+
+// describeSelection returns text such as "1brs.pdb · chains A, D".
+func (c *Call) describeSelection(fileName string, chainIDs []string) string {
+	data := locale.Data{"FileName": fileName, "Chains": joinFirstItems(chainIDs, maxListedItemCount), "Count": len(chainIDs)}
+	return c.Translate("tools.structures.selection", data)
 }
 
 func newTooLargeError(fileName string) error {

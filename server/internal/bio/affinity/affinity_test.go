@@ -54,6 +54,14 @@ func TestInterfaceOfProteaseDimerMatchesBiopython(t *testing.T) {
 	assert.InEpsilon(t, 3662, actual.BuriedArea, 0.05)
 }
 
+func TestListTouchingChainsPutsLargestInterfaceFirst(t *testing.T) {
+	a := structure.Chain{ID: "A", Residues: []structure.Residue{newResidue("ALA", 0)}}
+	b := structure.Chain{ID: "B", Residues: []structure.Residue{newResidue("ALA", 5)}}
+	c := structure.Chain{ID: "C", Residues: []structure.Residue{newResidue("ALA", 9), newResidue("ALA", 10)}}
+
+	assert.Equal(t, [][2]structure.Chain{{b, c}, {a, b}}, ListTouchingChains([]structure.Chain{a, b, c}))
+}
+
 func TestDistantPartnersHaveNoInterface(t *testing.T) {
 	_, isFound := AnalyzeInterface([]structure.Residue{newResidue("ALA", 0)}, []structure.Residue{newResidue("ALA", 5.6)})
 

@@ -43,25 +43,27 @@ const (
 	polar
 )
 
-// FindLargestInterface returns the two chains with the most contacts, or false if none touch.
-func FindLargestInterface(chains []structure.Chain) ([2]structure.Chain, bool) {
+// ListTouchingChains returns the pairs of chains that are in contact, by descending contact count.
+func ListTouchingChains(chains []structure.Chain) [][2]structure.Chain {
 	var chainIndexes []int
 	for index, chain := range chains {
 		chainIndexes = append(chainIndexes, slices.Repeat([]int{index}, len(chain.Residues))...)
 	}
 	residues := structure.ListResidues(chains)
 	counts := map[[2]int]int{}
-	var best [2]int
+	var indexPairs [][2]int
 	for _, contact := range structure.FindContacts(residues, residues, ContactDistance) {
 		pair := [2]int{chainIndexes[contact.FirstIndex], chainIndexes[contact.SecondIndex]}
-		if pair[0] >= pair[1] {
-			continue
-		}
-		if counts[pair]++; counts[pair] > counts[best] {
-			best = pair
+		if counts[pair]++; counts[pair] == 1 && pair[0] < pair[1] {
+			indexPairs = append(indexPairs, pair)
 		}
 	}
-	return [2]structure.Chain{chains[best[0]], chains[best[1]]}, len(counts) > 0
+	slices.SortStableFunc(indexPairs, func(a, b [2]int) int { return counts[b] - counts[a] })
+	pairs := make([][2]structure.Chain, len(indexPairs))
+	for index, pair := range indexPairs {
+		pairs[index] = [2]structure.Chain{chains[pair[0]], chains[pair[1]]}
+	}
+	return pairs
 }
 
 // AnalyzeInterface returns the interface of two partners, or false if they do not touch.

@@ -20,7 +20,7 @@ const (
 	exclusionRadius      = 3
 	scanDistance         = 10
 	minEnclosedAxisCount = 6
-	minPointCount        = 8
+	minPointCount        = 15
 	maxGridPointCount    = 30_000_000
 )
 

@@ -10,6 +10,8 @@ import (
 	"gonum.org/v1/gonum/spatial/r3"
 )
 
+const blankChainID = " "
+
 // maxResidueAtomCount is above the size of any chemical component in the Protein Data Bank.
 const maxResidueAtomCount = 500
 
@@ -100,7 +102,7 @@ func (b *structureBuilder) resolveResidue(record atomRecord) (*parsedResidue, er
 	if err != nil {
 		return nil, fmt.Errorf("invalid residue number %.20q", record.residueNumber)
 	}
-	chainID := cmp.Or(record.chainID, " ")
+	chainID := cmp.Or(record.chainID, blankChainID)
 	if len(b.residues) > 0 {
 		last := &b.residues[len(b.residues)-1]
 		hasSamePosition := last.ChainID == chainID && last.Number == number && last.InsertionCode == record.insertionCode
@@ -134,6 +136,9 @@ func (b *structureBuilder) buildStructure() *Structure {
 			result.Ligands = append(result.Ligands, residue.Residue)
 		}
 	}
+	if len(chains) == 1 && chains[0].ID == blankChainID {
+		chains = splitUnnamedChains(chains[0].Residues)
+	}
 	for _, chain := range chains {
 		if chain.Sequence() == "" {
 			result.Ligands = append(result.Ligands, chain.Residues...)
@@ -142,6 +147,21 @@ func (b *structureBuilder) buildStructure() *Structure {
 		}
 	}
 	return &result
+}
+
+// splitUnnamedChains starts a chain wherever the numbering restarts, since simulation programs omit
+// chain IDs. The first chain stays blank, and the others are named 2, 3 and so on.
+func splitUnnamedChains(residues []Residue) []Chain {
+	chains := []Chain{{ID: blankChainID}}
+	for index, residue := range residues {
+		if index > 0 && residue.Number < residues[index-1].Number && !hasBackboneBond(residues[index-1], "C", residue, "N") {
+			chains = append(chains, Chain{ID: strconv.Itoa(len(chains) + 1)})
+		}
+		chain := &chains[len(chains)-1]
+		residue.ChainID = chain.ID
+		chain.Residues = append(chain.Residues, residue)
+	}
+	return chains
 }
 
 // isInProteinChain separates a modified residue from a free amino acid or another ligand by its

@@ -42,12 +42,12 @@ var aminoAcidCodes = buildAminoAcidCodes()
 
 var (
 	waterNames      = []string{"HOH", "DOD", "WAT", "H2O", "SOL", "TIP"}
-	nucleotideNames = []string{"A", "C", "G", "U", "I", "DA", "DC", "DG", "DT", "DU", "DI"}
+	nucleotideNames = []string{"A", "C", "G", "T", "U", "I", "DA", "DC", "DG", "DT", "DU", "DI"}
 	// additiveNames are buffer salts, cryoprotectants and precipitants from crystallization.
 	additiveNames = []string{
 		"SO4", "PO4", "NO3", "CO3", "SCN", "AZI", "ACT", "ACY", "FMT", "GOL", "EDO", "PEG", "PGE",
 		"PG4", "1PE", "P6G", "MPD", "MRD", "DMS", "BME", "DTT", "TRS", "MES", "EPE", "IMD", "IPA",
-		"EOH", "CIT", "FLC", "TLA", "MLI", "CAC", "CL", "BR", "IOD", "NA",
+		"EOH", "CIT", "FLC", "TLA", "MLI", "CAC", "CL", "BR", "IOD", "NA", "SOD", "POT",
 	}
 	glycanNames   = []string{"NAG", "NDG", "BMA", "MAN", "FUC"}
 	cofactorNames = []string{

@@ -132,6 +132,15 @@ func TestReadKeepsBlankAndLowerCaseChainIDs(t *testing.T) {
 	assert.Equal(t, "aH", actual.Chains[1].ID+actual.Chains[1].Sequence())
 }
 
+func TestReadSplitsUnnamedChainsWhereNumberingRestarts(t *testing.T) {
+	actual := readText(t, "ATOM      1  CA  ALA     1       0.000   0.000   0.000\n"+
+		"ATOM      2  CA  GLY     2       3.800   0.000   0.000\n"+
+		"ATOM      3  CA  TRP     1      20.000   0.000   0.000\n")
+
+	require.Len(t, actual.Chains, 2)
+	assert.Equal(t, "2W", actual.Chains[1].ID+actual.Chains[1].Sequence())
+}
+
 func TestTracesSplitAtChainBreak(t *testing.T) {
 	expected := [][]r3.Vec{{{X: 0}, {X: 3.8}, {X: 7.6}}, {{X: 20}}}
 
