@@ -13,16 +13,15 @@ import {
   test,
 } from "./support"
 import {
+  ANALYSIS_QUESTION,
+  CHAT_TITLE,
   createChat,
   createControlledQuestion,
+  getChatRow,
   LYSOZYME_SEQUENCE,
   waitForAnswers,
 } from "./support/chats"
 
-const CHAT_TITLE = "Lysozyme properties"
-const ANALYSIS_QUESTION = `Analyse this sequence: ${LYSOZYME_SEQUENCE}`
-
-const getChatRow = (page: Page) => page.getByRole("button", { name: CHAT_TITLE })
 const getToolCard = (page: Page) => page.getByRole("button", { name: "Sequence properties" })
 const getAnswerActions = (page: Page) =>
   page.getByRole("button", { name: "Actions for this answer" })
@@ -168,7 +167,7 @@ test("a long press saves an answer to the drive", async ({ page, researcher }) =
   await tapButton(page, "Save to drive")
   await tapButton(page, "Open")
 
-  await expect(page.getByRole("heading", { name: `${CHAT_TITLE}.md` })).toBeVisible()
+  await expect(page.getByRole("heading", { name: "Analyse hen lysozyme.md" })).toBeVisible()
 })
 
 test("a swiped chat can be renamed", async ({ page, researcher }) => {

@@ -1,20 +1,15 @@
-import type { Page } from "@playwright/test"
-
 import { type Account, captureScreen, expect, setBalance, swipeLeft, tapButton } from "../support"
 import {
+  ANALYSIS_QUESTION,
+  CHAT_TITLE,
   createChat,
   createControlledQuestion,
-  LYSOZYME_SEQUENCE,
+  getChatRow,
   waitForAnswers,
 } from "../support/chats"
 
-const CHAT_TITLE = "Lysozyme properties"
-const ANALYSIS_QUESTION = `Analyse hen lysozyme: ${LYSOZYME_SEQUENCE}`
-
-const getChatRow = (page: Page) => page.getByRole("button", { name: CHAT_TITLE })
-
-async function seedAnswer({ researcher }: { researcher: Account }) {
-  await waitForAnswers(researcher, await createChat(researcher, CHAT_TITLE, [ANALYSIS_QUESTION]))
+async function seedAnswer({ researcher }: { researcher: Account }, question = ANALYSIS_QUESTION) {
+  await waitForAnswers(researcher, await createChat(researcher, CHAT_TITLE, [question]))
 }
 
 async function seedQueue({ researcher }: { researcher: Account }) {
@@ -87,5 +82,15 @@ captureScreen("chat-failure", {
     )
     await setBalance(researcher, 0)
   },
+  open: ({ page }) => getChatRow(page).tap(),
+})
+
+captureScreen("chat-mutations", {
+  seed: (accounts) => seedAnswer(accounts, "Which mutations would stabilise flavodoxin P0A3E0?"),
+  open: ({ page }) => getChatRow(page).tap(),
+})
+
+captureScreen("chat-receptors", {
+  seed: (accounts) => seedAnswer(accounts, "Which receptors bind serotonin?"),
   open: ({ page }) => getChatRow(page).tap(),
 })

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto"
 
-import { expect } from "@playwright/test"
+import { expect, type Locator, type Page } from "@playwright/test"
 
 import type { Conversation, Message, MessagePage } from "@/services/api"
 
@@ -9,6 +9,13 @@ import type { Account } from "./accounts"
 /** The mature chain of hen egg-white lysozyme, UniProt P00698. */
 export const LYSOZYME_SEQUENCE =
   "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVSDGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
+
+export const ANALYSIS_QUESTION = `Analyse hen lysozyme: ${LYSOZYME_SEQUENCE}`
+export const CHAT_TITLE = "Lysozyme properties"
+
+export function getChatRow(page: Page): Locator {
+  return page.getByRole("button", { name: CHAT_TITLE })
+}
 
 /** Returns a unique form of `text` for which the fake model has `behavior` until it is released. */
 export async function createControlledQuestion(

@@ -17,7 +17,8 @@ export interface TextProps extends NativeTextProps {
 
 export const MAX_FONT_SCALE = 2
 
-const HAN_CHARACTER = /[\u3400-\u9fff]/
+/** The capture group makes `split` return the runs at odd indexes. */
+const HAN_RUN = /([\u3400-\u9fff]+)/
 const BOLD_FAMILIES: string[] = [fonts.display, fonts.semiBold, fonts.semiBoldItalic]
 const BOLD_SYSTEM_FONT: TextStyle = { fontFamily: "System", fontWeight: "600" }
 
@@ -49,14 +50,13 @@ export function Text({
         (variant || !isNested) && variantStyle,
         (color || !isNested) && { color: resolveTextColor(theme, color ?? "text") },
         align && { textAlign: align },
-        // The bundled fonts have no Han glyphs, and glyph fallback loses the family's weight.
-        BOLD_FAMILIES.includes(fontFamily) && containsHan(children)
-          ? BOLD_SYSTEM_FONT
-          : { fontFamily },
+        { fontFamily },
         style,
       ]}
     >
-      <ParentFontContext value={fontFamily}>{children}</ParentFontContext>
+      <ParentFontContext value={fontFamily}>
+        {BOLD_FAMILIES.includes(fontFamily) ? Children.map(children, emboldenHan) : children}
+      </ParentFontContext>
     </NativeText>
   )
 }
@@ -71,8 +71,16 @@ function selectFontFamily(baseFamily: string, weight?: FontWeight, isItalic?: bo
   return BOLD_FAMILIES.includes(family) ? fonts.semiBoldItalic : fonts.italic
 }
 
-function containsHan(children: ReactNode): boolean {
-  return Children.toArray(children).some(
-    (child) => typeof child === "string" && HAN_CHARACTER.test(child),
+/** The bundled fonts have no Han glyphs, and glyph fallback loses the family's weight. */
+function emboldenHan(child: ReactNode): ReactNode {
+  if (typeof child !== "string" || !HAN_RUN.test(child)) return child
+  return child.split(HAN_RUN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} style={BOLD_SYSTEM_FONT}>
+        {part}
+      </NativeText>
+    ),
   )
 }

@@ -33,7 +33,7 @@ export function BrandPanel({
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.plate, isCard && styles.cardPlate]}>
-        <WellPlate scale={isCard ? 0.62 : 1} />
+        <WellPlate scale={isCard ? 0.62 : 1} hiddenColumnCount={isCard ? 1 : 0} />
       </View>
       {children}
     </>
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   panel: { overflow: "hidden", padding: spacing.xl, backgroundColor: brandColors.gradientStart },
   card: { padding: spacing.lg, borderRadius: radii.md },
   plate: { position: "absolute", top: 0, right: 0, pointerEvents: "none" },
-  cardPlate: { top: -52, right: -12 },
+  cardPlate: { top: -52, right: -22 },
 })

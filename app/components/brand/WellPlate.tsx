@@ -18,8 +18,15 @@ const WELL_PITCH = 44
 const WELL_RADIUS = 16
 const VIEW_BOX = { x: -170, y: -130, width: 266, height: 360 }
 
-/** The brand motif. `scale` 1 draws wells 32 points wide. */
-export function WellPlate({ scale }: { scale: number }) {
+interface WellPlateProps {
+  /** 1 draws wells 32 points wide. */
+  scale: number
+  /** Leftmost columns to leave out, to keep the plate clear of text. */
+  hiddenColumnCount: number
+}
+
+/** The brand motif. */
+export function WellPlate({ scale, hiddenColumnCount }: WellPlateProps) {
   const { x, y, width, height } = VIEW_BOX
 
   return (
@@ -32,7 +39,8 @@ export function WellPlate({ scale }: { scale: number }) {
       <G transform="rotate(-14)">
         {WELL_ROWS.flatMap((wells, rowIndex) =>
           [...wells].map((well, columnIndex) => {
-            const opacity = Math.min(0.26, 0.07 + columnIndex * 0.05)
+            if (columnIndex < hiddenColumnCount) return null
+            const opacity = Math.min(0.26, 0.07 + (columnIndex - hiddenColumnCount) * 0.06)
             const isHit = well === "H"
             const fillOpacity = well === "x" ? opacity : 0
             return (

@@ -5,12 +5,8 @@ import { useTranslation } from "react-i18next"
 
 import { createStyles } from "@/theme"
 
-import {
-  CELL_PADDING,
-  type ColumnLayout,
-  computeColumnLayouts,
-  type TableColumn,
-} from "./tableLayout"
+import { CELL_PADDING, computeColumnLayouts, type TableColumn } from "./tableLayout"
+import { TableRow } from "./TableRow"
 import { Icon } from "../base/Icon"
 import { MAX_FONT_SCALE, Text } from "../base/Text"
 import { LinkButton } from "../buttons/LinkButton"
@@ -26,10 +22,18 @@ interface DataTableProps {
   title?: string
   /** Hides the rows past this count behind a "Show all" button. */
   collapsedRowCount?: number
+  /** Splits each row's first cell into a title and a muted second line. */
+  detailSeparator?: string
 }
 
 /** A table that wraps its text to fit its card and otherwise scrolls horizontally inside it. */
-export function DataTable({ columns, rows, title, collapsedRowCount = Infinity }: DataTableProps) {
+export function DataTable({
+  columns,
+  rows,
+  title,
+  collapsedRowCount = Infinity,
+  detailSeparator,
+}: DataTableProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { width: windowWidth, fontScale } = useWindowDimensions()
@@ -61,7 +65,12 @@ export function DataTable({ columns, rows, title, collapsedRowCount = Infinity }
         >
           <TableRow cells={columns.map((column) => column.label)} layouts={layouts} isHeader />
           {(isExpanded ? rows : rows.slice(0, collapsedRowCount)).map((cells, index) => (
-            <TableRow key={index} cells={cells} layouts={layouts} />
+            <TableRow
+              key={index}
+              cells={cells}
+              layouts={layouts}
+              detailSeparator={detailSeparator}
+            />
           ))}
         </View>
       </ScrollView>
@@ -89,53 +98,7 @@ export function DataTable({ columns, rows, title, collapsedRowCount = Infinity }
   )
 }
 
-interface TableRowProps {
-  cells: readonly string[]
-  layouts: ColumnLayout[]
-  isHeader?: boolean
-}
-
-function TableRow({ cells, layouts, isHeader }: TableRowProps) {
-  const styles = useStyles()
-
-  return (
-    <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
-      {layouts.map(({ isNumeric, preferredWidth, minWidth }, index) => (
-        <View
-          key={index}
-          role={isHeader ? "columnheader" : "cell"}
-          style={[styles.cell, { flexBasis: preferredWidth, minWidth }]}
-        >
-          {isHeader ? (
-            <Text
-              variant="caption"
-              weight="semiBold"
-              color="muted"
-              align={isNumeric ? "right" : "left"}
-            >
-              {cells[index]}
-            </Text>
-          ) : (
-            <Text
-              variant={isNumeric ? "monoSmall" : "small"}
-              style={isNumeric ? styles.figure : styles.text}
-            >
-              {cells[index]}
-            </Text>
-          )}
-        </View>
-      ))}
-    </View>
-  )
-}
-
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   title: { paddingHorizontal: sizes.cardPadding, paddingVertical: 10 },
-  row: { flexDirection: "row", paddingHorizontal: CELL_PADDING },
-  headerRow: { alignItems: "center", paddingVertical: 1, backgroundColor: colors.field },
-  bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { flexGrow: 1, flexShrink: 1, padding: CELL_PADDING },
-  text: { fontSize: 14, lineHeight: 20 },
-  figure: { textAlign: "right" },
   footer: { padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }))

@@ -6,16 +6,16 @@ import { SwitchRow, type SwitchRowProps } from "./SwitchRow"
 import { TextField, type TextFieldProps } from "./TextField"
 import { SegmentedControl, type SegmentedControlProps } from "../buttons/SegmentedControl"
 
-interface Binding<Values extends FieldValues, Output> {
+interface Binding<Values extends FieldValues, Output, Name = FieldPath<Values>> {
   control: Control<Values, unknown, Output>
-  name: FieldPath<Values>
+  name: Name
 }
 
 type Unbound<Props> = Omit<Props, "value" | "onChange">
 
 /** Binds one form field. An error message that is a translation key is translated. */
-export function useBoundField<Values extends FieldValues, Output>(
-  binding: Binding<Values, Output>,
+export function useBoundField<Values extends FieldValues, Output, Name extends FieldPath<Values>>(
+  binding: Binding<Values, Output, Name>,
 ) {
   const { t, i18n } = useTranslation()
   const { field, fieldState } = useController(binding)

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown"
@@ -40,7 +40,8 @@ export function Select<Value extends string>({
   isDisabled,
 }: SelectProps<Value>) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
+  const { colors, spacing } = useTheme()
+  const { width: windowWidth } = useWindowDimensions()
   const styles = useStyles()
   const fieldStyles = useFieldStyles()
   const dropdownRef = useRef<IDropdownRef>(null)
@@ -77,7 +78,11 @@ export function Select<Value extends string>({
           onChange={selectOption}
           backgroundColor={colors.scrim}
           style={styles.anchor}
-          containerStyle={[styles.list, isSearchable && styles.listAboveKeyboard]}
+          containerStyle={[
+            styles.list,
+            { width: windowWidth - 2 * spacing.lg },
+            isSearchable && styles.listAboveKeyboard,
+          ]}
           renderRightIcon={() => null}
           renderInputSearch={() => (
             <View style={styles.search}>
@@ -143,7 +148,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   anchor: { height: 0, overflow: "hidden" },
   value: { flex: 1 },
   list: {
-    minWidth: 296,
+    maxWidth: 420,
     maxHeight: 480,
     overflow: "hidden",
     borderWidth: 1,

@@ -1,9 +1,12 @@
-import { StyleSheet, Switch } from "react-native"
+import type { PropsWithChildren } from "react"
+import { View } from "react-native"
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
-import { brandColors, sizes, useTheme } from "@/theme"
+import { brandColors, createStyles, TRANSITION_DURATION_MS } from "@/theme"
 
 import { Text } from "../base/Text"
-import { Column, Row } from "../layout/Flex"
+import { Touchable } from "../base/Touchable"
+import { Column } from "../layout/Flex"
 
 export interface SwitchRowProps {
   label: string
@@ -13,33 +16,76 @@ export interface SwitchRowProps {
   isDisabled?: boolean
 }
 
-export function SwitchRow({ label, description, value, onChange, isDisabled }: SwitchRowProps) {
-  const { colors } = useTheme()
-
+export function SwitchRow({ onChange, ...props }: SwitchRowProps) {
   return (
-    <Row gap="md" style={styles.row}>
+    <Switch {...props} onValueChange={onChange}>
       <Column gap="xxs" isFlexible>
-        <Text weight="medium">{label}</Text>
-        {!!description && (
+        <Text weight="medium">{props.label}</Text>
+        {!!props.description && (
           <Text variant="small" color="muted">
-            {description}
+            {props.description}
           </Text>
         )}
       </Column>
-      <Switch
-        aria-label={label}
-        disabled={isDisabled}
-        hitSlop={12}
-        value={value}
-        onValueChange={onChange}
-        thumbColor={brandColors.onBrand}
-        trackColor={{ false: colors.outline, true: colors.accent }}
-        ios_backgroundColor={colors.outline}
-      />
-    </Row>
+    </Switch>
   )
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget },
-})
+type SwitchProps = Omit<SwitchRowProps, "onChange"> & { onValueChange: (value: boolean) => void }
+
+const THUMB_TRAVEL = 18
+
+/** A switch whose touch target includes `children`. */
+function Switch({
+  label,
+  description,
+  value,
+  onValueChange,
+  isDisabled,
+  children,
+}: PropsWithChildren<SwitchProps>) {
+  const styles = useStyles()
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_DURATION_MS }) },
+    ],
+  }))
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {children}
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Touchable>
+  )
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  disabled: { opacity: 0.5 },
+  track: {
+    width: 44,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { backgroundColor: colors.accent },
+  thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: brandColors.onBrand },
+}))

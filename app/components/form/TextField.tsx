@@ -123,9 +123,9 @@ function CharacterCounter({ text, maxCount }: { text: string; maxCount: number }
 
 const useStyles = createStyles(({ spacing, typography }) => ({
   multiline: {
-    minHeight: 112,
+    minHeight: 88,
     maxHeight: 220,
-    paddingVertical: spacing.md,
+    marginVertical: spacing.md,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: "top",
   },

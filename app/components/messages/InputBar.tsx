@@ -1,3 +1,4 @@
+import { useRef } from "react"
 import { View } from "react-native"
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import Paperclip from "lucide-react-native/icons/paperclip"
@@ -13,6 +14,8 @@ import { IconButton } from "../buttons/IconButton"
 import { type PressHandler, usePendingPress } from "../buttons/usePendingPress"
 import { TextInput } from "../form/TextInput"
 import { Row } from "../layout/Flex"
+
+export const DOUBLE_PRESS_INTERVAL_MS = 600
 
 const BAR_HEIGHT = 48
 const TEXT_INSET = 13
@@ -46,7 +49,13 @@ export function InputBar({
 }: InputBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { isPending, handlePress } = usePendingPress(onStop ?? onSend)
+  const lastSendTimeRef = useRef(0)
+  const { isPending, handlePress } = usePendingPress(() => {
+    // Send turns into Stop, which the second half of a double press must not trigger.
+    if (onStop) return Date.now() - lastSendTimeRef.current >= DOUBLE_PRESS_INTERVAL_MS && onStop()
+    lastSendTimeRef.current = Date.now()
+    return onSend()
+  })
   const isBusy = isPending || isSending
   const isActive = canSend || !!onStop
   const color = isActive ? "onAccent" : "muted"

@@ -98,6 +98,7 @@ export const chats = {
   actions: {
     open: "Actions for this answer",
     save: "Save to drive",
+    saving: "Saving to your drive…",
     saved_one: "Saved to your drive",
     saved_other: "{{count}} files saved to your drive",
     askExpert: "Ask an expert",

@@ -97,6 +97,7 @@ export const chats: Translation<typeof english> = {
   actions: {
     open: "此回答的操作",
     save: "保存到云盘",
+    saving: "正在保存到云盘…",
     saved_other: "已将 {{count}} 个文件保存到云盘",
     askExpert: "咨询专家",
     expertQuestion: "请评审附件中的 AI 结果：是否可以据此开展实验？应当先验证什么？",

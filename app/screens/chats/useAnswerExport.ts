@@ -14,7 +14,11 @@ export function useAnswerExport(messageId: string) {
   const showToast = useToast()
   const runRequest = useRunRequest()
   const [saveMessage] = useSaveMessageMutation()
-  const saveFiles = async () => (await saveMessage({ id: messageId }).unwrap()).items
+
+  async function saveFiles() {
+    showToast(t("chats.actions.saving"), { tone: "accent" })
+    return (await saveMessage({ id: messageId }).unwrap()).items
+  }
 
   const saveToDrive = () =>
     runRequest(async () => {
@@ -28,6 +32,8 @@ export function useAnswerExport(messageId: string) {
   const askExpert = ({ topic, question }: Pick<NextStep, "topic" | "question"> = {}) =>
     runRequest(async () => {
       const files = await saveFiles()
+      showToast(t("chats.actions.saved", { count: files.length }))
+      if (!navigation.isFocused()) return
       navigation.navigate("ConsultForm", {
         topic: topic ?? "ai_review",
         question: question || t("chats.actions.expertQuestion"),

@@ -13,6 +13,7 @@ export function TableBlock({ title, columns, rows }: TableContent) {
       title={title}
       columns={tableColumns}
       rows={rows}
+      detailSeparator=" · "
       collapsedRowCount={COLLAPSED_ROW_COUNT}
     />
   )
