@@ -4,6 +4,9 @@ import (
 	"fmt"
 	"strings"
 
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
+
 	"foldwell/server/internal/bio/protein"
 	"foldwell/server/internal/prompt"
 	"foldwell/server/internal/tools"
@@ -42,11 +45,12 @@ func writePlanAnswer(question Question, analysis tools.SequenceAnalysis) string 
 	for index, step := range steps {
 		steps[index] = fmt.Sprintf("%d. %s", index+1, step)
 	}
+	// The colon that ends the lead keeps the steps above the blocks of the analysis.
 	return strings.Join([]string{
 		question.Localize(Text{
-			"## An expression and purification plan\n\nThis draft follows from the computed properties of %s: %.1f kDa and pI %.2f. " +
-				"The conditions are common starting points, so **run a small pilot first**.",
-			"## 表达与纯化方案\n\n本草案依据“%s”的计算性质（%.1f kDa，等电点 %.2f）。各项条件均为常用起点，请**先做小试**。",
+			"## An expression and purification plan\n\nThis draft for “%s” follows from its computed properties (%.1f kDa, pI %.2f). " +
+				"The conditions are common starting points, so **run a small pilot first**:",
+			"## 表达与纯化方案\n\n本草案依据“%s”的计算性质（%.1f kDa，等电点 %.2f）。各项条件均为常用起点，请**先做小试**：",
 		}, analysis.Name, kilodaltons, analysis.IsoelectricPoint),
 		strings.Join(steps, "\n"),
 		formatNextSteps(question, Text{"Will it be soluble?\nSuggest stabilising mutations", "预测它的溶解性\n推荐提高稳定性的突变"}),
@@ -116,7 +120,7 @@ func writePurificationStep(question Question, analysis tools.SequenceAnalysis) s
 func writeQualityStep(question Question, analysis tools.SequenceAnalysis) string {
 	assay := question.Localize(Text{"a BCA assay, since it has no Trp or Tyr", "BCA 法（不含 Trp 和 Tyr）"})
 	if analysis.ReducedExtinction > 0 {
-		assay = fmt.Sprintf("A280 (ε = %d M⁻¹ cm⁻¹)", analysis.ReducedExtinction)
+		assay = message.NewPrinter(language.English).Sprintf("A280 (ε = %d M⁻¹ cm⁻¹)", analysis.ReducedExtinction)
 	}
 	return question.Localize(Text{
 		"**Quality control.** Measure the concentration by %s. Confirm the mass by mass spectrometry, and the fold by a thermal shift or activity assay.",

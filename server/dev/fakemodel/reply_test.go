@@ -32,7 +32,7 @@ func TestUnknownQuestionNamesTheStandInAndItsCapabilities(t *testing.T) {
 
 func TestPlanFollowsTheComputedProperties(t *testing.T) {
 	for question, expectedTexts := range map[string][]string{
-		"Draft an experiment plan for " + basicProtein:  {"300 bp", "SHuffle", "cation exchange", "ε = 55000"},
+		"Draft an experiment plan for " + basicProtein:  {"300 bp", "SHuffle", "cation exchange", "ε = 55,000"},
 		"Draft an experiment plan for " + acidicProtein: {"360 bp", "anion exchange", "BCA assay"},
 		"请起草实验方案：" + basicProtein:                       {"阳离子交换"},
 	} {
