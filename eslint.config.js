@@ -76,6 +76,14 @@ module.exports = defineConfig([
     },
   },
   {
+    // These files run in Node, where the bundler does not inline environment variables.
+    files: ["*.config.ts", "dev/scripts/**", "e2e/**"],
+    rules: {
+      "expo/no-env-var-destructuring": "off",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     files: ["app/components/base/Text.tsx", "app/components/form/TextInput.tsx"],
     rules: { "no-restricted-imports": ["error", { paths: restrictedImports }] },
   },

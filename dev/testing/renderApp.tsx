@@ -7,7 +7,7 @@ import type { Language } from "@/i18n"
 import { navigationRef } from "@/navigators/navigationRef"
 import type { StackRoutes, TabRoutes } from "@/navigators/routes"
 import { setAuthToken } from "@/services/api/client"
-import { type AppStore, createAppStore } from "@/store"
+import { createAppStore } from "@/store"
 import { connectivityChanged } from "@/store/connectivity"
 import { preferencesChanged } from "@/store/preferences"
 import { startSession } from "@/store/sessionThunks"
@@ -51,15 +51,6 @@ export async function createTestStore({
   return { store, fakeApi, device }
 }
 
-/** Notifies React inside `act`, because responses arrive between the steps of a test too. */
-function wrapNotifications(store: AppStore): AppStore {
-  const expectsAct = () => Reflect.get(globalThis, "IS_REACT_ACT_ENVIRONMENT")
-  return {
-    ...store,
-    subscribe: (listener) => store.subscribe(() => (expectsAct() ? act(listener) : listener())),
-  }
-}
-
 /** The navigator drops the routes that the signed-in user does not have. */
 function createNavigationState({
   initialTab = "Me",
@@ -75,13 +66,10 @@ export async function renderApp(options: StoreOptions & NavigationOptions = {}) 
   const hasDestination = options.initialTab ?? options.initialRoute
   const navigationState = hasDestination && createNavigationState(options)
 
-  render(
-    <App
-      device={device}
-      store={wrapNotifications(store)}
-      initialNavigationState={navigationState}
-    />,
-  )
+  // Responses and timers update the app between a test's steps, as on a phone. This is React's
+  // setting for such tests, which wait for results with `findBy` queries and `waitFor`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+  render(<App device={device} store={store} initialNavigationState={navigationState} />)
   await waitFor(() => expect(navigationRef.isReady()).toBe(true))
 
   async function setOnline(isOnline: boolean): Promise<void> {

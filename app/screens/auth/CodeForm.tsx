@@ -7,6 +7,7 @@ import { CODE_LENGTH, extractCode } from "@/domain/accountSchemas"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { getErrorMessage, useRequestCodeMutation, useVerifyCodeMutation } from "@/services/api"
 import { fonts } from "@/theme"
+import { useAndroidBackButton } from "@/utils/useAndroidBackButton"
 
 import { useAuthentication } from "./useAuthentication"
 import type { PendingCode } from "./useCodeRequest"
@@ -28,6 +29,7 @@ export function CodeForm({
   const [verifyCode, { isLoading }] = useVerifyCodeMutation()
   const { authenticate, error, setError } = useAuthentication()
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_INTERVAL_SECONDS)
+  useAndroidBackButton(onChangeEmail)
 
   function submitCode(completeCode: string) {
     void authenticate(verifyCode({ codeVerification: { email, password, code: completeCode } }))

@@ -11,6 +11,8 @@ import { createStyles, sizes, spacing } from "@/theme"
 
 /** The form's height at the default text size. The brand panel takes the rest of the window. */
 const FORM_HEIGHT = 470
+/** Keeps the tagline below the plate's green well. */
+const MIN_HERO_HEIGHT = 236
 
 export function SignInLayout({ children }: PropsWithChildren) {
   const { t } = useTranslation()
@@ -18,7 +20,7 @@ export function SignInLayout({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
   const heroSize = {
-    minHeight: height - FORM_HEIGHT - insets.bottom,
+    minHeight: Math.max(height - FORM_HEIGHT - insets.bottom, MIN_HERO_HEIGHT),
     paddingTop: insets.top + spacing.xl,
   }
 
