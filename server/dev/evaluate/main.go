@@ -30,6 +30,7 @@ var evaluations = []struct {
 	{"stability", evaluateStability},
 	{"ph", evaluateOptimumPH},
 	{"kcat", evaluateKcat},
+	{"structures", evaluateStructures},
 }
 
 func main() {

@@ -4,6 +4,10 @@ import (
 	"encoding/json"
 	"fmt"
 
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
+	"golang.org/x/text/number"
+
 	"foldwell/server/internal/tools"
 )
 
@@ -19,6 +23,10 @@ func decodeCatalogOutput[Output any](write func(question Question, output Output
 		}
 		return decodeOutput(write)(question, encoded)
 	}
+}
+
+func formatNumber[Number int | float64](value Number) string {
+	return message.NewPrinter(language.English).Sprint(number.Decimal(value, number.MaxFractionDigits(10)))
 }
 
 func describeProtein(question Question, protein tools.ProteinSummary) string {

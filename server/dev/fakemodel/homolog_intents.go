@@ -1,8 +1,6 @@
 package fakemodel
 
 import (
-	"strconv"
-
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/tools"
 )
@@ -20,11 +18,12 @@ var (
 func newHomologIntent() Intent {
 	return Intent{
 		Tool:     "find_homologs",
-		Keywords: compileKeywords(homologPattern.String() + `|function|identify|what (protein |enzyme )?is this|what does .* do\b|功能|是什么蛋白|鉴定`),
+		Keywords: compileKeywords(homologPattern.String() + `|pathway|通路|function|identify|what (protein |enzyme )?is this|what does .* do\b|功能|是什么蛋白|鉴定`),
 		// The function of a named protein is looked up, not inferred.
 		Applies: func(question Question) bool {
 			name, _ := findProteinName(question)
-			return name == "" || question.Text != question.RawText || homologPattern.MatchString(question.Text)
+			isUnnamed := name == "" && findLatestAccession(question) == ""
+			return isUnnamed || question.Text != question.RawText || homologPattern.MatchString(question.Text)
 		},
 		IsCombinable:   true,
 		Capability:     Text{"Find homologs and infer a function", "查找同源蛋白并推断功能"},
@@ -45,6 +44,10 @@ func newOptimumPHIntent() Intent {
 		WriteAnswer: newEstimateWriter(Text{
 			"## Optimum near pH %s\n\nScreen buffers from **pH %s to %s**. The closest measured homolog is %s, %d%% identical, with an optimum of pH %s.",
 			"## 最适 pH 约为 %s\n\n建议在 **pH %s 至 %s** 之间筛选缓冲液。有实测值的最近同源蛋白是 %s，一致性 %d%%，最适 pH 为 %s。",
+		}, Text{
+			"## Measured optimum: pH %s\n\nThe catalogue has a measurement for this very sequence. " +
+				"The optimum shifts with substrate and buffer, so screen from **pH %s to %s**.",
+			"## 实测最适 pH 为 %s\n\n蛋白库中有这条序列本身的实测值。最适 pH 会随底物和缓冲液变化，建议在 **pH %s 至 %s** 之间筛选。",
 		}),
 	}
 }
@@ -60,20 +63,23 @@ func newKcatIntent() Intent {
 			"## kcat in the order of %s s⁻¹\n\nDepending on the substrate, expect **%s to %s s⁻¹**. " +
 				"The closest measured homolog is %s, %d%% identical, at %s s⁻¹.",
 			"## kcat 的量级约为 %s s⁻¹\n\n视底物而定，可能在 **%s 至 %s s⁻¹** 之间。有实测值的最近同源蛋白是 %s，一致性 %d%%，kcat 为 %s s⁻¹。",
+		}, Text{
+			"## Measured kcat: %s s⁻¹\n\nThe catalogue has this value for this very sequence, as a median over its substrates. " +
+				"For an untested substrate, allow for %s to %s s⁻¹.",
+			"## 实测 kcat 为 %s s⁻¹\n\n这是蛋白库中该序列本身的实测值，取各底物的中位数。对于未测过的底物，可能在 %s 至 %s s⁻¹ 之间。",
 		}),
 	}
 }
 
-func newEstimateWriter(text Text) AnswerWriter {
+func newEstimateWriter(estimateText, measurementText Text) AnswerWriter {
 	return decodeCatalogOutput(func(question Question, estimate tools.HomologEstimate) string {
+		if estimate.OwnMeasurement != nil {
+			return question.Localize(measurementText, formatNumber(*estimate.OwnMeasurement), formatNumber(estimate.Low), formatNumber(estimate.High))
+		}
 		closest := estimate.Homologs[0]
-		return question.Localize(text, formatNumber(estimate.Value), formatNumber(estimate.Low), formatNumber(estimate.High),
+		return question.Localize(estimateText, formatNumber(estimate.Value), formatNumber(estimate.Low), formatNumber(estimate.High),
 			describeProtein(question, closest.ProteinSummary), closest.IdentityPercent, formatNumber(closest.MeasuredValue))
 	})
-}
-
-func formatNumber(value float64) string {
-	return strconv.FormatFloat(value, 'f', -1, 64)
 }
 
 func writeHomologAnswer(question Question, search tools.HomologSearch) string {
@@ -85,6 +91,9 @@ func writeHomologAnswer(question Question, search tools.HomologSearch) string {
 	answer += question.Localize(functionTransferTexts[search.Confidence]) + "\n\n"
 	if search.Family != "" {
 		answer += question.Localize(Text{"The homolog belongs to the %s. ", "该同源蛋白属于 %s。"}, search.Family)
+	}
+	if len(search.Pathways) > 0 {
+		answer += question.Localize(Text{"Its pathways include “%s”. ", "它参与的通路包括“%s”。"}, search.Pathways[0])
 	}
 	if len(closest.ECNumbers) > 0 {
 		answer += question.Localize(Text{"Its enzyme class is EC %s. ", "它的酶分类号为 EC %s。"}, closest.ECNumbers[0])

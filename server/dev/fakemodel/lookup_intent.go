@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"strings"
 
+	"foldwell/server/internal/bio/uniprot"
 	"foldwell/server/internal/tools"
 )
 
@@ -100,7 +101,7 @@ func buildProteinArguments(question Question) (any, bool) {
 }
 
 func writeLookupAnswer(question Question, record tools.ProteinRecord) string {
-	lead := question.Localize(Text{"%s has %d residues. ", "%s共有 %d 个残基。"}, describeProtein(question, record.ProteinSummary), record.Length)
+	lead := question.Localize(Text{"Entry **%s** has %s residues. ", "条目 **%s** 共有 %s 个残基。"}, record.Accession, formatNumber(record.Length))
 	sections := []string{"## " + record.Name, lead + describeFunction(question, record.Function, record.GOFunctions)}
 	if len(record.OtherMatches) > 0 {
 		lines := []string{question.Localize(Text{"Other entries match too:\n", "其他匹配的条目：\n"})}
@@ -124,8 +125,18 @@ func describeFunction(question Question, function string, goFunctions []string) 
 }
 
 func writePathwayAnswer(question Question, record tools.ProteinRecord) string {
-	return question.Localize(Text{
-		"## Pathways and partners of %s\n\nThese are the catalogue's annotations for %s: pathways **%d**, interaction partners **%d**.",
-		"## %s 的通路与互作蛋白\n\n蛋白库为 %s注释了 **%d** 条通路和 **%d** 个互作蛋白。",
-	}, cmp.Or(record.Gene, record.Name), describeProtein(question, record.ProteinSummary), record.PathwayCount, record.PartnerCount)
+	protein := describeProtein(question, record.ProteinSummary)
+	answer := question.Localize(Text{"## Pathways and partners\n\n", "## 通路与互作蛋白\n\n"})
+	if len(record.Pathways) == 0 {
+		answer += question.Localize(Text{"%s has no annotated pathway.", "%s没有通路注释。"}, protein)
+	} else {
+		answer += question.Localize(Text{"%s takes part in **%s**.", "%s参与 **%s**。"}, protein, uniprot.GetPathwayName(record.Pathways[0]))
+	}
+	if record.PathwayCount > 1 {
+		answer += question.Localize(Text{" That is one of %d annotated pathways.", "已注释的通路共 %d 条。"}, record.PathwayCount)
+	}
+	if len(record.Partners) > 0 {
+		answer += question.Localize(Text{" Its best supported partner is **%s**.", "证据最多的互作蛋白是 **%s**。"}, record.Partners[0])
+	}
+	return answer
 }

@@ -54,11 +54,12 @@ func findAlignmentFileID(question Question) string {
 
 func writeMutationAnswer(question Question, ranking tools.MutationRanking) string {
 	best := ranking.Mutations[0]
+	position, mutantResidue := best.Mutation[1:len(best.Mutation)-1], best.Mutation[len(best.Mutation)-1:]
 	lead := question.Localize(Text{
 		"## Try %[1]s first\n\nA residue that homologs already have usually fits the fold. " +
-			"**%[1]s** scores best, and %[2]d%% of the homologs have its new residue at that position.",
-		"## 建议先试 %[1]s\n\n同源蛋白中已有的残基通常能适应该折叠。在比对到这一位置的同源蛋白中，有 %[2]d%% 本来就带有 **%[1]s** 的突变残基。",
-	}, best.Mutation, best.HomologPercent)
+			"**%[1]s** scores best, and %[2]d%% of the homologs have %[3]s at position %[4]s.",
+		"## 建议先试 %[1]s\n\n同源蛋白中已有的残基通常能适应该折叠。**%[1]s** 得分最高，%[2]d%% 的同源蛋白在第 %[4]s 位就是 %[3]s。",
+	}, best.Mutation, best.HomologPercent, mutantResidue, position)
 	if best.HomologPercent == 0 {
 		lead = question.Localize(Text{
 			"## Only conservative guesses\n\nNo homolog supports these substitutions. **%s** and the rest are merely the chemically mildest changes.",

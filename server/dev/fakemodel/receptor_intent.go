@@ -47,7 +47,7 @@ func writeReceptorAnswer(question Question, matches tools.ReceptorMatches) strin
 	best := matches.Pairings[0]
 	text := Text{
 		"## Receptors of %[1]s\n\nThe best supported one is %[2]s. Each row quotes the annotation behind it.",
-		"## %[1]s 的受体\n\n证据最充分的是 %[2]s。表中每一行都列出了所依据的注释。",
+		"## %[1]s的受体\n\n证据最充分的是 %[2]s。表中每一行都列出了所依据的注释。",
 	}
 	if matches.ListsLigands {
 		text = Text{
@@ -60,7 +60,7 @@ func writeReceptorAnswer(question Question, matches tools.ReceptorMatches) strin
 			"## 可结合 %[1]s 的蛋白\n\n没有蛋白被注释为它的受体，但有蛋白被注释为可与它结合，如 %[2]s。",
 		}
 	}
-	return question.Localize(text, best.Ligand, describeProtein(question, best.Receptor)) + "\n\n" + question.Localize(Text{
+	return question.Localize(text, findTypedTerm(question, best.Ligand), describeProtein(question, best.Receptor)) + "\n\n" + question.Localize(Text{
 		"The list is limited to this catalogue, and says nothing about affinity.",
 		"结果仅限于本蛋白库收录的条目，且不反映亲和力的高低。",
 	})

@@ -42,6 +42,9 @@ func ImportMeasurements(ctx context.Context, db *gorm.DB, reader io.Reader, repo
 	}
 	entryCount := 0
 	err = runImport(ctx, db, func(tx *gorm.DB) error {
+		if err := addLineages(tx, entries); err != nil {
+			return err
+		}
 		for batch := range slices.Chunk(entries, importBatchSize) {
 			documents := make([]searchDocument, len(batch))
 			for index, entry := range batch {

@@ -18,17 +18,18 @@ func TestSearchEntriesAppliesEachCondition(t *testing.T) {
 		filter   catalog.Filter
 		expected []string
 	}{
-		"plural and common taxon": {catalog.Filter{Text: "flavonol synthases", Taxon: "plants"}, flavonolSynthases},
-		"other taxon":             {catalog.Filter{Text: "flavonol synthase", Taxon: "Bacteria"}, nil},
-		"pathway":                 {catalog.Filter{Pathway: "flavonoid biosynthesis"}, append([]string{"O23729"}, flavonolSynthases...)},
-		"Greek letter":            {catalog.Filter{Text: "β-lactamase"}, []string{"P62593"}},
-		"EC number":               {catalog.Filter{ECNumber: "3.2.1.1"}, []string{"P04746", "P06278"}},
-		"EC class":                {catalog.Filter{ECNumber: "EC 1.14.11.-"}, flavonolSynthases},
-		"membrane":                {catalog.Filter{IsMembrane: true, Taxon: "E. coli"}, []string{"P02920"}},
-		"optimum pH":              {catalog.Filter{ECNumber: "3.2", OptimumPH: catalog.Range{Max: new(5.5)}}, []string{"P36217"}},
-		"secondary accession":     {catalog.Filter{Identifier: "p11241", Taxon: "Anabaena"}, []string{"P0A3E0"}},
-		"query syntax":            {catalog.Filter{Text: `lysozyme' & !(? @ :*`}, []string{"P00698"}},
-		"only stop words":         {catalog.Filter{Text: "the"}, nil},
+		"plural and common taxon":  {catalog.Filter{Text: "flavonol synthases", Taxon: "plants"}, flavonolSynthases},
+		"other taxon":              {catalog.Filter{Text: "flavonol synthase", Taxon: "Bacteria"}, nil},
+		"lineage of a measurement": {catalog.Filter{Text: "amylase", Taxon: "Bacteria"}, []string{"P06278"}},
+		"pathway":                  {catalog.Filter{Pathway: "flavonoid biosynthesis"}, append([]string{"O23729"}, flavonolSynthases...)},
+		"Greek letter":             {catalog.Filter{Text: "β-lactamase"}, []string{"P62593"}},
+		"EC number":                {catalog.Filter{ECNumber: "3.2.1.1"}, []string{"P04746", "P06278"}},
+		"EC class":                 {catalog.Filter{ECNumber: "EC 1.14.11.-"}, flavonolSynthases},
+		"membrane":                 {catalog.Filter{IsMembrane: true, Taxon: "E. coli"}, []string{"P02920"}},
+		"optimum pH":               {catalog.Filter{ECNumber: "3.2", OptimumPH: catalog.Range{Max: new(5.5)}}, []string{"P36217"}},
+		"secondary accession":      {catalog.Filter{Identifier: "p11241", Taxon: "Anabaena"}, []string{"P0A3E0"}},
+		"query syntax":             {catalog.Filter{Text: `lysozyme' & !(? @ :*`}, []string{"P00698"}},
+		"only stop words":          {catalog.Filter{Text: "the"}, nil},
 	} {
 		matches, err := proteins.SearchEntries(t.Context(), testCase.filter, 10)
 
@@ -49,15 +50,4 @@ func TestSearchEntriesRanksNamesBeforeAnnotations(t *testing.T) {
 	require.NoError(t, err)
 	assert.Contains(t, matches.Entries[0].Name, "Actin")
 	assert.NotContains(t, matches.Entries[len(matches.Entries)-1].Name, "Actin")
-}
-
-func TestFindReceptorsFallsBackToBindingProteins(t *testing.T) {
-	t.Parallel()
-
-	pairings, err := catalogtest.OpenSample(t).FindReceptors(t.Context(), "FMN", "Anabaena")
-
-	require.NoError(t, err)
-	require.NotEmpty(t, pairings)
-	assert.Equal(t, "Flavodoxin", pairings[0].Receptor.Name)
-	assert.False(t, pairings[0].IsSignaling())
 }

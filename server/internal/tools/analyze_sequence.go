@@ -94,7 +94,7 @@ func buildAnalysisBlocks(call *Call, sequence Sequence, analysis SequenceAnalysi
 	if analysis.OxidizedExtinction != analysis.ReducedExtinction {
 		oxidizedExtinction = formatCount(analysis.OxidizedExtinction)
 	}
-	result := []api.Block{call.newPropertyTable([]propertyRow{
+	result := []api.Block{call.newLabeledTable("sequence_property", []propertyRow{
 		{"mass", formatDecimal(analysis.MassDaltons, 1) + " Da"},
 		{"isoelectric_point", formatDecimal(analysis.IsoelectricPoint, 2)},
 		{"charge", formatSignedDecimal(analysis.ChargeAtPH7, 1)},

@@ -35,6 +35,7 @@ type HomologSearch struct {
 	// The remaining fields are annotations of the first homolog.
 	Function    string   `json:"closestFunction,omitempty"`
 	Family      string   `json:"closestFamily,omitempty"`
+	Pathways    []string `json:"closestPathways,omitempty"`
 	GOFunctions []string `json:"closestGoFunctions,omitempty"`
 }
 
@@ -105,6 +106,7 @@ func newHomologSearch(homologs []catalog.Homolog, homologCount int) HomologSearc
 	output := HomologSearch{
 		HomologCount: homologCount,
 		Function:     truncateSentences(closestEntry.Function),
+		Pathways:     takeFirstItems(closestEntry.Pathways, maxDataItemCount),
 		Family:       closestEntry.Family,
 		GOFunctions:  takeFirstItems(closestEntry.GOFunctions, maxDataItemCount),
 	}

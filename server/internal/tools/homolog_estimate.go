@@ -2,6 +2,7 @@ package tools
 
 import (
 	"context"
+	"slices"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/bio/homology"
@@ -14,10 +15,12 @@ import (
 // HomologEstimate is the output of predict_optimum_ph and predict_kcat. About 80% of true values lie
 // from Low to High.
 type HomologEstimate struct {
-	Value    float64           `json:"estimate"`
-	Low      float64           `json:"rangeLow"`
-	High     float64           `json:"rangeHigh"`
-	Homologs []MeasuredHomolog `json:"homologs"`
+	Value float64 `json:"estimate"`
+	Low   float64 `json:"rangeLow"`
+	High  float64 `json:"rangeHigh"`
+	// OwnMeasurement is the value of an identical catalog sequence, which outranks the estimate.
+	OwnMeasurement *float64          `json:"measuredForThisProtein,omitempty"`
+	Homologs       []MeasuredHomolog `json:"homologs"`
 }
 
 // MeasuredHomolog is a homolog whose measurement contributes to an estimate.
@@ -92,6 +95,11 @@ func (q estimatedQuantity) buildResult(call *Call, estimate homology.Estimate, h
 		"Low":   q.formatValue(&output.Low),
 		"High":  q.formatValue(&output.High),
 	})
+	isIdentical := func(homolog MeasuredHomolog) bool { return homolog.IdentityPercent == 100 }
+	if index := slices.IndexFunc(output.Homologs, isIdentical); index >= 0 {
+		output.OwnMeasurement = &output.Homologs[index].MeasuredValue
+		summary = call.Translate("tools."+q.toolName+".measured_summary", locale.Data{"Value": q.formatValue(output.OwnMeasurement)})
+	}
 	table := blocks.NewTable(call.translateLabel("measured_homologs"), call.translateLabels("protein", "identity", q.labelName), rows)
 	return Result{Summary: summary, Confidence: q.getConfidence(estimate.BestIdentity), Blocks: []api.Block{table}, Data: output}
 }

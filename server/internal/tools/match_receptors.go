@@ -2,8 +2,6 @@ package tools
 
 import (
 	"context"
-	"slices"
-	"strings"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
@@ -12,8 +10,6 @@ import (
 	"foldwell/server/internal/catalog"
 	"foldwell/server/internal/locale"
 )
-
-const maxQuotedEvidenceCount = 2
 
 // ErrLigandOrReceptorRequired reports a match without a ligand and without a receptor.
 var ErrLigandOrReceptorRequired = apperror.New(apperror.KindInvalid, "ligand_or_receptor_required")
@@ -84,13 +80,14 @@ func listLigands(ctx context.Context, call *Call, input matchReceptorsInput) (Re
 		return call.reportUnknownProtein(ctx, input.Receptor, input.Organism)
 	}
 	name := call.labelEntry(matches.Entries[0]).Name
-	pairings, err := call.Catalog.FindLigands(ctx, matches.Entries[0])
+	var pairings []catalog.Pairing
+	if input.Ligand == "" {
+		pairings, err = call.Catalog.FindLigands(ctx, matches.Entries[0])
+	} else {
+		pairings, err = call.Catalog.CheckPair(ctx, input.Ligand, matches.Entries[0])
+	}
 	if err != nil {
 		return Result{}, err
-	}
-	if input.Ligand != "" {
-		namesLigand := uniprot.NewLigandMatcher(input.Ligand)
-		pairings = slices.DeleteFunc(pairings, func(pairing catalog.Pairing) bool { return !namesLigand(pairing.Ligand) })
 	}
 	if len(pairings) == 0 {
 		return call.reportMissingEvidence(ctx, "tools.match_receptors.no_ligand", locale.Data{"Name": name, "Ligand": input.Ligand})
@@ -106,19 +103,18 @@ func buildPairingResult(call *Call, pairings []catalog.Pairing, listsLigands boo
 	var rows [][]string
 	for _, pairing := range takeFirstItems(pairings, tableRowCount) {
 		item := ReceptorPairing{Ligand: pairing.Ligand, Receptor: summarizeEntry(pairing.Receptor), IsBindingOnly: !pairing.IsSignaling()}
-		var quotations []string
 		for _, evidence := range pairing.ListDistinctEvidence() {
 			item.Evidence = append(item.Evidence, evidence.Kind)
-			quotations = append(quotations, call.Translate("tools.match_receptors.evidence."+string(evidence.Kind), locale.Data{"Text": evidence.Text}))
 		}
+		quotation := call.Translate("tools.match_receptors.evidence."+string(item.Evidence[0]), locale.Data{"Text": pairing.Evidence[0].Text})
 		if subject = (propertyRow{"protein", item.Receptor.formatCell()}); listsLigands {
 			subject = propertyRow{"ligand", item.Ligand}
 		}
-		rows = append(rows, []string{subject.value, strings.Join(takeFirstItems(quotations, maxQuotedEvidenceCount), "; ")})
+		rows = append(rows, []string{subject.value, quotation})
 		output.Pairings = append(output.Pairings, item)
 	}
 	confidence := api.ConfidenceMedium
-	if pairings[0].IsSignaling() {
+	if pairings[0].IsSignaling() && len(output.Pairings[0].Evidence) > 1 {
 		confidence = api.ConfidenceHigh
 	}
 	title, accession := call.formatExcerptTitle(len(rows), len(pairings)), pairings[0].Receptor.Accession

@@ -62,7 +62,7 @@ func formatOptionalValue(value *float64, unit string) string {
 	if value == nil {
 		return ""
 	}
-	return numberPrinter.Sprint(number.Decimal(roundSignificant(*value, 3), number.MaxFractionDigits(12))) + unit
+	return numberPrinter.Sprint(number.Decimal(roundSignificant(*value, 3), number.MaxFractionDigits(10))) + unit
 }
 
 func formatOptionalPH(pH *float64) string {

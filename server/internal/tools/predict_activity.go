@@ -109,7 +109,7 @@ func scoreVariants(call *Call, sequence Sequence, profile sequenceProfile, varia
 		rows[index] = []string{predicted.formatCell(call), formatSignedDecimal(predicted.Value, 2), formatCount(*predicted.Percentile)}
 	}
 	bestSequence, bestBlock := call.labelVariant(sequence, scores[0].Variant)
-	table := blocks.NewTable("", call.translateLabels("variant", "score", "percentile"), rows)
+	table := blocks.NewTable("", call.translateLabels("variant", "tolerance", "percentile"), rows)
 	return Result{
 		Summary:    call.Translate("tools.predict_activity.score_summary", locale.Data{"Count": len(scores)}),
 		Method:     call.Translate("tools.predict_activity.score_method", nil),

@@ -56,8 +56,8 @@ func predictSolubility(ctx context.Context, call *Call, input sequenceInput) (Re
 	return Result{
 		Summary:    call.Translate("tools.predict_solubility.summary", locale.Data{"Band": band}),
 		Confidence: api.ConfidenceLow,
-		Blocks: []api.Block{call.newPropertyTable([]propertyRow{
-			{"solubility", band},
+		Blocks: []api.Block{call.newLabeledTable("solubility", []propertyRow{
+			{"prediction", band},
 			{"soluble_probability", probabilityRange},
 			{"solubility_index", formatDecimal(prediction.WeightedIndex, 3)},
 			{"predicted_helices", formatCount(prediction.MembraneHelixCount)},

@@ -17,6 +17,7 @@ import (
 )
 
 const (
+	conservedPercent             = 80
 	maxCombinedSubstitutionCount = 3
 	// Residues up to four apart touch in a helix, so their effects may not add up.
 	minCombinedDistance = 5
@@ -76,7 +77,7 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 	if len(suggestions) == 0 {
 		return Result{}, ErrNoMutablePosition
 	}
-	fileBlock, err := call.saveRanking(ctx, sequence.Name+" "+goalName, formatCandidateRows(call, candidates))
+	fileBlock, err := call.saveRanking(ctx, sequence.Name+" "+goalName, formatCandidateRows(call, input.Goal, candidates))
 	if err != nil {
 		return Result{}, err
 	}
@@ -98,12 +99,13 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 		ranking.Mutations = append(ranking.Mutations, ranked)
 		rows[index] = []string{ranked.Mutation, formatPercent(ranked.HomologPercent), formatSignedDecimal(ranked.Score, 2)}
 	}
-	table := blocks.NewTable("", call.translateLabels("mutation", "homologs", "score"), rows)
+	table := blocks.NewTable("", call.translateLabels("mutation", "homologs", getScoreLabelName(input.Goal)), rows)
+	note := call.newProfileNote(sequence, profile)
 	return Result{
 		Summary:    call.Translate("tools.rank_mutations.summary", locale.Data{"Best": suggestions[0].String(), "Count": ranking.HomologCount}),
 		Method:     call.Translate("tools.rank_mutations.method", nil) + call.Translate("tools.rank_mutations.limits."+string(input.Goal), nil),
 		Confidence: ranking.Confidence,
-		Blocks:     []api.Block{table, call.newProfileNote(sequence, profile), variantBlock, fileBlock},
+		Blocks:     slices.Concat([]api.Block{table, note}, buildConservationChart(call, profile), []api.Block{variantBlock, fileBlock}),
 		NextSteps:  call.listVariantSteps(variantSequence, ranking.Confidence),
 		Data:       ranking,
 	}, nil
@@ -124,8 +126,30 @@ func combineSuggestions(suggestions []mutation.Candidate) mutation.Variant {
 	return variant
 }
 
-func formatCandidateRows(call *Call, candidates []mutation.Candidate) [][]string {
-	rows := [][]string{call.translateLabels("mutation", "position", "score", "homolog_fraction")}
+// buildConservationChart returns no block for a profile with too few homologs to show conservation.
+func buildConservationChart(call *Call, profile sequenceProfile) []api.Block {
+	if !profile.IsReliable() {
+		return nil
+	}
+	return []api.Block{blocks.NewChart(api.ChartContent{
+		Kind:      api.ChartKindLine,
+		Title:     call.translateLabel("conservation"),
+		XLabel:    call.translateLabel("residue"),
+		XStart:    1,
+		Values:    profile.ComputeConservation(),
+		Threshold: &api.ChartThreshold{Value: conservedPercent, Label: formatPercent(conservedPercent)},
+	})}
+}
+
+func getScoreLabelName(goal mutation.Goal) string {
+	if goal == mutation.GoalStability {
+		return "stability_score"
+	}
+	return "tolerance"
+}
+
+func formatCandidateRows(call *Call, goal mutation.Goal, candidates []mutation.Candidate) [][]string {
+	rows := [][]string{call.translateLabels("mutation", "position", getScoreLabelName(goal), "homolog_fraction")}
 	for _, candidate := range candidates {
 		rows = append(rows, []string{
 			candidate.String(),

@@ -139,7 +139,7 @@ func buildMatchTable(call *Call, filter catalog.Filter, output ProteinMatches) a
 		case filter.OptimumPH.IsBounded():
 			figure = propertyRow{"optimum_ph", formatOptionalPH(match.OptimumPH)}
 		case filter.IsMembrane:
-			figure = propertyRow{"segments", formatCount(match.MembraneSegmentCount)}
+			figure = propertyRow{"membrane_segment_count", formatCount(match.MembraneSegmentCount)}
 		default:
 			figure = propertyRow{"length", formatCount(match.Length) + " aa"}
 		}

@@ -134,3 +134,16 @@ func TestLigandsOfReceptorKinaseSeparateItsSignalFromATP(t *testing.T) {
 	assert.Equal(t, []string{"epidermal growth factor", "ATP"}, []string{pairings[0].Ligand, pairings[1].Ligand})
 	assert.Equal(t, []bool{false, true}, []bool{pairings[0].IsBindingOnly, pairings[1].IsBindingOnly})
 }
+
+func TestOnlyAnIdenticalSequenceHasItsOwnMeasurement(t *testing.T) {
+	t.Parallel()
+	workspace := newSampleWorkspace(t)
+	for residues, expected := range map[string]string{
+		henLysozyme: "pH 6.0 · measured for this protein",
+		strings.Replace(henLysozyme, "RHG", "RLG", 1): "pH 6.1 · likely 5.1–7.1",
+	} {
+		outcome := workspace.RunTool(t, "predict_optimum_ph", map[string]any{"sequence": workspace.AddProtein("Lysozyme", residues)})
+
+		assert.Equal(t, expected, outcome.Summary)
+	}
+}

@@ -23,7 +23,7 @@ const (
 
 // AlignLocal returns the best local alignment (Smith and Waterman 1981, with the affine gaps of
 // Gotoh 1982) under BLOSUM62. It allocates len(query) × len(subject) bytes.
-func AlignLocal(query, subject string) Alignment {
+func AlignLocal(query, subject string) Alignment { //nolint:revive // Function names start with a verb.
 	subjectIndexes := protein.Encode(subject)
 	traceback := make([]uint8, len(query)*len(subject))
 	columns := make([]columnState, len(subject))

@@ -23,17 +23,13 @@ type seed struct {
 	queryOffset, subjectOffset int
 }
 
-type wordHit struct {
-	word      uint32
-	endOffset int32
-}
-
 // scanner applies the two-hit seeding of Altschul et al. (1997): two word hits close together on
 // one diagonal start an ungapped extension.
 type scanner struct {
 	query []uint8
 	words *wordTable
-	hits  []wordHit
+	// endOffsets is the buffer of findWordHits.
+	endOffsets []int32
 	// lastPositions holds the position of the last hit or extension on each diagonal. A position
 	// is basePosition plus a subject offset, so that the array needs no clearing between subjects.
 	lastPositions [diagonalCount]int32
@@ -54,17 +50,17 @@ func scanShard(shard *shard, query []uint8, words *wordTable) []candidate {
 }
 
 func (s *scanner) scanSubject(residues []uint8) (best seed) {
-	if len(s.hits) < len(residues) {
-		s.hits = make([]wordHit, 2*len(residues))
+	if len(s.endOffsets) < len(residues) {
+		s.endOffsets = make([]int32, 2*len(residues))
 	}
-	hitCount := findWordHits(residues, s.words, s.hits)
-	for _, hit := range s.hits[:hitCount] {
-		subjectOffset := int(hit.endOffset) - wordLength + 1
+	hitCount := findWordHits(residues, s.words, s.endOffsets)
+	for _, endOffset := range s.endOffsets[:hitCount] {
+		subjectOffset := int(endOffset) - wordLength + 1
 		if subjectOffset < 0 {
 			continue
 		}
 		position := int32(s.basePosition + subjectOffset)
-		for _, queryOffset := range s.words.getQueryOffsets(hit.word) {
+		for _, queryOffset := range s.words.getQueryOffsets((*[wordLength]uint8)(residues[subjectOffset:])) {
 			diagonal := subjectOffset - int(queryOffset)
 			lastPosition := &s.lastPositions[diagonal&(diagonalCount-1)]
 			distance := position - *lastPosition
@@ -82,16 +78,16 @@ func (s *scanner) scanSubject(residues []uint8) (best seed) {
 	return best
 }
 
-// findWordHits writes the words of residues that are in the table to hits, and returns their count.
+// findWordHits writes the end offset of each word that is in the table, and returns their count.
 // This loop reads the whole database: it always writes and conditionally advances, because a branch
 // on the table would be mispredicted.
-func findWordHits(residues []uint8, words *wordTable, hits []wordHit) int {
-	var word uint32
+func findWordHits(residues []uint8, words *wordTable, endOffsets []int32) int {
+	var block uint32
 	hitCount := 0
 	for offset, residue := range residues {
-		word = word<<bitsPerResidue | uint32(residue)
-		hits[hitCount] = wordHit{word: word, endOffset: int32(offset)}
-		hitCount += words.countWord(word)
+		endOffsets[hitCount] = int32(offset)
+		hitCount += words.countWord(block, residue)
+		block = block<<bitsPerResidue | uint32(residue)
 	}
 	return hitCount
 }

@@ -42,11 +42,12 @@ func newWordTable(query []uint8) *wordTable {
 	table := &wordTable{queryOffsets: make([]uint16, len(entries))}
 	for index, entry := range entries {
 		word := uint32(entry >> offsetBitCount)
-		if table.blocks[word/wordsPerBlock] == 0 {
-			table.blockRanks[word/wordsPerBlock] = int32(len(table.starts))
+		block, lastResidue := word/wordsPerBlock, uint8(word%wordsPerBlock)
+		if table.blocks[block] == 0 {
+			table.blockRanks[block] = int32(len(table.starts))
 		}
-		if table.countWord(word) == 0 {
-			table.blocks[word/wordsPerBlock] |= 1 << (word % wordsPerBlock)
+		if table.countWord(block, lastResidue) == 0 {
+			table.blocks[block] |= 1 << lastResidue
 			table.starts = append(table.starts, int32(index))
 		}
 		table.queryOffsets[index] = uint16(entry)
@@ -89,15 +90,15 @@ func visitSimilarWords(residues []uint8, prefix uint32, minScore int, visit func
 	}
 }
 
-// countWord returns 1 if the table has word, and 0 otherwise.
-func (t *wordTable) countWord(word uint32) int {
-	return int(t.blocks[word/wordsPerBlock%blockCount] >> (word % wordsPerBlock) & 1)
+// countWord returns 1 if the table has the word, and 0 otherwise. It ignores the high bits of block.
+func (t *wordTable) countWord(block uint32, lastResidue uint8) int {
+	return int(t.blocks[block%blockCount] >> (lastResidue % wordsPerBlock) & 1)
 }
 
 // getQueryOffsets returns the offsets of a word that the table has.
-func (t *wordTable) getQueryOffsets(word uint32) []uint16 {
-	block := word / wordsPerBlock % blockCount
-	earlierWords := t.blocks[block] & (1<<(word%wordsPerBlock) - 1)
+func (t *wordTable) getQueryOffsets(word *[wordLength]uint8) []uint16 {
+	block := (uint32(word[0])<<bitsPerResidue|uint32(word[1]))<<bitsPerResidue | uint32(word[2])
+	earlierWords := t.blocks[block] & (1<<(word[3]%wordsPerBlock) - 1)
 	rank := int(t.blockRanks[block]) + bits.OnesCount32(earlierWords)
 	return t.queryOffsets[t.starts[rank]:t.starts[rank+1]]
 }

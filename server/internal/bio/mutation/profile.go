@@ -95,6 +95,22 @@ func (p *Profile) IsReliable() bool {
 	return p.homologCount >= minReliableHomologCount && p.diversity >= minReliableDiversity
 }
 
+// ComputeConservation returns, for each position, the weighted percentage of the family that keeps
+// the query's residue, averaged over the positions within conservationRadius.
+func (p *Profile) ComputeConservation() []float64 {
+	const conservationRadius = 2
+	percentages, means := make([]float64, len(p.query)), make([]float64, len(p.query))
+	for offset, residue := range protein.Encode(p.query) {
+		if residue != protein.UnknownIndex {
+			percentages[offset] = 100 * p.columns[offset].frequencies[residue]
+		}
+	}
+	for center := range means {
+		means[center] = stat.Mean(percentages[max(0, center-conservationRadius):min(len(means), center+conservationRadius+1)], nil)
+	}
+	return means
+}
+
 func (p *Profile) countResidues(rows [][]uint8) {
 	for _, row := range rows {
 		for offset, residue := range row {

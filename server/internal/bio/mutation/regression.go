@@ -13,14 +13,13 @@ import (
 	"foldwell/server/internal/bio/statistics"
 )
 
+// Bounds on the number of variants that a model learns from. Training time grows with its cube.
 const (
-	// MinTrainingCount and MaxTrainingCount bound the number of variants that a model learns from.
-	// Training time grows with the cube of that number.
 	MinTrainingCount = 8
 	MaxTrainingCount = 2000
-
-	ridgePenalty = 0.3
 )
+
+const ridgePenalty = 0.3
 
 var (
 	// ErrTrainingCount reports too few or too many measurements.

@@ -5,8 +5,6 @@ import (
 	"math"
 	"slices"
 
-	"gonum.org/v1/gonum/floats"
-
 	"foldwell/server/internal/bio/align"
 	"foldwell/server/internal/bio/protein"
 )
@@ -34,8 +32,7 @@ const (
 type Candidate struct {
 	Substitution
 	Score float64
-	// HomologFrequency is the fraction of the homologs aligned at the position that have the
-	// mutant residue.
+	// HomologFrequency is the fraction of all homologs that have the mutant residue at the position.
 	HomologFrequency float64
 }
 
@@ -71,8 +68,6 @@ func (p *Profile) RankSubstitutions(goal Goal, lockedPositions []int) []Candidat
 		if protein.GetIndex(wildType) == protein.UnknownIndex || slices.Contains(lockedPositions, offset+1) {
 			continue
 		}
-		counts := p.columns[offset].counts[:]
-		alignedHomologCount := max(1, floats.Sum(counts)-1)
 		for mutantIndex, mutant := range []byte(protein.Alphabet) {
 			substitution := Substitution{WildType: wildType, Position: offset + 1, Mutant: mutant}
 			if mutant == wildType || goal == GoalSolubility && computeHydropathyChange(substitution) > 0 {
@@ -81,7 +76,7 @@ func (p *Profile) RankSubstitutions(goal Goal, lockedPositions []int) []Candidat
 			candidates = append(candidates, Candidate{
 				Substitution:     substitution,
 				Score:            p.ScoreSubstitution(substitution, goal),
-				HomologFrequency: counts[mutantIndex] / alignedHomologCount,
+				HomologFrequency: p.columns[offset].counts[mutantIndex] / float64(max(1, p.homologCount)),
 			})
 		}
 	}

@@ -37,6 +37,12 @@ func TestConservedPositionToleratesLessThanVariablePosition(t *testing.T) {
 	assert.Less(t, profile.ScoreVariant(parseVariant(t, "K11G")), profile.ScoreVariant(parseVariant(t, "K6G")))
 }
 
+func TestConservationDropsAroundVariablePosition(t *testing.T) {
+	conservation := newFamilyProfile(t, "K6A").ComputeConservation()
+
+	assert.InDeltaSlice(t, []float64{100, 90, 90, 90, 90, 90, 100}, conservation[2:9], 1e-9)
+}
+
 func TestProfileWithoutHomologsFollowsBLOSUM62(t *testing.T) {
 	profile := newFamilyProfile(t)
 

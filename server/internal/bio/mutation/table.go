@@ -3,8 +3,11 @@ package mutation
 import (
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
+	"unicode"
 
+	"golang.org/x/text/width"
 	"gonum.org/v1/gonum/stat"
 
 	"foldwell/server/internal/bio"
@@ -32,8 +35,8 @@ type Assay struct {
 }
 
 // ReadAssay reads the variants of sequence and their values from table. An empty valueColumn selects
-// the only numeric column. The error is ErrNoVariantColumn, a *ValueColumnError, a *NumberError or a
-// *MismatchError.
+// the only numeric column, a column of means, or all replicate columns. The error is
+// ErrNoVariantColumn, a *ValueColumnError, a *NumberError or a *MismatchError.
 func ReadAssay(table bio.Table, sequence, valueColumn string) (Assay, error) {
 	variantIndex := findVariantColumn(table)
 	if variantIndex < 0 {
@@ -42,41 +45,52 @@ func ReadAssay(table bio.Table, sequence, valueColumn string) (Assay, error) {
 	if _, isHeaderMissing := parseNotation(table.Columns[variantIndex]); isHeaderMissing {
 		table = moveHeaderToRows(table)
 	}
-	valueIndex, err := findValueColumn(table, variantIndex, valueColumn)
+	valueIndexes, err := findValueColumns(table, variantIndex, valueColumn)
 	if err != nil {
 		return Assay{}, err
 	}
-	assay := Assay{ValueColumn: table.Columns[valueIndex]}
-	var variants []Variant
-	replicatesByVariant := map[string][]float64{}
+	assay := Assay{ValueColumn: strings.Join(selectCells(table.Columns, valueIndexes), ", ")}
+	var replicates []Measurement
 	for rowIndex, row := range table.Rows {
 		variant, err := ParseVariant(row[variantIndex], sequence)
 		if mismatch, ok := errors.AsType[*MismatchError](err); ok {
 			mismatch.Shift = findNumberingShift(table, variantIndex, sequence)
 			return Assay{}, mismatch
 		}
-		if err != nil || isMissingValue(row[valueIndex]) {
+		cells := slices.DeleteFunc(selectCells(row, valueIndexes), isMissingValue)
+		if err != nil || len(cells) == 0 {
 			assay.SkippedLineNumbers = append(assay.SkippedLineNumbers, table.LineNumbers[rowIndex])
 			continue
 		}
-		value, err := parseValue(table, row[valueIndex])
-		if err != nil {
-			return Assay{}, &NumberError{LineNumber: table.LineNumbers[rowIndex], Cell: row[valueIndex]}
+		for _, cell := range cells {
+			value, err := parseValue(table, cell)
+			if err != nil {
+				return Assay{}, &NumberError{LineNumber: table.LineNumbers[rowIndex], Cell: cell}
+			}
+			replicates = append(replicates, Measurement{Variant: variant, Value: value})
 		}
-		name := variant.String()
-		if replicatesByVariant[name] == nil {
-			variants = append(variants, variant)
+	}
+	assay.addMeans(replicates)
+	return assay, nil
+}
+
+func (a *Assay) addMeans(replicates []Measurement) {
+	var variants []Variant
+	valuesByVariant := map[string][]float64{}
+	for _, replicate := range replicates {
+		name := replicate.Variant.String()
+		if valuesByVariant[name] == nil {
+			variants = append(variants, replicate.Variant)
 		}
-		replicatesByVariant[name] = append(replicatesByVariant[name], value)
+		valuesByVariant[name] = append(valuesByVariant[name], replicate.Value)
 	}
 	for _, variant := range variants {
-		if mean := stat.Mean(replicatesByVariant[variant.String()], nil); len(variant) == 0 {
-			assay.WildTypeValue = &mean
+		if mean := stat.Mean(valuesByVariant[variant.String()], nil); len(variant) == 0 {
+			a.WildTypeValue = &mean
 		} else {
-			assay.Measurements = append(assay.Measurements, Measurement{Variant: variant, Value: mean})
+			a.Measurements = append(a.Measurements, Measurement{Variant: variant, Value: mean})
 		}
 	}
-	return assay, nil
 }
 
 // findNumberingShift detects a table that is numbered from another start, as with a signal peptide.
@@ -106,11 +120,11 @@ func findNumberingShift(table bio.Table, variantIndex int, sequence string) int 
 
 // isMissingValue reports an empty cell, a remark such as "n.d.", or a formula error such as "#DIV/0!".
 func isMissingValue(cell string) bool {
-	return !strings.ContainsAny(cell, "0123456789") || strings.HasPrefix(cell, "#")
+	return !strings.ContainsFunc(cell, unicode.IsDigit) || strings.HasPrefix(cell, "#")
 }
 
 // parseValue also reads "85%" as 85 and "1.2 ± 0.1" as 1.2.
 func parseValue(table bio.Table, cell string) (float64, error) {
-	mean, _, _ := strings.Cut(cell, "±")
+	mean, _, _ := strings.Cut(width.Fold.String(cell), "±")
 	return table.ParseNumber(strings.TrimRight(mean, "% "))
 }

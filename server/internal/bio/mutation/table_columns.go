@@ -7,6 +7,8 @@ import (
 	"slices"
 	"strings"
 
+	"golang.org/x/text/width"
+
 	"foldwell/server/internal/bio"
 )
 
@@ -17,6 +19,8 @@ var (
 	// auxiliaryColumnPattern matches the headers of numeric columns that are not a measurement.
 	auxiliaryColumnPattern = regexp.MustCompile(
 		`(?i)^(|#|n|no\.?|id|index|row|pos|position|plate|well|clone|batch|rep|replicate|sd|se|sem|std|stdev|error|序号|编号|位点|标准差)$`)
+	replicateColumnPattern = regexp.MustCompile(`(?i)^(rep|replicate|run|trial|重复|平行)[ ._#-]*\d+$`)
+	meanColumnPattern      = regexp.MustCompile(`(?i)^(mean|average|avg|平均值?|均值)$`)
 	// numericCellPattern matches what looks like a value, even an ambiguous or censored one, but no date.
 	numericCellPattern = regexp.MustCompile(`^[-+−<>≤≥~]?[\d.,'\pZ]*\d([eE][-+]?\d+)?[%\pZ]*(±.*)?$`)
 )
@@ -57,27 +61,41 @@ func moveHeaderToRows(table bio.Table) bio.Table {
 	return table
 }
 
-func findValueColumn(table bio.Table, variantIndex int, valueColumn string) (int, error) {
-	var matchingIndexes []int
-	var numericColumns []string
+func findValueColumns(table bio.Table, variantIndex int, valueColumn string) ([]int, error) {
+	var candidateIndexes []int
 	for index, header := range table.Columns {
-		numberCount := countCells(table, index, numericCellPattern.MatchString)
-		presentCount := len(table.Rows) - countCells(table, index, isMissingValue)
-		if index == variantIndex || numberCount*2 <= presentCount {
-			continue
-		}
-		isCandidate := !auxiliaryColumnPattern.MatchString(header)
-		if isCandidate {
-			numericColumns = append(numericColumns, header)
-		}
-		if valueColumn == "" && isCandidate || valueColumn != "" && strings.EqualFold(header, valueColumn) {
-			matchingIndexes = append(matchingIndexes, index)
+		switch {
+		case index == variantIndex || !isNumericColumn(table, index):
+		case valueColumn != "" && strings.EqualFold(header, valueColumn):
+			return []int{index}, nil
+		case !auxiliaryColumnPattern.MatchString(header):
+			candidateIndexes = append(candidateIndexes, index)
 		}
 	}
-	if len(matchingIndexes) != 1 {
-		return 0, &ValueColumnError{NumericColumns: numericColumns}
+	otherIndexes := slices.DeleteFunc(slices.Clone(candidateIndexes), func(index int) bool {
+		return replicateColumnPattern.MatchString(table.Columns[index])
+	})
+	switch {
+	case valueColumn != "" || len(candidateIndexes) == 0:
+	case len(candidateIndexes) == 1 || len(otherIndexes) == 0:
+		return candidateIndexes, nil
+	case len(otherIndexes) == 1 && meanColumnPattern.MatchString(table.Columns[otherIndexes[0]]):
+		return otherIndexes, nil
 	}
-	return matchingIndexes[0], nil
+	return nil, &ValueColumnError{NumericColumns: selectCells(table.Columns, candidateIndexes)}
+}
+
+func isNumericColumn(table bio.Table, columnIndex int) bool {
+	numberCount := countCells(table, columnIndex, func(cell string) bool { return numericCellPattern.MatchString(width.Fold.String(cell)) })
+	return 2*numberCount > len(table.Rows)-countCells(table, columnIndex, isMissingValue)
+}
+
+func selectCells(row []string, columnIndexes []int) []string {
+	cells := make([]string, len(columnIndexes))
+	for index, columnIndex := range columnIndexes {
+		cells[index] = row[columnIndex]
+	}
+	return cells
 }
 
 func countCells(table bio.Table, columnIndex int, matches func(cell string) bool) int {

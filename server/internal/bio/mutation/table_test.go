@@ -27,6 +27,9 @@ func TestReadAssayReadsSpreadsheetExportsLikeCleanFile(t *testing.T) {
 		"no header":         "K6R,1.5\nI3V/G10A,0.25\n",
 		"auxiliary columns": "No.,Well,Date,Mutation,Rate,SD\n1,A1,2026-01-05,K6R,1.5,0.1\n2,A2,2026-01-05,I3V/G10A,0.25,0.1\n",
 		"replicates":        "variant,activity\nK6R,1\nI3V/G10A,0.25\nLys6Arg,2\n",
+		"replicate columns": "variant,Rep 1,Rep 2\nK6R,1,2\nI3V/G10A,n.d.,0.25\n",
+		"column of means":   "variant,rep1,rep2,Mean\nK6R,1,2,1.5\nI3V/G10A,0.2,0.3,0.25\n",
+		"full-width digits": "variant,activity\nK6R,１．５\nI3V/G10A,0.25\n",
 		"percent and error": "突变体,相对活性\nK6R,1.5%\nI3V/G10A,0.25 ± 0.03\n",
 	} {
 		assay, err := readAssay(t, content, "")
@@ -55,7 +58,7 @@ func TestReadAssaySelectsNamedColumn(t *testing.T) {
 func TestReadAssayNamesTheCauseOfFailure(t *testing.T) {
 	for content, expected := range map[string]error{
 		"well,activity\nA1,1\n":                mutation.ErrNoVariantColumn,
-		"variant,note\nK6R,good\n":             &mutation.ValueColumnError{},
+		"variant,note\nK6R,good\n":             &mutation.ValueColumnError{NumericColumns: []string{}},
 		"variant,kcat,Km\nK6R,1,7\n":           &mutation.ValueColumnError{NumericColumns: []string{"kcat", "Km"}},
 		"variant;activity\nK6R;2\nI3V;1,234\n": &mutation.NumberError{LineNumber: 3, Cell: "1,234"},
 		"variant,activity\nK6R,2\nI3V,<0.01\n": &mutation.NumberError{LineNumber: 3, Cell: "<0.01"},

@@ -6,12 +6,14 @@ import (
 	"io"
 	"iter"
 	"regexp"
-	"strings"
 
 	"foldwell/server/internal/bio"
 )
 
-var headerKeyPattern = regexp.MustCompile(` (OS|OX|GN|PE|SV)=`)
+var (
+	identifierPattern = regexp.MustCompile(`^(?:[a-z]{2,3}\|([^|]+)\|?([^|]*)|([^|]+))`)
+	headerKeyPattern  = regexp.MustCompile(` (OS|OX|GN|PE|SV)=`)
+)
 
 func scanFASTA(text io.Reader) iter.Seq2[*Entry, error] {
 	return func(yield func(*Entry, error) bool) {
@@ -28,15 +30,13 @@ func scanFASTA(text io.Reader) iter.Seq2[*Entry, error] {
 }
 
 // convertFASTARecord reads a header such as ">sp|P00698|LYSC_CHICK Lysozyme C OS=Gallus gallus GN=LYZ".
-// In any other header the first word is the accession.
+// Without a lower-case database tag, the header starts with the accession.
 func convertFASTARecord(record bio.SequenceRecord) (*Entry, error) {
-	entry := &Entry{Accession: record.Name, Sequence: record.Sequence}
-	if fields := strings.Split(record.Name, "|"); len(fields) == 3 {
-		entry.Accession, entry.EntryName = fields[1], fields[2]
-	}
-	if entry.Accession == "" {
+	identifiers := identifierPattern.FindStringSubmatch(record.Name)
+	if identifiers == nil {
 		return nil, fmt.Errorf("header of sequence %.20s has no accession", record.Sequence)
 	}
+	entry := &Entry{Accession: identifiers[1] + identifiers[3], EntryName: identifiers[2], Sequence: record.Sequence}
 	values := headerKeyPattern.Split(record.Description, -1)
 	entry.Name = cmp.Or(values[0], entry.EntryName, entry.Accession)
 	for index, match := range headerKeyPattern.FindAllStringSubmatch(record.Description, -1) {

@@ -25,14 +25,15 @@ var (
 		`^(?:G.protein.coupled |\S+-coupled |nuclear |extracellularly )?(.+?)(?:-gated .*|(?:-activated)? receptor )activity`)
 	functionPattern = regexp.MustCompile(
 		`(?:^|\. )[\w -]{0,45}?[Rr]eceptor for (?:the )?(.{2,80}?)(?:[.,;:](?: |$)| (?:that|which|with|in|on|and (?:also|is|plays)) )`)
+	ligandListPattern      = regexp.MustCompile(`[Ll]igands include ([^.]+)`)
 	receptorNamePattern    = regexp.MustCompile(`^(.+?) receptor(?: (?:type |subunit )?\S{1,7})?$`)
 	bindingActivityPattern = regexp.MustCompile(`^(.+) binding$`)
 
 	negationPattern = regexp.MustCompile(`(?i)\b(not|no|neither)\b`)
 	// genericLigandPattern matches the classes that stand where these patterns expect a ligand.
 	genericLigandPattern = regexp.MustCompile(`(?i)\b(receptor|protein|coupled|signaling|transmembrane|nuclear|` +
-		`virus|cargo|kinase|phosphatase|ligase|ATPase|enzyme|domain|specific|complex|subunit|family)$|` +
-		`^(drug|peptide|hormone|peptide hormone|ligand|substrate|metal ion|(extracellular |neuro)?(ligand|transmitter))$`)
+		`virus|cargo|kinase|phosphatase|ligase|ATPase|enzyme|domain|specific|complex|subunit|family|like|substrate)$|` +
+		`^(drug|peptide|hormone|peptide hormone|ligand|metal ion|(extracellular |neuro)?(ligand|transmitter))$`)
 )
 
 // LigandEvidence is an annotation, Text, which says that the protein binds Ligand.
@@ -62,6 +63,11 @@ func (e *Entry) ListLigandEvidence() []LigandEvidence {
 	if e.IsReceptor() {
 		addMatches(EvidenceReceptorActivity, receptorActivityPattern, e.GOFunctions...)
 		addMatches(EvidenceFunction, functionPattern, e.Function)
+		if match := ligandListPattern.FindStringSubmatch(e.Function); match != nil {
+			for ligand := range strings.SplitSeq(strings.ReplaceAll(match[1], " and ", ", "), ", ") {
+				evidence = append(evidence, LigandEvidence{ligand, EvidenceFunction, "ligands include … " + ligand})
+			}
+		}
 		addMatches(EvidenceName, receptorNamePattern, append([]string{e.Name}, e.AlternativeNames...)...)
 	}
 	for _, site := range e.FilterFeatures(BindingSite) {
@@ -76,10 +82,14 @@ func (e *Entry) ListLigandEvidence() []LigandEvidence {
 	})
 }
 
-// NewLigandMatcher returns a predicate for text that names ligand as whole words. "insulin" matches neither
-// "proinsulin" nor "insulin-like growth factor" nor "insulin receptor substrate".
-func NewLigandMatcher(ligand string) func(text string) bool {
-	quoted := regexp.QuoteMeta(strings.ToValidUTF8(ligand, ""))
+// NewLigandMatcher returns a predicate for text that has one of names as whole words. "insulin" matches
+// neither "proinsulin" nor "insulin-like growth factor" nor "insulin receptor substrate".
+func NewLigandMatcher(names ...string) func(text string) bool {
+	quotedNames := make([]string, len(names))
+	for index, name := range names {
+		quotedNames[index] = regexp.QuoteMeta(strings.ToValidUTF8(strings.TrimSpace(name), ""))
+	}
+	quoted := "(" + strings.Join(quotedNames, "|") + ")"
 	mention := regexp.MustCompile(`(?i)(^|[\s(/]|\b[LD]-)` + quoted + `s?($|[\s),/])`)
 	receptorMention := regexp.MustCompile(`(?i)` + quoted + ` receptor`)
 	return func(text string) bool { return mention.MatchString(text) && !receptorMention.MatchString(text) }

@@ -87,7 +87,7 @@ func TestScanEntriesIgnoresCompressionAndLineEndings(t *testing.T) {
 }
 
 func TestScanEntriesReadsFASTAHeaders(t *testing.T) {
-	entries := requireEntries(t, ">sp|P00698|LYSC_CHICK Lysozyme C OS=Gallus gallus OX=9031 GN=LYZ PE=1 SV=1\nMRSLL\nILVLC\n>Q1\nMKW\n")
+	entries := requireEntries(t, ">sp|P00698|LYSC_CHICK Lysozyme C OS=Gallus gallus OX=9031 GN=LYZ PE=1 SV=1\nMRSLL\nILVLC\n>Q1|GO:0006200\nMKW\n")
 
 	assert.Equal(t, []*Entry{
 		{Accession: "P00698", EntryName: "LYSC_CHICK", Name: "Lysozyme C", Organism: "Gallus gallus", Genes: []string{"LYZ"}, Sequence: "MRSLLILVLC"},
