@@ -1,6 +1,6 @@
+import { useState } from "react"
 import { useNavigation } from "@react-navigation/native"
 import Paperclip from "lucide-react-native/icons/paperclip"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button, FieldFrame, Row } from "@/components"

@@ -1,7 +1,7 @@
-import Upload from "lucide-react-native/icons/upload"
 import { useEffect, useRef, useState } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
+import Upload from "lucide-react-native/icons/upload"
+import { useTranslation } from "react-i18next"
 
 import { Button, Row, Sheet, Text } from "@/components"
 import { convertToAttachment } from "@/components/files"

@@ -1,5 +1,5 @@
-import { addListener, isAnyOf } from "@reduxjs/toolkit"
 import { useEffect, useEffectEvent, useMemo } from "react"
+import { addListener, isAnyOf } from "@reduxjs/toolkit"
 
 import {
   api,
@@ -12,6 +12,7 @@ import {
 import { useAppDispatch } from "@/store/hooks"
 import { uploadRemoved } from "@/store/uploads"
 
+import { useOfflineFileSearch } from "./useOfflineFileSearch"
 import { usePagedItems } from "./usePagedItems"
 
 export type DriveEntry = DriveFile | Folder
@@ -46,14 +47,17 @@ export function useDriveEntries({ folderId, query, category }: DriveFilter) {
   const parentId = query ? undefined : folderId
   const filesQuery = useFilePagesInfiniteQuery({ folderId: parentId, query, category })
   const foldersQuery = useFolderPagesInfiniteQuery({ parentId, query })
-  const files = usePagedItems(filesQuery)
+  const offlineMatches = useOfflineFileSearch({ folderId: parentId, query, category })
+  const files = usePagedItems(filesQuery) ?? offlineMatches
   const folders = usePagedItems(foldersQuery)
   const hasMoreFolders = !category && foldersQuery.hasNextPage
 
   const entries = useMemo<DriveEntry[] | undefined>(() => {
     if (category) return files
     if (hasMoreFolders) return folders
-    return folders || files?.length ? files && [...(folders ?? []), ...files] : undefined
+    // The list is empty only when both results are known.
+    if (!files || (files.length === 0 && !folders)) return undefined
+    return [...(folders ?? []), ...files]
   }, [category, files, folders, hasMoreFolders])
 
   const refetch = () => Promise.all([filesQuery.refetch(), foldersQuery.refetch()])

@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto"
-
 import { waitFor } from "@testing-library/react-native"
 
 import { CHUNK_BYTES } from "@/services/api/fileTransfer"

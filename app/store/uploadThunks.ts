@@ -4,7 +4,6 @@ import { api, type DriveFile, isApiError } from "@/services/api"
 import { transferFile } from "@/services/api/fileTransfer"
 import type { PickedFile } from "@/services/device"
 
-import type { AppThunk } from "."
 import {
   type PendingUpload,
   selectUpload,
@@ -14,6 +13,8 @@ import {
   uploadsQueued,
   uploadUpdated,
 } from "./uploads"
+
+import type { AppThunk } from "."
 
 /** `undefined` when the upload failed or was cancelled. A failed upload stays in the slice. */
 type UploadResult = Promise<DriveFile | undefined>

@@ -1,6 +1,6 @@
+import { readFileSync } from "node:fs"
 import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
-import { readFileSync } from "node:fs"
 
 import type { Folder } from "@/services/api"
 
@@ -67,7 +67,7 @@ captureScreen("drive", {
   hasEmptyState: true,
 })
 
-captureFromDrive("drive-folder", (page) => tapButton(page, /^GFP variants/))
+captureFromDrive("drive-folder", (page) => page.getByText("GFP variants").tap())
 captureFromDrive("drive-menu", openMenu)
 captureFromDrive("drive-move", async (page, t) => {
   await openMenu(page, t)
@@ -92,14 +92,14 @@ captureFromDrive("drive-upload", async (page, t) => {
   ).toBeVisible()
 })
 captureFromDrive("drive-picker", async (page, t) => {
-  await tapButton(page, /^gfp\.fasta/)
+  await page.getByText("gfp.fasta").tap()
   await tapButton(page, t("drive.detail.useInChat"))
   await tapButton(page, t("drive.picker.attachFromDrive"))
 })
 
-captureFromDrive("file-structure", (page) => tapButton(page, /^helix_bundle/), /\/preview$/)
-captureFromDrive("file-sequence", (page) => tapButton(page, /^gfp\.fasta/))
-captureFromDrive("file-table", (page) => tapButton(page, /^activity/))
-captureFromDrive("file-image", (page) => tapButton(page, /^plate/))
-captureFromDrive("file-unsupported", (page) => tapButton(page, /^protocol/))
-captureFromDrive("file-damaged", (page) => tapButton(page, /^damaged/))
+captureFromDrive("file-structure", (page) => page.getByText("helix_bundle.pdb").tap(), /\/preview$/)
+captureFromDrive("file-sequence", (page) => page.getByText("gfp.fasta").tap())
+captureFromDrive("file-table", (page) => page.getByText("activity_round2.csv").tap())
+captureFromDrive("file-image", (page) => page.getByText("plate.png").tap())
+captureFromDrive("file-unsupported", (page) => page.getByText("protocol.pdf").tap())
+captureFromDrive("file-damaged", (page) => page.getByText("damaged.fasta").tap())

@@ -1,5 +1,5 @@
-import FolderIcon from "lucide-react-native/icons/folder"
 import type { ComponentProps } from "react"
+import FolderIcon from "lucide-react-native/icons/folder"
 import { useTranslation } from "react-i18next"
 
 import type { Folder } from "@/services/api"

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
+import { useTranslation } from "react-i18next"
 
 import { Column, EmptyState, type RowPosition, SearchField } from "@/components"
 import { CategoryFilter, FileRow, FolderPathBar, FolderRow } from "@/components/files"

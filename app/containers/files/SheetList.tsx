@@ -1,6 +1,6 @@
-import { BottomSheetFlatList } from "@gorhom/bottom-sheet"
 import type { ReactElement } from "react"
 import { type ListRenderItemInfo, StyleSheet } from "react-native"
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet"
 
 import { getRowPosition, type RowPosition, SkeletonList } from "@/components"
 

@@ -1,7 +1,7 @@
+import { StyleSheet } from "react-native"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 import { Button, Card, Column, IconButton, IconTile, ProgressBar, Row, Text } from "@/components"
 import { useIsOnline } from "@/hooks/useIsOnline"

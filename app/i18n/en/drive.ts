@@ -25,7 +25,7 @@ export const drive = {
   upload: {
     action: "Upload",
     progress: "{{sent}} of {{total}}",
-    progressLabel: "Uploading {{name}}",
+    progressLabel: "Upload progress of {{name}}",
     interrupted: "Upload interrupted",
     unreadable: "This file can no longer be read. Choose it again.",
     resume: "Resume",
@@ -131,7 +131,6 @@ export const drive = {
     chains_other: "Chains",
     residues: "Residues",
     resolution: "Resolution",
-    structureTitle: "Title",
     ligands: "Ligands",
   },
 }

@@ -25,7 +25,7 @@ export const drive: Translation<typeof english> = {
   upload: {
     action: "上传",
     progress: "{{sent}} / {{total}}",
-    progressLabel: "正在上传 {{name}}",
+    progressLabel: "{{name}} 的上传进度",
     interrupted: "上传已中断",
     unreadable: "已无法读取该文件，请重新选择。",
     resume: "继续",
@@ -124,7 +124,6 @@ export const drive: Translation<typeof english> = {
     chains_other: "链",
     residues: "残基",
     resolution: "分辨率",
-    structureTitle: "标题",
     ligands: "配体",
   },
 }

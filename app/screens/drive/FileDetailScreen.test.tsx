@@ -1,15 +1,12 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import type { DriveFile, FilePreview, User } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
 import { createDriveFile, createPreview } from "@dev/fakeApi/routes/drive"
+import { pressButton } from "@dev/testing/interactions"
 import { getCurrentRoute, renderApp } from "@dev/testing/renderApp"
 
 type Options = { file?: Partial<DriveFile>; preview?: Partial<FilePreview>; role?: User["role"] }
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name, disabled: false }))
-}
 
 function renderFileDetail({ file, preview, role = "researcher" }: Options = {}) {
   const fakeApi = createFakeApi()
@@ -69,8 +66,15 @@ it.each<[string, Partial<FilePreview>]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })
 
+it("attaches the file to a new chat", async () => {
+  await renderFileDetail()
+
+  await pressButton("Use in chat")
+
+  expect(await screen.findByLabelText("Remove gfp.fasta")).toBeOnTheScreen()
+})
+
 it.each([
-  ["Use in chat", { name: "Chat", params: { attachment: { id: "file-1" } } }],
   ["Use in order", { name: "OrderForm", params: { prefill: { file: { id: "file-1" } } } }],
   ["Use in consult", { name: "ConsultForm", params: { attachments: [{ id: "file-1" }] } }],
 ])("passes the file on with %s", async (buttonName, expectedRoute) => {

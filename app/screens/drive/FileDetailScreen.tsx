@@ -1,7 +1,7 @@
+import { useState } from "react"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import FileX from "lucide-react-native/icons/file-x"
 import Share from "lucide-react-native/icons/share"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Callout, EmptyState, IconButton, Row, Screen, Skeleton, StackHeader } from "@/components"

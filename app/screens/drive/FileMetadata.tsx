@@ -29,9 +29,6 @@ export function FileMetadata({ file, structure }: FileMetadataProps) {
       <KeyValueRow label={t("drive.detail.size")} value={formatBytes(file.sizeBytes)} />
       <KeyValueRow label={t("drive.detail.added")} value={formatDate(file.createdAt)} />
       {!!ligandNames && <KeyValueRow label={t("drive.preview.ligands")} value={ligandNames} />}
-      {!!structure?.title && (
-        <KeyValueRow label={t("drive.preview.structureTitle")} value={structure.title} />
-      )}
     </Card>
   )
 }

@@ -1,6 +1,6 @@
+import { type ReactNode, useState } from "react"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import Upload from "lucide-react-native/icons/upload"
-import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState, FloatingButton, Screen, SearchField, useToast } from "@/components"

@@ -1,9 +1,9 @@
+import { StyleSheet } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 import FlaskConical from "lucide-react-native/icons/flask-conical"
 import GraduationCap from "lucide-react-native/icons/graduation-cap"
 import MessageSquareText from "lucide-react-native/icons/message-square-text"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 import { Button, Row, Text } from "@/components"
 import { convertToAttachment } from "@/components/files"

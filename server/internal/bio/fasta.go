@@ -49,7 +49,7 @@ func scanRawFASTA(reader io.Reader) iter.Seq2[SequenceRecord, error] {
 			return len(residues) == 0 || yield(newFASTARecord(header, residues), nil)
 		}
 
-		scanner := newTextLineScanner(reader)
+		scanner := NewTextLineScanner(reader)
 		for lineNumber := 1; scanner.Scan(); lineNumber++ {
 			var err error
 			switch line := bytes.TrimFunc(scanner.Bytes(), isBlankRune); {

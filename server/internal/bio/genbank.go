@@ -28,7 +28,7 @@ func ScanGenBank(reader io.Reader) iter.Seq2[SequenceRecord, error] {
 	return func(yield func(SequenceRecord, error) bool) {
 		var entry genBankEntry
 		recordCount := 0
-		scanner := newTextLineScanner(reader)
+		scanner := NewTextLineScanner(reader)
 		for lineNumber := 1; scanner.Scan(); lineNumber++ {
 			if line := scanner.Text(); strings.TrimFunc(line, isBlankRune) != "//" {
 				if err := entry.addLine(line, lineNumber); err != nil {

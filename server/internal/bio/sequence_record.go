@@ -1,3 +1,4 @@
+// Package bio reads sequence, alignment and table files. Its subpackages hold the algorithms.
 package bio
 
 import (

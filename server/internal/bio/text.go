@@ -28,8 +28,8 @@ func NewTextReader(reader io.Reader) io.Reader {
 	return transform.NewReader(reader, unicode.BOMOverride(unicode.UTF8.NewDecoder()))
 }
 
-// newTextLineScanner scans decoded lines that end in LF, CRLF or CR.
-func newTextLineScanner(reader io.Reader) *bufio.Scanner {
+// NewTextLineScanner scans decoded lines that end in LF, CRLF or CR.
+func NewTextLineScanner(reader io.Reader) *bufio.Scanner {
 	scanner := bufio.NewScanner(NewTextReader(reader))
 	scanner.Buffer(nil, maxTextLineBytes)
 

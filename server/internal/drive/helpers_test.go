@@ -2,7 +2,6 @@ package drive_test
 
 import (
 	"net/http"
-	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
@@ -62,13 +61,4 @@ func listFileNames(t *testing.T, client *apitest.Client, query string) []string 
 func getUsedBytes(t *testing.T, client *apitest.Client) int64 {
 	t.Helper()
 	return apitest.Get[api.StorageUsage](t, client, "/files/usage").UsedBytes
-}
-
-// listStoredObjects runs the removal jobs and returns the paths that remain on disk.
-func listStoredObjects(t *testing.T, server *apitest.Server) []string {
-	t.Helper()
-	server.RunPeriodicJobs(t)
-	paths, err := filepath.Glob(filepath.Join(server.App.Options.Config.StorageDirectory, "*", "*"))
-	require.NoError(t, err)
-	return paths
 }

@@ -103,10 +103,10 @@ func TestRetainedFileIsRemovedWithItsLastLink(t *testing.T) {
 	client.Delete(t, getFilePath(file))
 
 	require.NoError(t, drive.UnlinkFiles(server.App.DB, orderID))
-	assert.Len(t, listStoredObjects(t, server), 1)
+	assert.Len(t, server.ListStoredObjects(t), 1)
 
 	require.NoError(t, drive.UnlinkFiles(server.App.DB, consultationID))
-	assert.Empty(t, listStoredObjects(t, server))
+	assert.Empty(t, server.ListStoredObjects(t))
 }
 
 func TestDeleteFolderIsRecursiveAndRetainsTheLinkedFilesThatItLists(t *testing.T) {
@@ -124,7 +124,7 @@ func TestDeleteFolderIsRecursiveAndRetainsTheLinkedFilesThatItLists(t *testing.T
 	client.Delete(t, getFolderPath(parent))
 
 	assert.Empty(t, apitest.Get[api.FolderPage](t, client, "/folders?query=child").Items)
-	assert.Len(t, listStoredObjects(t, server), 1)
+	assert.Len(t, server.ListStoredObjects(t), 1)
 	assertReadStatus(t, client, linked, http.StatusOK)
 	assertReadStatus(t, client, unlinked, http.StatusNotFound)
 }
@@ -152,5 +152,5 @@ func TestAccountDeletionRemovesEveryStoredObject(t *testing.T) {
 
 	client.Delete(t, "/account")
 
-	assert.Empty(t, listStoredObjects(t, server))
+	assert.Empty(t, server.ListStoredObjects(t))
 }

@@ -5,7 +5,6 @@ import (
 	"math/rand/v2"
 	"mime"
 	"net/http"
-	"path/filepath"
 	"sync"
 	"testing"
 	"time"
@@ -109,7 +108,7 @@ func TestCancelUploadReleasesQuotaAndStorage(t *testing.T) {
 	client.Delete(t, getUploadPath(upload))
 
 	assert.Zero(t, getUsedBytes(t, client))
-	assert.Empty(t, listStoredObjects(t, server))
+	assert.Empty(t, server.ListStoredObjects(t))
 }
 
 func TestOnlyAbandonedUploadsLoseTheirContentAfterADay(t *testing.T) {
@@ -120,7 +119,7 @@ func TestOnlyAbandonedUploadsLoseTheirContentAfterADay(t *testing.T) {
 
 	server.Clock.Advance(25 * time.Hour)
 
-	assert.Len(t, listStoredObjects(t, server), 1)
+	assert.Len(t, server.ListStoredObjects(t), 1)
 	assert.Equal(t, file.SizeBytes, getUsedBytes(t, client))
 	assert.Equal(t, fastaContent, downloadFile(t, client, file))
 }
@@ -148,5 +147,5 @@ func TestFileNameReachesTheDownloadHeaderButNoStoragePath(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "attachment", disposition)
 	assert.Equal(t, name, parameters["filename"])
-	assert.Equal(t, file.ID.String(), filepath.Base(listStoredObjects(t, server)[0]))
+	assert.Equal(t, []string{file.ID.String()}, server.ListStoredObjects(t))
 }

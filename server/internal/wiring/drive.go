@@ -9,9 +9,6 @@ import (
 	"foldwell/server/internal/storage"
 )
 
-// DriveOptions overrides defaults of the drive area.
-type DriveOptions struct{}
-
 // DriveServices holds the services of the drive area.
 type DriveServices struct {
 	Drive *drive.Service

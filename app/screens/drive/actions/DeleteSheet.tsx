@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { Column, ConfirmationSheet, getRowPosition, LinkButton } from "@/components"
 import { type DriveEntry, isFolder } from "@/hooks/useDriveEntries"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import {
   type FileLink,
   getErrorMessage,
@@ -14,7 +15,6 @@ import {
 
 import { FileLinkRow } from "./FileLinkRow"
 import type { EntrySheetProps } from "./sheetProps"
-import { useSheetSubmit } from "./useSheetSubmit"
 
 interface DeleteSheetProps extends EntrySheetProps {
   onDeleted?: () => void

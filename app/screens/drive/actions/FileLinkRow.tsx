@@ -1,8 +1,8 @@
-import FlaskConical from "lucide-react-native/icons/flask-conical"
-import GraduationCap from "lucide-react-native/icons/graduation-cap"
 import { useTranslation } from "react-i18next"
 
 import { ListRow, type RowPosition } from "@/components"
+import { TOPIC_APPEARANCE } from "@/components/consult"
+import { ServiceIcon } from "@/components/order"
 import type { FileLink } from "@/services/api"
 
 interface FileLinkRowProps {
@@ -13,22 +13,20 @@ interface FileLinkRowProps {
 
 export function FileLinkRow({ link, position, showsFileName }: FileLinkRowProps) {
   const { t } = useTranslation()
-  const isOrder = link.kind === "order"
-  const recordLabels = isOrder
-    ? [link.orderName, link.orderNumber, link.service && t(`order.services.${link.service}`)]
-    : [t("drive.deletion.consultation")]
-  const [title = "", ...details] = [
-    showsFileName ? link.fileName : undefined,
-    ...recordLabels,
-  ].filter(Boolean)
+  const { service, topic } = link
+  const labels = topic
+    ? [t(`experts.topics.${topic}`), t("drive.deletion.consultation")]
+    : [link.orderName, link.orderNumber, service && t(`order.services.${service}`)]
+  if (showsFileName) labels.unshift(link.fileName)
+  const [title = "", ...details] = labels.filter(Boolean)
 
   return (
     <ListRow
       title={title}
       subtitle={details.join(" · ")}
-      icon={isOrder ? FlaskConical : GraduationCap}
-      tone={isOrder ? "success" : "violet"}
+      leading={service && <ServiceIcon service={service} />}
       position={position}
+      {...(topic && TOPIC_APPEARANCE[topic])}
     />
   )
 }

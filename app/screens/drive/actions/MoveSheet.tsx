@@ -5,6 +5,7 @@ import { Button, FieldError, Sheet, Text } from "@/components"
 import { FolderPathBar, FolderRow } from "@/components/files"
 import { SheetList } from "@/containers/files/SheetList"
 import { isFolder } from "@/hooks/useDriveEntries"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import {
   type Folder,
   useFolderPagesInfiniteQuery,
@@ -13,7 +14,6 @@ import {
 } from "@/services/api"
 
 import type { EntrySheetProps } from "./sheetProps"
-import { useSheetSubmit } from "./useSheetSubmit"
 
 export function MoveSheet(props: EntrySheetProps) {
   const { t } = useTranslation()

@@ -1,14 +1,14 @@
+import { useState } from "react"
 import { randomUUID } from "expo-crypto"
 import FolderPlus from "lucide-react-native/icons/folder-plus"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { IconButton, TextPromptSheet } from "@/components"
 import { useIsOnline } from "@/hooks/useIsOnline"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import { useCreateFolderMutation } from "@/services/api"
 
 import { MAX_NAME_LENGTH } from "./sheetProps"
-import { useSheetSubmit } from "./useSheetSubmit"
 
 export function NewFolderButton({ parentId }: { parentId?: string }) {
   const { t } = useTranslation()

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next"
 
 import { TextPromptSheet } from "@/components"
 import { isFolder } from "@/hooks/useDriveEntries"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import { useUpdateFileMutation, useUpdateFolderMutation } from "@/services/api"
 
 import { restoreExtension } from "./restoreExtension"
 import { type EntrySheetProps, MAX_NAME_LENGTH } from "./sheetProps"
-import { useSheetSubmit } from "./useSheetSubmit"
 
 export function RenameSheet({ entry, isOpen, onClose }: EntrySheetProps) {
   const { t } = useTranslation()

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next"
 
 import { TextPromptSheet } from "@/components"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import { type DriveFile, useUpdateFileMutation } from "@/services/api"
 import { countCharacters } from "@/utils/countCharacters"
 
 import type { EntrySheetProps } from "./sheetProps"
-import { useSheetSubmit } from "./useSheetSubmit"
 
 const MAX_TAG_COUNT = 20
 const MAX_TAG_LENGTH = 40

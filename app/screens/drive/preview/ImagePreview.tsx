@@ -1,7 +1,7 @@
-import { Image } from "expo-image"
 import { useMemo, useState } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
+import { Image } from "expo-image"
+import { useTranslation } from "react-i18next"
 
 import { Card, ErrorState, Spinner } from "@/components"
 import { type DriveFile, getApiUrl, getRequestHeaders } from "@/services/api"

@@ -1,5 +1,5 @@
-import EyeOff from "lucide-react-native/icons/eye-off"
 import { useState } from "react"
+import EyeOff from "lucide-react-native/icons/eye-off"
 import { useTranslation } from "react-i18next"
 
 import { Callout, Card, EmptyState, SegmentedControl, Text } from "@/components"

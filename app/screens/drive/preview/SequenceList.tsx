@@ -1,6 +1,6 @@
+import { StyleSheet } from "react-native"
 import Copy from "lucide-react-native/icons/copy"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 import { Card, Column, IconButton, Row, SequenceView, Text, useCopyText } from "@/components"
 import type { NamedSequence } from "@/services/api"

@@ -1,8 +1,8 @@
+import { useMemo } from "react"
+import { StyleSheet, View } from "react-native"
 import Rotate3d from "lucide-react-native/icons/rotate-3d"
 import RotateCcw from "lucide-react-native/icons/rotate-ccw"
-import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 import Svg, { G, Path } from "react-native-svg"
 
@@ -21,9 +21,13 @@ export function StructureViewer({ structure }: { structure: StructurePreview }) 
   const scene = useMemo(() => buildScene(structure), [structure])
   const camera = useCamera(scene.initialOrientation)
   const strokes = camera.isMoving ? scene.gestureStrokes : scene.strokes
+  // Ligands are drawn last, since the backbone would hide those in a pocket.
   const paths = useMemo(
-    () => projectStrokes(strokes, camera.orientation, scene.radiusAngstrom),
-    [strokes, camera.orientation, scene.radiusAngstrom],
+    () =>
+      [strokes, scene.ligandStrokes].flatMap((group) =>
+        projectStrokes(group, camera.orientation, scene.radiusAngstrom),
+      ),
+    [strokes, camera.orientation, scene],
   )
   const extent = VIEW_RADIUS / camera.zoom
 

@@ -22,8 +22,9 @@ export type Stroke = { points: readonly [Vector, Vector, Vector, Vector]; style:
 /** A structure centered on the origin. */
 export type Scene = {
   strokes: Stroke[]
-  /** `strokes` with a coarser backbone for a large structure, drawn during a gesture. */
+  /** The backbone during a gesture. For a large structure it is coarser than `strokes`. */
   gestureStrokes: Stroke[]
+  ligandStrokes: Stroke[]
   radiusAngstrom: number
   initialOrientation: Orientation
 }
@@ -43,7 +44,7 @@ const createAtomStyle = (hue: number, saturation: number, lightness: number): St
   widthAngstrom: 0.7,
 })
 const OTHER_ATOM_STYLE = createAtomStyle(285, 80, 72)
-const ION_STYLE = { ...OTHER_ATOM_STYLE, widthAngstrom: 2.2 }
+const ION_STYLE = { ...OTHER_ATOM_STYLE, widthAngstrom: 1.8 }
 const ATOM_STYLES = new Map([
   ["C", createAtomStyle(220, 20, 86)],
   ["N", createAtomStyle(235, 100, 76)],
@@ -92,7 +93,7 @@ function buildBackboneStrokes(traces: Vector[][], maxPointCount: number): Stroke
     const hue = Math.round(
       N_TERMINUS_HUE + ((C_TERMINUS_HUE - N_TERMINUS_HUE) * index) / Math.max(1, bands.length - 1),
     )
-    const style = { hue, saturation: 82, lightness: 50, widthAngstrom: 1.15 }
+    const style = { hue, saturation: 82, lightness: 50, widthAngstrom: 0.9 }
     return band.map((points) => ({ points, style }))
   })
 }
@@ -131,11 +132,11 @@ export function buildScene({
   const center = computeCentroid(readAllPoints(ORIGIN))
   const points = readAllPoints(center)
   const backbone = traces.map(({ coordinates }) => readPoints(coordinates, center))
-  const ligandStrokes = ligands.flatMap((ligand) => buildLigandStrokes(ligand, center))
 
   return {
-    strokes: [...buildBackboneStrokes(backbone, MAX_POINT_COUNT), ...ligandStrokes],
-    gestureStrokes: [...buildBackboneStrokes(backbone, MAX_GESTURE_POINT_COUNT), ...ligandStrokes],
+    strokes: buildBackboneStrokes(backbone, MAX_POINT_COUNT),
+    gestureStrokes: buildBackboneStrokes(backbone, MAX_GESTURE_POINT_COUNT),
+    ligandStrokes: ligands.flatMap((ligand) => buildLigandStrokes(ligand, center)),
     radiusAngstrom: points.reduce((radius, point) => Math.max(radius, Math.hypot(...point) + 1), 8),
     initialOrientation: findWidestOrientation(points),
   }

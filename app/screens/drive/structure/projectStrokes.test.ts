@@ -56,7 +56,7 @@ it("draws a file with a single ion", () => {
     ligands: [{ name: "ZN", elements: ["ZN"], coordinates: [5, 6, 7], bonds: [] }],
   })
 
-  const paths = projectStrokes(scene.strokes, scene.initialOrientation, scene.radiusAngstrom)
+  const paths = projectStrokes(scene.ligandStrokes, scene.initialOrientation, scene.radiusAngstrom)
 
   expect(paths).toMatchObject([{ d: "M0 0C0 0 0 0 0 0" }])
 })
