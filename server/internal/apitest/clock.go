@@ -19,8 +19,3 @@ func (c *Clock) Now() time.Time {
 func (c *Clock) Advance(duration time.Duration) {
 	c.offset.Add(int64(duration))
 }
-
-// Set moves the clock to now.
-func (c *Clock) Set(now time.Time) {
-	c.offset.Store(int64(time.Until(now)))
-}

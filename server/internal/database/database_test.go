@@ -31,19 +31,6 @@ func TestConcurrentStartsMigrateOneDatabase(t *testing.T) {
 	assert.NoError(t, group.Wait())
 }
 
-func TestContainsPatternMatchesWildcardsLiterally(t *testing.T) {
-	t.Parallel()
-	db := databasetest.Open(t)
-
-	for query, expected := range map[string]string{"%": "95%", "_": "gfp_v2", `\`: `a\b`} {
-		var actual []string
-		require.NoError(t, db.Raw(`SELECT name FROM unnest(ARRAY['95%', 'gfp_v2', 'a\b', 'plain']) name WHERE name LIKE ?`,
-			database.BuildContainsPattern(query)).Scan(&actual).Error)
-
-		assert.Equal(t, []string{expected}, actual)
-	}
-}
-
 func TestJSONColumnRoundTrips(t *testing.T) {
 	t.Parallel()
 	expected := database.JSON[[]string]{Data: []string{"溶菌酶", `"quoted"`}}

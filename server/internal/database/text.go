@@ -2,13 +2,6 @@ package database
 
 import "strings"
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
-// BuildContainsPattern returns a LIKE pattern that matches text containing query literally.
-func BuildContainsPattern(query string) string {
-	return "%" + likeEscaper.Replace(query) + "%"
-}
-
 // TruncateText returns the first maxRuneCount code points of text.
 func TruncateText(text string, maxRuneCount int) string {
 	runeCount := 0
