@@ -29,7 +29,7 @@ async function printInstructions(): Promise<void> {
   await waitUntilReady(`http://localhost:${apiPort}/health`)
   await waitUntilReady(`http://localhost:${metroPort}/status`)
   const logins = testAccounts.map(
-    ({ role, email, password }) => `  ${role.padEnd(12)}${email}  ${password}`,
+    ({ role, email, password }) => `  ${role.padEnd(12)}${email.padEnd(24)}${password}`,
   )
   console.log(`
 Foldwell is running.

@@ -3,11 +3,14 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { BrandPanel, Column, Icon, Row, Text } from "@/components"
 import { formatNumber } from "@/utils/formatNumber"
 
+/** Reserves the caption's line until the prices have loaded. */
+const NO_BREAK_SPACE = "\u00A0"
+
 interface BalanceCardProps {
   label: string
   /** Undefined until it has loaded. */
   balance?: number
-  caption: string
+  caption?: string
   onPress?: () => void
 }
 
@@ -23,7 +26,7 @@ export function BalanceCard({ label, balance, caption, onPress }: BalanceCardPro
         </Text>
         <Row gap="xs">
           <Text variant={onPress ? "label" : "small"} color="onBrand">
-            {caption}
+            {caption ?? NO_BREAK_SPACE}
           </Text>
           {onPress && <Icon icon={ChevronRight} size={16} color="onBrand" />}
         </Row>

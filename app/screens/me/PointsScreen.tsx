@@ -44,7 +44,7 @@ export function PointsScreen({ navigation }: ScreenProps<"Points">) {
             <BalanceCard
               label={t("me.points.balance")}
               balance={summary?.balance}
-              caption={prices ?? ""}
+              caption={prices}
             />
             <SectionHeader title={t("me.points.usage")} />
           </Column>
