@@ -16,6 +16,8 @@ import (
 	"foldwell/server/dev/fakemail"
 	"foldwell/server/dev/fakemodel"
 	"foldwell/server/dev/fakepush"
+	"foldwell/server/dev/sampleaccount"
+	"foldwell/server/internal/api"
 	"foldwell/server/internal/config"
 	"foldwell/server/internal/llm"
 	"foldwell/server/internal/wiring"
@@ -72,16 +74,24 @@ func runServer(ctx context.Context, shouldReset bool) error {
 	}
 	defer application.Close()
 
-	if err := seedTestAccounts(ctx, application, mailer); err != nil {
-		return fmt.Errorf("seed test accounts: %w", err)
-	}
-	if err := seedCatalog(ctx, application); err != nil {
-		return fmt.Errorf("seed catalog: %w", err)
+	if err := seedSampleData(ctx, application, mailer); err != nil {
+		return err
 	}
 	application.HTTP.Use(cors.New(cors.Config{MaxAge: preflightCacheSeconds}))
 	testRoutes{db: application.DB, mailer: mailer, pushSender: pushSender}.registerRoutes(application.HTTP)
 	registerModelRoutes(application.HTTP, fakeModel)
 	return application.ListenAndServe(ctx)
+}
+
+func seedSampleData(ctx context.Context, application *wiring.Application, mailer *fakemail.Mailer) error {
+	usersByRole, err := seedTestAccounts(ctx, application, mailer)
+	if err != nil {
+		return fmt.Errorf("seed test accounts: %w", err)
+	}
+	if err := seedCatalog(ctx, application); err != nil {
+		return fmt.Errorf("seed catalog: %w", err)
+	}
+	return sampleaccount.SeedRecords(ctx, application, usersByRole[api.RoleResearcher], usersByRole[api.RoleStaff])
 }
 
 func selectModel(fakeModel *fakemodel.Model) (llm.Model, error) {

@@ -27,44 +27,46 @@ var sampleProfiles = map[api.Role]api.AccountUpdate{
 	api.RoleStaff:      {DisplayName: new("Maya Okafor"), Org: new("Foldwell Lab"), JobTitle: new("Lab operator")},
 }
 
-// seedTestAccounts signs up each account of testAccountsPath that does not exist.
-func seedTestAccounts(ctx context.Context, application *wiring.Application, mailer *fakemail.Mailer) error {
+// seedTestAccounts signs up each account of testAccountsPath that does not exist,
+// and returns the last user of each role.
+func seedTestAccounts(ctx context.Context, application *wiring.Application, mailer *fakemail.Mailer) (map[api.Role]api.User, error) {
 	content, err := os.ReadFile(testAccountsPath)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	var testAccounts []testAccount
 	if err := json.Unmarshal(content, &testAccounts); err != nil {
-		return fmt.Errorf("parse %s: %w", testAccountsPath, err)
+		return nil, fmt.Errorf("parse %s: %w", testAccountsPath, err)
 	}
+	usersByRole := map[api.Role]api.User{}
 	for _, account := range testAccounts {
-		_, err := accounts.GetUserByEmail(application.DB, account.Email)
+		user, err := accounts.GetUserByEmail(application.DB, account.Email)
 		if errors.Is(err, apperror.ErrNotFound) {
-			err = createTestAccount(ctx, application, mailer, account)
+			user, err = createTestAccount(ctx, application, mailer, account)
 		}
 		if err != nil {
-			return fmt.Errorf("create %s: %w", account.Email, err)
+			return nil, fmt.Errorf("create %s: %w", account.Email, err)
 		}
+		usersByRole[account.Role] = user
 	}
-	return nil
+	return usersByRole, nil
 }
 
-func createTestAccount(ctx context.Context, application *wiring.Application, mailer *fakemail.Mailer, account testAccount) error {
+func createTestAccount(ctx context.Context, application *wiring.Application, mailer *fakemail.Mailer, account testAccount) (api.User, error) {
 	service := application.Accounts
 	if err := service.RequestCode(ctx, account.Email, api.LanguageEn); err != nil {
-		return err
+		return api.User{}, err
 	}
 	verification := api.CodeVerification{Email: account.Email, Code: mailer.GetLastCode(account.Email), Password: &account.Password}
 	session, err := service.VerifyCode(ctx, verification, api.LanguageEn)
 	if err != nil {
-		return err
+		return api.User{}, err
 	}
 	if _, err := accounts.SetRole(application.DB, session.User.ID, account.Role); err != nil {
-		return err
+		return api.User{}, err
 	}
 	if _, err := service.UpdateProfile(ctx, session.User.ID, sampleProfiles[account.Role]); err != nil {
-		return err
+		return api.User{}, err
 	}
-	_, err = service.AcceptAgreement(ctx, session.User.ID)
-	return err
+	return service.AcceptAgreement(ctx, session.User.ID)
 }
