@@ -34,7 +34,8 @@ test("acceptance 5: an uploaded PDB file is categorized, found and attached in a
   await page.getByRole("textbox").fill("Analyse this protein")
   await tapButton(page, "Send")
 
-  await expect(page.getByRole("table").first()).toContainText("130")
+  // The mass of ELAAIKQ repeated to 130 residues, in daltons.
+  await expect(page.getByRole("table").first()).toContainText("13,972")
   await tapButton(page, "helix_bundle.pdb")
   await expect(page.getByRole("img", { name: "Backbone trace" })).toBeVisible()
 })

@@ -1,5 +1,4 @@
 import type { ComponentProps } from "react"
-import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import type { DriveFile } from "@/services/api"
@@ -24,7 +23,7 @@ export function FileRow({ file, ...rowProps }: FileRowProps) {
       accessibilityLabel={`${file.name}, ${t(`drive.categories.${file.category}`)}, ${details}`}
       leading={<FileCategoryIcon category={file.category} />}
       subtitle={
-        <Row gap="none" isWrapping style={styles.details}>
+        <Row gap="xs" isWrapping>
           <FileCategoryChip category={file.category} isCompact />
           <Text variant="small" color="muted">
             {details}
@@ -35,7 +34,3 @@ export function FileRow({ file, ...rowProps }: FileRowProps) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  details: { columnGap: 6 },
-})

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 import FlaskConical from "lucide-react-native/icons/flask-conical"
 import GraduationCap from "lucide-react-native/icons/graduation-cap"
@@ -9,9 +9,14 @@ import { Button, Row, Text } from "@/components"
 import { convertToAttachment } from "@/components/files"
 import type { DriveFile } from "@/services/api"
 
+/** Below this window width, three buttons with icons do not fit in one row. */
+const MIN_WIDTH_WITH_ICONS = 360
+
 export function UseInBar({ file }: { file: DriveFile }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { width, fontScale } = useWindowDimensions()
+  const showsIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS
   const attachment = convertToAttachment(file)
 
   return (
@@ -21,7 +26,7 @@ export function UseInBar({ file }: { file: DriveFile }) {
       </Text>
       <Row isWrapping>
         <Button
-          icon={MessageSquareText}
+          icon={showsIcons ? MessageSquareText : undefined}
           label={t("drive.detail.chat")}
           accessibilityLabel={t("drive.detail.useInChat")}
           onPress={() => navigation.navigate("Chat", { attachment })}
@@ -29,7 +34,7 @@ export function UseInBar({ file }: { file: DriveFile }) {
         />
         <Button
           variant="secondary"
-          icon={FlaskConical}
+          icon={showsIcons ? FlaskConical : undefined}
           label={t("drive.detail.order")}
           accessibilityLabel={t("drive.detail.useInOrder")}
           onPress={() =>
@@ -39,7 +44,7 @@ export function UseInBar({ file }: { file: DriveFile }) {
         />
         <Button
           variant="secondary"
-          icon={GraduationCap}
+          icon={showsIcons ? GraduationCap : undefined}
           label={t("drive.detail.consult")}
           accessibilityLabel={t("drive.detail.useInConsult")}
           onPress={() => navigation.navigate("ConsultForm", { attachments: [attachment] })}
