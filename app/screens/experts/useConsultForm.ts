@@ -3,6 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { useStore } from "react-redux"
 
+import { MAX_ATTACHMENT_COUNT } from "@/domain/attachments"
 import { consultSchema, type ConsultValues } from "@/domain/consultSchemas"
 import type { StackRoutes } from "@/navigators/routes"
 import type { RootState } from "@/store"
@@ -11,7 +12,6 @@ import { appendPrefill } from "@/utils/appendPrefill"
 
 type Prefill = StackRoutes["ConsultForm"]
 
-const MAX_ATTACHMENT_COUNT = 5
 const EMPTY_VALUES: ConsultValues = {
   topic: "ai_review",
   mode: "message",
