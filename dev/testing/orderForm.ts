@@ -21,7 +21,10 @@ export async function selectOption(label: string, name: RegExp): Promise<void> {
 }
 
 export async function advanceSteps(stepCount: number): Promise<void> {
-  for (let index = 0; index < stepCount; index++) await pressButton(/^Next: /)
+  for (let index = 0; index < stepCount; index++) {
+    // Validation is asynchronous, so the press needs an asynchronous act scope.
+    await fireEventAsync.press(await screen.findByRole("button", { name: /^Next: / }))
+  }
 }
 
 export async function waitForSubmitButton(): Promise<void> {

@@ -11,8 +11,16 @@ const OVERALL_GC_RANGE = { min: 25, max: 65 }
 const HOMOPOLYMER = /A{10,}|T{10,}|G{8,}|C{8,}/g
 const MIN_REPEAT_LENGTH = 20
 
+/** This is the slowest check, and an edit of any other field repeats it on the same DNA. */
+let lastResult: { dna: string; findings: Finding[] } | undefined
+
 /** Checks `dna` for the features that make oligonucleotide assembly slow or error-prone. */
 export function checkSynthesizability(dna: string): Finding[] {
+  if (lastResult?.dna !== dna) lastResult = { dna, findings: findSynthesisProblems(dna) }
+  return lastResult.findings
+}
+
+function findSynthesisProblems(dna: string): Finding[] {
   const { direct, inverted } = findRepeats(dna, MIN_REPEAT_LENGTH)
   const repeatParameters = { length: MIN_REPEAT_LENGTH }
   const findings = [

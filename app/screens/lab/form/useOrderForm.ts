@@ -4,11 +4,10 @@ import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { addDependentChanges } from "@/domain/orderChanges"
+import { buildOrderDesign } from "@/domain/orderDesign"
 import { createOrderSchema, type FieldErrorCode, type OrderField } from "@/domain/orderSchema"
 import type { OrderValues } from "@/domain/orderValues"
 import type { NumberRange, OrderOptions } from "@/services/api"
-
-import { useOrderDesign } from "./useOrderDesign"
 
 export type ApplyChanges = (changes: Partial<OrderValues>) => void
 export type OrderFormState = ReturnType<typeof useOrderForm>
@@ -30,7 +29,7 @@ export function useOrderForm(defaultValues: OrderValues, options: OrderOptions) 
     control,
     compute: (currentValues: OrderValues) => ({ ...currentValues }),
   })
-  const design = useOrderDesign(control, options)
+  const design = useMemo(() => buildOrderDesign(values, options, new Date()), [values, options])
 
   // Rules span fields, so a change to any field can resolve an error that is shown on another.
   useEffect(() => {

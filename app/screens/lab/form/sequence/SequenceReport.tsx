@@ -16,7 +16,7 @@ interface SequenceReportProps {
   onScrollTo: (offset: number) => void
 }
 
-/** The findings, statistics and numbered view. Memoized, so a keystroke alone does not run it. */
+/** The findings, statistics and numbered view of the sequence. */
 export const SequenceReport = memo(function SequenceReport({
   design,
   onCorrect,

@@ -1,24 +1,14 @@
-import { useState } from "react"
 import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
-import {
-  Card,
-  FormTextField,
-  LinkButton,
-  Row,
-  SegmentedControl,
-  SwitchRow,
-  TextField,
-} from "@/components"
-import { createFinding } from "@/domain/checks/finding"
-import { getLengthLimits, MAX_INPUT_LENGTH } from "@/domain/sequence"
+import { Card, FormTextField, LinkButton, Row, SegmentedControl, SwitchRow } from "@/components"
+import { getLengthLimits } from "@/domain/sequence"
 import { spacing } from "@/theme"
 
-import { FindingCallout } from "../FindingCallout"
 import { StepTitle } from "../StepTitle"
 import type { StepProps } from "../useOrderForm"
 import { DriveImportButton } from "./DriveImportButton"
+import { SequenceInput } from "./SequenceInput"
 import { SequenceReport } from "./SequenceReport"
 import { useSequenceCorrection } from "./useSequenceCorrection"
 import type { SequenceImport } from "./useSequenceImport"
@@ -31,15 +21,8 @@ interface SequenceStepProps extends StepProps {
 export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepProps) {
   const { t } = useTranslation()
   const applyCorrection = useSequenceCorrection(form)
-  const [isPasteRefused, setIsPasteRefused] = useState(false)
   const { values, design, applyChanges } = form
-  const hasText = design.values.sequenceText.trim() !== ""
-
-  function changeText(sequenceText: string) {
-    const isTooLarge = sequenceText.length > MAX_INPUT_LENGTH
-    setIsPasteRefused(isTooLarge)
-    if (!isTooLarge) applyChanges({ sequenceText })
-  }
+  const hasText = values.sequenceText.trim() !== ""
 
   return (
     <>
@@ -54,14 +37,9 @@ export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepP
           {...form.bindField("seqType")}
         />
       )}
-      <TextField
-        label={t("lab.sequence.label")}
-        isLabelHidden
-        isMono
-        multiline
-        placeholder={t("lab.sequence.placeholder")}
+      <SequenceInput
         value={values.sequenceText}
-        onChangeText={changeText}
+        onChange={(sequenceText) => applyChanges({ sequenceText })}
         isInvalid={hasText && design.parsed.error !== null}
         hint={
           hasText
@@ -78,9 +56,6 @@ export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepP
             onPress={sequenceImport.clearSequence}
           />
         </Row>
-      )}
-      {isPasteRefused && (
-        <FindingCallout finding={createFinding("inputTooLarge")} onCorrect={applyCorrection} />
       )}
       {hasText && (
         <SequenceReport design={design} onCorrect={applyCorrection} onScrollTo={onScrollTo} />
@@ -108,7 +83,5 @@ export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepP
 }
 
 const styles = StyleSheet.create({
-  // A margin instead of padding keeps scrolled lines off the border.
-  input: { height: 80, minHeight: 80, marginVertical: spacing.md, paddingVertical: 0 },
   clearRow: { marginVertical: -spacing.sm },
 })
