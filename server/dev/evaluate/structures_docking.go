@@ -74,7 +74,9 @@ func (e *structureEvaluation) measureProteinDocking(ctx context.Context) error {
 			return err
 		}
 		stopTimer()
-		measureRMSD := func(pose rigiddock.Pose) float64 { return structure.ComputeRMSD(pose.ApplyAll(ligand.Atoms), nativeAtoms) }
+		measureRMSD := func(pose rigiddock.Pose) float64 {
+			return structure.ComputeRMSD(pose.ApplyAll(ligand.Atoms), nativeAtoms)
+		}
 		index := slices.IndexFunc(poses, func(pose rigiddock.Pose) bool { return measureRMSD(pose) < nearNativeRMSD })
 		e.addMetric(name+"_rank", float64(index+1))
 		if index >= 0 {

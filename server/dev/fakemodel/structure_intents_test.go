@@ -48,6 +48,8 @@ func TestStructureQuestionSelectsToolAndArguments(t *testing.T) {
 		{"Generate a three-helix backbone of 35 residues", 0, "generate_backbone", `{"helixCount":3,"helixLength":35}`},
 		{"Design a dimeric coiled coil", 0, "generate_backbone", `{"helixCount":2}`},
 		{"生成一个蛋白骨架", 0, "generate_backbone", `{}`},
+		{"Design sequence variants for trypsin.pdb", 1, "design_sequence", `"structureFileId"`},
+		{"为 trypsin.pdb 设计序列变体", 1, "design_sequence", `"structureFileId"`},
 		{"Design a sequence for this backbone", 1, "design_sequence", `"structureFileId"`},
 		{"为这个结构设计更可溶的序列", 1, "design_sequence", `"goal":"solubility"`},
 	}

@@ -24,7 +24,8 @@ const (
 	ProMod3   Program = "promod"
 )
 
-const maxLoggedOutputBytes = 1000
+// inheritedVariables are all that a program gets of the server's environment, which holds secrets.
+var inheritedVariables = []string{"LANG", "LD_LIBRARY_PATH", "PYTHONPATH", "BABEL_DATADIR", "BABEL_LIBDIR"}
 
 // IsInstalled reports whether the program is on PATH.
 func (p Program) IsInstalled() bool {
@@ -55,13 +56,7 @@ func runInTemporaryDirectory[Output any](inputFiles map[string][]byte, runJob fu
 func (d workDirectory) runProgram(ctx context.Context, program Program, arguments ...string) (string, error) {
 	command := exec.CommandContext(ctx, string(program), arguments...)
 	command.Dir = string(d)
-	command.Env = append(command.Environ(),
-		"TMPDIR="+string(d),
-		// A launcher script must find the Python interpreter that it was installed with.
-		"PATH="+filepath.Dir(command.Path)+string(os.PathListSeparator)+os.Getenv("PATH"),
-		// Open Babel's OpenMP threads spin while waiting, which is 100 times slower on a busy host.
-		"OMP_NUM_THREADS=1",
-	)
+	command.Env = d.buildEnvironment(command.Path)
 	command.SysProcAttr = &syscall.SysProcAttr{Setpgid: true}
 	command.Cancel = func() error { return syscall.Kill(-command.Process.Pid, syscall.SIGKILL) }
 	command.WaitDelay = time.Second
@@ -71,9 +66,27 @@ func (d workDirectory) runProgram(ctx context.Context, program Program, argument
 		err = ctx.Err()
 	}
 	if err != nil {
-		return "", fmt.Errorf("run %s: %w: %s", program, err, output[max(0, len(output)-maxLoggedOutputBytes):])
+		// The error is logged, so it omits the output, which can quote the user's molecule.
+		return "", fmt.Errorf("run %s %v: %w", program, arguments, err)
 	}
 	return string(output), nil
+}
+
+func (d workDirectory) buildEnvironment(programPath string) []string {
+	environment := []string{
+		"HOME=" + string(d),
+		"TMPDIR=" + string(d),
+		// A launcher script must find the Python interpreter that it was installed with.
+		"PATH=" + filepath.Dir(programPath) + string(os.PathListSeparator) + os.Getenv("PATH"),
+		// Open Babel's OpenMP threads spin while waiting, which is 100 times slower on a busy host.
+		"OMP_NUM_THREADS=1",
+	}
+	for _, name := range inheritedVariables {
+		if value, isSet := os.LookupEnv(name); isSet {
+			environment = append(environment, name+"="+value)
+		}
+	}
+	return environment
 }
 
 func (d workDirectory) readFile(name string) ([]byte, error) {

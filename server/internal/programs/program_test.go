@@ -45,10 +45,20 @@ func TestCancellationKillsChildProcessesAndRemovesFiles(t *testing.T) {
 	assert.Empty(t, entries)
 }
 
-func TestFailedProgramReportsItsOutput(t *testing.T) {
-	_, err := runScript(t.Context(), "echo missing input >&2; exit 3")
+func TestFailedProgramReportsExitStatusWithoutItsOutput(t *testing.T) {
+	_, err := runScript(t.Context(), "echo CCO >&2; exit 3")
 
-	assert.ErrorContains(t, err, "exit status 3: missing input")
+	assert.EqualError(t, err, "run sh [script.sh]: exit status 3")
+}
+
+func TestProgramDoesNotInheritServerSecrets(t *testing.T) {
+	t.Setenv("JWT_SECRET", "secret")
+	t.Setenv("BABEL_DATADIR", "data")
+
+	output, err := runScript(t.Context(), `echo "$JWT_SECRET,$BABEL_DATADIR"`)
+
+	require.NoError(t, err)
+	assert.Equal(t, ",data\n", output)
 }
 
 func TestJobLimiterRefusesJobAfterQueueTimeout(t *testing.T) {

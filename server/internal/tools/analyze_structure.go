@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"slices"
-	"strconv"
 	"strings"
 
 	"gonum.org/v1/gonum/floats/scalar"
@@ -155,7 +154,7 @@ func buildChainBlocks(file structureFile) []api.Block {
 }
 
 func (c *Call) buildStructureTables(analysis StructureAnalysis) []api.Block {
-	properties := []propertyRow{{"experimental_method", analysis.Method}}
+	properties := []propertyRow{{"experimental_method", strings.ReplaceAll(convertToSentenceCase(analysis.Method), " nmr", " NMR")}}
 	if analysis.Resolution > 0 {
 		properties = append(properties, propertyRow{"resolution", formatDecimal(analysis.Resolution, 2) + " Å"})
 	}
@@ -173,7 +172,7 @@ func (c *Call) buildStructureTables(analysis StructureAnalysis) []api.Block {
 	}
 	var rows [][]string
 	for index, cavity := range analysis.Pockets {
-		name := strings.Join(append([]string{strconv.Itoa(index + 1)}, cavity.Ligands...), " · ")
+		name := c.Translate("tools.analyze_structure.pocket", locale.Data{"Rank": index + 1, "Ligands": strings.Join(cavity.Ligands, ", ")})
 		rows = append(rows, []string{name, formatCount(cavity.CoreVolume) + " Å³", strings.Join(cavity.Residues, ", ")})
 	}
 	return append(tables, blocks.NewTable(c.translateLabel("largest_pockets"), c.translateLabels("pocket", "core_volume", "lining_residues"), rows))

@@ -1,6 +1,7 @@
 package tools_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -74,7 +75,7 @@ func TestAnalyzeStructureScoresHomodimerOnlyWhenItsChainsAreNamed(t *testing.T) 
 
 func TestAnalyzeStructureRefusesPartnersThatDoNotTouch(t *testing.T) {
 	workspace := toolstest.NewWorkspace()
-	chains := append(samplestructures.Trypsin.MustParse().Chains, samplestructures.BPTI.MustParse().Chains...)
+	chains := slices.Concat(samplestructures.Trypsin.MustParse().Chains, samplestructures.BPTI.MustParse().Chains)
 	fileID := addStructure(t, workspace, "apart.pdb", &structure.Structure{Chains: chains})
 
 	outcome := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": fileID, "partnerChains": []string{"I"}})

@@ -128,11 +128,11 @@ func (c *Call) buildLigandDockingBlocks(receptor structureFile, ligand programs.
 		if contact.IsPolar {
 			kind = "polar_contact"
 		}
-		rows = append(rows, []string{contact.Residue, formatDecimal(contact.Distance, 1) + " Å", c.translateLabel(kind)})
+		rows = append(rows, []string{contact.Residue, c.translateLabel(kind), formatDecimal(contact.Distance, 1) + " Å"})
 	}
 	return []api.Block{
-		c.newPropertyTable(properties),
-		blocks.NewTable(c.translateLabel("closest_contacts"), c.translateLabels("residue", "distance", "contact_kind"), rows),
+		c.newLabeledTable("best_pose", properties),
+		blocks.NewTable(c.translateLabel("closest_contacts"), c.translateLabels("residue", "contact_kind", "distance"), rows),
 		blocks.NewParagraph(c.Translate("tools.dock_ligand.note", locale.Data{
 			"FileName":        receptor.name,
 			"Omitted":         strings.Join(docking.OmittedLigands, ", "),

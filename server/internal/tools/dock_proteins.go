@@ -134,6 +134,6 @@ func (c *Call) buildPoseTable(docking ProteinDocking) api.Block {
 			strconv.Itoa(index + 1), formatCount(pose.ShapeScore), strings.Join(pose.ReceptorResidues, ", "), strings.Join(pose.PartnerResidues, ", "),
 		})
 	}
-	columns := c.translateLabels("pose", "score", "receptor_interface", "docking_partner_interface")
+	columns := c.translateLabels("pose", "shape_fit", "receptor_interface", "docking_partner_interface")
 	return blocks.NewTable(c.formatExcerptTitle(len(rows), docking.PoseCount), columns, rows)
 }

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"gonum.org/v1/gonum/spatial/r3"
 
@@ -61,12 +62,17 @@ func (f structureFile) findResidue(reference string) (structure.Residue, error) 
 
 // formatResidue returns Asp189, or B:Asp189 when the file has several chains.
 func (f structureFile) formatResidue(residue structure.Residue) string {
-	initialLength := min(1, len(residue.Name))
-	label := residue.Name[:initialLength] + strings.ToLower(residue.Name[initialLength:]) + residue.ID()
+	label := convertToSentenceCase(residue.Name) + residue.ID()
 	if len(f.Chains) > 1 {
 		return residue.ChainID + ":" + label
 	}
 	return label
+}
+
+// convertToSentenceCase lowers all but the first letter of upper-case text.
+func convertToSentenceCase(text string) string {
+	_, initialLength := utf8.DecodeRuneInString(text)
+	return text[:initialLength] + strings.ToLower(text[initialLength:])
 }
 
 func (f structureFile) formatResidues(residues []structure.Residue) []string {

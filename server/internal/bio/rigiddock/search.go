@@ -118,7 +118,7 @@ func (s *search) refinePose(start Motion) Pose {
 
 // selectPoses keeps the first of each group of similar poses. The soft score ranks well but presses
 // the proteins together, so each pose is relaxed under the hard score, and dropped if its clashes
-// still outweigh half of its score. This replaces receptorField, and so ends the search.
+// still outweigh its contacts. This replaces receptorField, and so ends the search.
 func (s *search) selectPoses(rankedPoses []Pose) []Pose {
 	s.receptorField = newField(s.receptor.Atoms, refinementSpacing, hardClashWeight)
 	var selected []Pose
@@ -127,7 +127,7 @@ func (s *search) selectPoses(rankedPoses []Pose) []Pose {
 		relaxed := s.refinePose(pose.Motion)
 		atoms := relaxed.ApplyAll(s.ligand.Atoms)
 		isDuplicate := slices.ContainsFunc(selectedAtoms, func(other []r3.Vec) bool { return structure.ComputeRMSD(atoms, other) < clusterRMSD })
-		if !isDuplicate && relaxed.Score > pose.Score/2 {
+		if !isDuplicate && relaxed.Score > 0 {
 			selected, selectedAtoms = append(selected, Pose{Motion: relaxed.Motion, Score: pose.Score}), append(selectedAtoms, atoms)
 		}
 		if len(selected) == maxPoseCount {

@@ -41,7 +41,7 @@ func (e *SyntaxError) Unwrap() error {
 // the first model, or at maxAtomCount heavy atoms, where it sets IsTruncated.
 // Invalid content gives ErrNoAtoms or a *SyntaxError.
 func Read(reader io.Reader, maxAtomCount int) (*Structure, error) {
-	scanner := bufio.NewScanner(bio.NewTextReader(reader))
+	scanner := bio.NewTextLineScanner(reader)
 	scanner.Buffer(nil, maxLineBytes)
 
 	builder := &structureBuilder{remainingAtomCount: maxAtomCount}

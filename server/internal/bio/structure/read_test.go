@@ -151,6 +151,7 @@ func TestReadGivesSameStructureForEachFormatAndEncoding(t *testing.T) {
 	variants := map[string]func(string) string{
 		"clean":            func(text string) string { return text },
 		"CRLF":             func(text string) string { return strings.ReplaceAll(text, "\n", "\r\n") },
+		"CR":               func(text string) string { return strings.ReplaceAll(text, "\n", "\r") },
 		"blank lines":      func(text string) string { return "\n" + strings.ReplaceAll(text, "\n", "\n \n") },
 		"no final newline": strings.TrimSpace,
 		"lower case":       strings.ToLower,
@@ -207,7 +208,7 @@ func TestReadNamesLineOfSyntaxError(t *testing.T) {
 		"text coordinate":  {strings.Replace(examplePDB, "1.500", "x.500", 1), 7},
 		"NaN coordinate":   {strings.Replace(examplePDB, "1.500", "  NaN", 1), 7},
 		"cut PDB record":   {"ATOM      1  CA  GLY A   1       0.000   0.000  12", 1},
-		"cut mmCIF row":    {exampleCIF[:strings.Index(exampleCIF, "1.5 0 0")], 25},
+		"cut mmCIF row":    {strings.Split(exampleCIF, "1.5 0 0")[0], 25},
 		"NUL in a name":    {strings.Replace(examplePDB, "LYS", "L\x00S", 1), 13},
 		"line above limit": {strings.Repeat("x", maxLineBytes+1), 1},
 	}
