@@ -1,5 +1,4 @@
 import { randomInt } from "node:crypto"
-
 import { expect, type Locator, type Page } from "@playwright/test"
 
 import type { Conversation, Message, MessagePage } from "@/services/api"

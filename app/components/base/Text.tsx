@@ -18,7 +18,7 @@ export interface TextProps extends NativeTextProps {
 export const MAX_FONT_SCALE = 2
 
 /** The capture group makes `split` return the runs at odd indexes. */
-const HAN_RUN = /([\u3400-\u9fff]+)/
+const HAN_RUN = /([\u3000-\u9fff\uff01-\uff5e]+)/
 const BOLD_FAMILIES: string[] = [fonts.display, fonts.semiBold, fonts.semiBoldItalic]
 const BOLD_SYSTEM_FONT: TextStyle = { fontFamily: "System", fontWeight: "600" }
 

@@ -2,6 +2,7 @@ import { View } from "react-native"
 
 import { createStyles, type Tone, useTheme } from "@/theme"
 
+import { roundChartValue } from "./chartGeometry"
 import { Text } from "../base/Text"
 import { Column, Row } from "../layout/Flex"
 
@@ -15,8 +16,6 @@ export interface BarChartProps {
   threshold?: { value: number; label: string }
   tone?: Tone
 }
-
-const SIGNIFICANT_DIGIT_COUNT = 3
 
 /** Horizontal bars from a zero baseline, which leave room for each name and value on a phone. */
 export function BarChart({
@@ -61,7 +60,7 @@ export function BarChart({
             )}
           </View>
           <Text variant="monoSmall" style={styles.value}>
-            {Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))}
+            {roundChartValue(value)}
           </Text>
         </Row>
       ))}

@@ -5,6 +5,7 @@ import Svg, { Line, Path, Rect } from "react-native-svg"
 import { type Tone, useTheme } from "@/theme"
 
 import { buildLinePath, computeDomain, scaleValue, type ValueRange } from "./chartGeometry"
+import { ChartLegend, THRESHOLD_DASHES } from "./ChartLegend"
 import { Text } from "../base/Text"
 import { Column, Row } from "../layout/Flex"
 
@@ -44,16 +45,7 @@ export function LineChart({
 
   return (
     <Column accessible role="img" aria-label={label} gap="xs">
-      {threshold && (
-        <Row gap="xs" justify="flex-end">
-          <Svg width={18} height={2}>
-            <Line x1={0} x2={18} y1={1} y2={1} stroke={colors.textMuted} strokeDasharray="3 4" />
-          </Svg>
-          <Text variant="caption" weight="regular" color="muted" style={styles.label}>
-            {threshold.label}
-          </Text>
-        </Row>
-      )}
+      {hasAxis && <ChartLegend values={values} thresholdLabel={threshold?.label} />}
       <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {linePath && (
           <Svg width={width} height={height}>
@@ -75,7 +67,7 @@ export function LineChart({
                 y1={getY(threshold.value)}
                 y2={getY(threshold.value)}
                 stroke={colors.textMuted}
-                strokeDasharray="3 4"
+                strokeDasharray={THRESHOLD_DASHES}
               />
             )}
             <Path

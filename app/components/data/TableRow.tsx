@@ -2,8 +2,8 @@ import { View } from "react-native"
 
 import { createStyles } from "@/theme"
 
-import { Text } from "../base/Text"
 import { CELL_PADDING, type ColumnLayout } from "./tableLayout"
+import { Text } from "../base/Text"
 
 interface TableRowProps {
   cells: readonly string[]

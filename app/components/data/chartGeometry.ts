@@ -4,11 +4,20 @@ export interface ValueRange {
 }
 
 const DOMAIN_MARGIN_RATIO = 0.12
+const SIGNIFICANT_DIGIT_COUNT = 3
+
+export function roundChartValue(value: number): number {
+  return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))
+}
+
+export function computeRange(values: readonly number[]): ValueRange {
+  const min = values.reduce((smallest, value) => Math.min(smallest, value), values[0] ?? 0)
+  return { min, max: values.reduce((largest, value) => Math.max(largest, value), min) }
+}
 
 /** Returns a range that contains `values` with a margin, and that is never empty. */
 export function computeDomain(values: readonly number[]): ValueRange {
-  const min = values.reduce((smallest, value) => Math.min(smallest, value), values[0] ?? 0)
-  const max = values.reduce((largest, value) => Math.max(largest, value), min)
+  const { min, max } = computeRange(values)
   const margin = (max - min || 1) * DOMAIN_MARGIN_RATIO
   return { min: min - margin, max: max + margin }
 }

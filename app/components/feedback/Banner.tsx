@@ -28,7 +28,7 @@ export function Banner({ tone, icon, title, detail, action }: BannerProps) {
       style={[styles.banner, { backgroundColor: tones[tone].soft }]}
     >
       <Icon icon={icon} size={17} color={tone} />
-      <Row gap="none" isFlexible isWrapping style={styles.texts}>
+      <Row gap="none" isFlexible isWrapping>
         <Text variant="label" color={tone === "accent" ? "text" : tone} style={styles.text}>
           {title}
         </Text>
@@ -55,6 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
-  texts: { columnGap: 6 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, marginRight: 6 },
 })

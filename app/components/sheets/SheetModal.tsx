@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react"
-import { BackHandler, Keyboard, Platform } from "react-native"
+import { Keyboard } from "react-native"
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { createStyles, spacing } from "@/theme"
+import { useAndroidBackButton } from "@/utils/useAndroidBackButton"
 
 const FULL_HEIGHT_SNAP_POINTS = ["92%"]
 
@@ -32,22 +33,13 @@ export function SheetModal({
   const insets = useSafeAreaInsets()
   const modalRef = useRef<BottomSheetModal>(null)
   const [isDismissed, setIsDismissed] = useState(false)
-  const requestClose = useEffectEvent(onRequestClose)
   const reportDismissed = useEffectEvent(onDismissed)
+  useAndroidBackButton(onRequestClose, isOpen)
 
   useEffect(() => {
     Keyboard.dismiss()
     if (isOpen) modalRef.current?.present()
     else modalRef.current?.dismiss()
-  }, [isOpen])
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== "android") return
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      requestClose()
-      return true
-    })
-    return () => subscription.remove()
   }, [isOpen])
 
   useEffect(() => {

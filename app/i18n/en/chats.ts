@@ -62,6 +62,7 @@ export const chats = {
   },
   answer: {
     thinking: "Thinking",
+    reconnecting: "Reconnecting",
     runningTool: "Running: {{title}}",
     offline: "The reply carries on. It will appear when you are back online.",
     cancelled: "Cancelled · no charge",

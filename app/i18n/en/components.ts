@@ -2,6 +2,7 @@ export const components = {
   attach: "Attach from drive",
   back: "Back",
   cancel: "Cancel",
+  chartRange: "From {{min}} to {{max}}",
   choose: "Choose",
   clearSearch: "Clear search",
   copied: "Copied",

@@ -62,6 +62,7 @@ export const chats: Translation<typeof english> = {
   },
   answer: {
     thinking: "思考中",
+    reconnecting: "正在重新连接",
     runningTool: "正在运行：{{title}}",
     offline: "回答仍在继续，恢复网络后即可查看。",
     cancelled: "已取消 · 未扣积分",

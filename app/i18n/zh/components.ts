@@ -4,6 +4,7 @@ export const components: typeof en = {
   attach: "从云盘添加",
   back: "返回",
   cancel: "取消",
+  chartRange: "范围 {{min}} 至 {{max}}",
   choose: "请选择",
   clearSearch: "清除搜索",
   copied: "已复制",

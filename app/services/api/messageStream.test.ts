@@ -71,6 +71,18 @@ it("does not repeat replayed text after a dropped connection", async () => {
   expect(getReply().openText).toBe("It is basic")
 })
 
+it("keeps the last text and reports that it is reconnecting", async () => {
+  const { fakeApi, stream, getReply } = subscribe()
+  stream.sendEvent("token", { text: "It is " })
+  await advanceClock()
+
+  fakeApi.isReachable = false
+  stream.dropConnections()
+  await advanceClock(minReconnectDelayMs)
+
+  expect(getReply()).toMatchObject({ openText: "It is ", isReconnecting: true })
+})
+
 it("reconnects after the idle timeout", async () => {
   const { countConnections } = subscribe()
 

@@ -5,7 +5,7 @@ import type { TurnResult } from "./generated"
 import { applyReplyEvent, EMPTY_REPLY, type PartialReply, type ReplyEvent } from "./partialReply"
 
 export interface MessageStreamListener {
-  /** Receives the whole reply so far, at most once for each `progressIntervalMs`. */
+  /** Receives the whole reply so far. Events within `progressIntervalMs` share one call. */
   onProgress: (reply: PartialReply) => void
   onFinish: (result: TurnResult) => void
   /** Called when the server refuses the stream with a status that a retry cannot change. */
@@ -37,6 +37,7 @@ export function subscribeToMessage(messageId: string, listener: MessageStreamLis
     STREAM_TIMING
   let source: EventSource<StreamEvent["type"] | "heartbeat">
   let reply = EMPTY_REPLY
+  let reportedReply = EMPTY_REPLY
   let failureCount = 0
   let connectionTimer: ReturnType<typeof setTimeout> | undefined
   let progressTimer: ReturnType<typeof setTimeout> | undefined
@@ -55,6 +56,7 @@ export function subscribeToMessage(messageId: string, listener: MessageStreamLis
     source.addEventListener("heartbeat", () => {
       failureCount = 0
       restartIdleTimer()
+      if (reportedReply.isReconnecting) reportReply(reply)
     })
     source.addEventListener("error", (event) => {
       if (event.type === "error" && REFUSAL_STATUSES.includes(event.xhrStatus)) {
@@ -76,13 +78,16 @@ export function subscribeToMessage(messageId: string, listener: MessageStreamLis
     } else {
       restartIdleTimer()
       reply = applyReplyEvent(reply, event)
-      progressTimer ??= setTimeout(reportProgress, progressIntervalMs)
+      progressTimer ??= setTimeout(() => {
+        progressTimer = undefined
+        reportReply(reply)
+      }, progressIntervalMs)
     }
   }
 
-  function reportProgress() {
-    progressTimer = undefined
-    listener.onProgress(reply)
+  function reportReply(newReply: PartialReply) {
+    reportedReply = newReply
+    listener.onProgress(newReply)
   }
 
   function restartIdleTimer() {
@@ -92,6 +97,7 @@ export function subscribeToMessage(messageId: string, listener: MessageStreamLis
 
   function scheduleReconnect() {
     closeConnection()
+    reportReply({ ...reportedReply, isReconnecting: true })
     const delayMs = Math.min(maxReconnectDelayMs, minReconnectDelayMs * 2 ** failureCount++)
     connectionTimer = setTimeout(openConnection, delayMs)
   }

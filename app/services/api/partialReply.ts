@@ -6,6 +6,8 @@ export interface PartialReply {
   blocks: Block[]
   /** Markdown that the server has not yet parsed into a block. */
   openText: string
+  /** The connection was lost, and the reply is as it was last reported. */
+  isReconnecting?: boolean
 }
 
 export type ReplyEvent =

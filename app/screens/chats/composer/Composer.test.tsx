@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
+import { createFakeApi } from "@dev/fakeApi"
 import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 import { getMessageInput, renderChat, sendQuestion } from "@dev/testing/renderChat"
@@ -55,6 +56,19 @@ describe("sending", () => {
 
     expect(await screen.findByText("Not enough points")).toBeOnTheScreen()
     expect(screen.getByRole("button", { name: "Request points" })).toBeEnabled()
+    expect(getMessageInput()).toHaveDisplayValue("And its pI?")
+  })
+
+  it("keeps the draft after leaving the chat", async () => {
+    const fakeApi = createFakeApi()
+    fakeApi.chats.addConversation({ title: "GFP plan" })
+    await renderApp({ fakeApi, initialTab: "Chats" })
+    await pressButton(/GFP plan/)
+    fireEvent.changeText(getMessageInput(), "And its pI?")
+
+    await pressButton("Back")
+    await pressButton(/GFP plan/)
+
     expect(getMessageInput()).toHaveDisplayValue("And its pI?")
   })
 

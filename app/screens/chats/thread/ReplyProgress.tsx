@@ -16,6 +16,7 @@ export function ReplyProgress({ reply }: { reply: PartialReply }) {
 
   function getStatusText(): string | undefined {
     if (!isOnline) return t("chats.answer.offline")
+    if (reply.isReconnecting) return t("chats.answer.reconnecting")
     if (spans.length > 0) return undefined
     if (!runningCall) return t("chats.answer.thinking")
     // Earlier results push the running card out of view, so its title is repeated below them.
@@ -27,7 +28,7 @@ export function ReplyProgress({ reply }: { reply: PartialReply }) {
 
   return (
     <>
-      {spans.length > 0 && <RichText spans={spans} hasCursor={isOnline} />}
+      {spans.length > 0 && <RichText spans={spans} hasCursor={!statusText} />}
       {!!statusText && (
         <Row aria-live="polite">
           <Spinner size={16} />
