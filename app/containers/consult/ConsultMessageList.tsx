@@ -1,5 +1,5 @@
-import { type ReactNode, useRef } from "react"
-import { FlatList, type ListRenderItemInfo, StyleSheet, View } from "react-native"
+import { type ReactNode, useEffect, useRef } from "react"
+import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet, View } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 import { isSameDay } from "date-fns/isSameDay"
 
@@ -26,6 +26,14 @@ export function ConsultMessageList({ consultation, summary, refetch }: ConsultMe
   const listRef = useRef<FlatList<ConsultMessage>>(null)
   // A scheduled consultation opens at its join link, and any other at its last message.
   const shownMessageCount = useRef(status === "scheduled" ? messages.length : 1)
+
+  // The keyboard shortens the list, which would hide the message that is being answered.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      listRef.current?.scrollToEnd(),
+    )
+    return () => subscription.remove()
+  }, [])
 
   function scrollToNewMessage(_contentWidth: number, contentHeight: number) {
     if (messages.length === shownMessageCount.current) return

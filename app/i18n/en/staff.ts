@@ -21,6 +21,7 @@ export const staff = {
     cancelTitle: "Cancel the order",
     note: "Note to the researcher",
     reason: "Reason, shown to the researcher",
+    noteTooLong: "Use at most 2,000 characters.",
     addNote: "Add the note only",
     updated: "Order updated",
     screeningTitle: "Screen the sequence first",

@@ -24,6 +24,7 @@ export const staff: Translation<typeof english> = {
     cancelTitle: "取消订单",
     note: "给研究者的备注",
     reason: "取消原因（研究者可见）",
+    noteTooLong: "最多 2,000 个字符。",
     addNote: "仅添加备注",
     updated: "订单已更新",
     screeningTitle: "请先筛查序列",

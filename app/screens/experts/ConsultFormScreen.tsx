@@ -1,3 +1,5 @@
+import { useEffect, useRef } from "react"
+import { Keyboard, type ScrollView } from "react-native"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
@@ -32,6 +34,14 @@ export function ConsultFormScreen({ route, navigation }: ScreenProps<"ConsultFor
   const mode = useWatch({ control, name: "mode" })
   const hasSlotError = mode === "meeting" && formState.errors.preferredSlots !== undefined
   const lacksPoints = isApiError(error) && error.code === "insufficient_points"
+  const scrollRef = useRef<ScrollView>(null)
+
+  // The error disables the button, and the slots are below the fold on a small phone.
+  useEffect(() => {
+    if (!hasSlotError) return
+    Keyboard.dismiss()
+    scrollRef.current?.scrollToEnd()
+  }, [hasSlotError])
 
   function formatCost() {
     if (costPoints === undefined) return undefined
@@ -59,6 +69,7 @@ export function ConsultFormScreen({ route, navigation }: ScreenProps<"ConsultFor
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       header={
         <StackHeader
           title={t("experts.form.title")}

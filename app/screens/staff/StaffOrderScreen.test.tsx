@@ -64,6 +64,15 @@ describe("StaffOrderScreen", () => {
     expect(screen.getByLabelText("Note to the researcher")).toHaveDisplayValue("Quote agreed.")
   })
 
+  it("reports a note of 2,001 characters", async () => {
+    await renderStaffOrder("accepted")
+    await pressButton("Update")
+
+    fireEvent.changeText(await screen.findByLabelText("Note to the researcher"), "a".repeat(2001))
+
+    expect(await screen.findByText("Use at most 2,000 characters.")).toBeOnTheScreen()
+  })
+
   it("offers no cancellation after shipping", async () => {
     await renderStaffOrder("shipped")
 

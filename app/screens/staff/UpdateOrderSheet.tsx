@@ -1,11 +1,14 @@
-import { useState } from "react"
 import { randomUUID } from "expo-crypto"
+import { zodResolver } from "@hookform/resolvers/zod"
 import ArrowRight from "lucide-react-native/icons/arrow-right"
 import ShieldAlert from "lucide-react-native/icons/shield-alert"
+import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { z } from "zod"
 
-import { Button, Callout, Icon, Row, Sheet, TextField } from "@/components"
+import { Button, Callout, FormTextField, Icon, Row, Sheet } from "@/components"
 import { getOrderTitle, OrderStatusBadge } from "@/components/order"
+import { createTextSchema } from "@/domain/textSchema"
 import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import {
   type Order,
@@ -15,6 +18,11 @@ import {
 } from "@/services/api"
 
 const MAX_NOTE_LENGTH = 2000
+
+const noteSchema = z.object({
+  note: createTextSchema(MAX_NOTE_LENGTH, "staff.order.noteTooLong"),
+  idempotencyKey: z.string().optional(),
+})
 
 export type TargetStatus = Exclude<OrderStatus, "submitted">
 
@@ -27,17 +35,26 @@ interface UpdateOrderSheetProps {
 
 export function UpdateOrderSheet({ order, targetStatus, onClose }: UpdateOrderSheetProps) {
   const { t } = useTranslation()
-  const [noteUpdate, setNoteUpdate] = useState<TimelineUpdate>({})
+  // The field subscribes inside the sheet. A value prop crosses its portal one render late, which
+  // moves the cursor and interrupts IME composition.
+  const { control, handleSubmit, reset, setValue } = useForm({
+    defaultValues: { note: "" },
+    resolver: zodResolver(noteSchema),
+  })
   const [updateTimeline, { isLoading }] = useUpdateOrderTimelineMutation()
   const { error, closeSheet, submitSheet } = useSheetSubmit(onClose)
-  const { note = "" } = noteUpdate
   const isCancellation = targetStatus === "cancelled"
-  const hasNote = note.trim() !== ""
+  const hasNote = useWatch({ control, name: "note" }).trim() !== ""
+
+  function changeNote(note: string) {
+    setValue("idempotencyKey", randomUUID())
+    setValue("note", note, { shouldValidate: true })
+  }
 
   const submitUpdate = (timelineUpdate: TimelineUpdate) =>
     submitSheet(async () => {
       await updateTimeline({ id: order.id, timelineUpdate }).unwrap()
-      setNoteUpdate({})
+      reset()
       return t("staff.order.updated")
     })
 
@@ -63,26 +80,27 @@ export function UpdateOrderSheet({ order, targetStatus, onClose }: UpdateOrderSh
               message={t("staff.order.screeningMessage")}
             />
           )}
-          <TextField
+          <FormTextField
+            control={control}
+            name="note"
             multiline
             label={t(isCancellation ? "staff.order.reason" : "staff.order.note")}
-            value={note}
-            onChangeText={(text) => setNoteUpdate({ note: text, idempotencyKey: randomUUID() })}
+            onChangeText={changeNote}
             maxCount={MAX_NOTE_LENGTH}
             error={error}
           />
           <Button
             variant={isCancellation ? "danger" : "primary"}
             label={t(`staff.order.actions.${targetStatus}`)}
-            isDisabled={isCancellation && !hasNote}
-            onPress={() => submitUpdate({ status: targetStatus, note })}
+            isDisabled={isLoading || (isCancellation && !hasNote)}
+            onPress={handleSubmit(({ note }) => submitUpdate({ status: targetStatus, note }))}
           />
           {!isCancellation && (
             <Button
               variant="secondary"
               label={t("staff.order.addNote")}
               isDisabled={!hasNote || isLoading}
-              onPress={() => submitUpdate(noteUpdate)}
+              onPress={handleSubmit(submitUpdate)}
             />
           )}
         </>
