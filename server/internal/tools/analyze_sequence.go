@@ -76,13 +76,21 @@ func analyzeSequence(ctx context.Context, call *Call, input sequenceInput) (Resu
 			formatCount(analysis.Length), formatDecimal(analysis.MassDaltons/1000, 1), analysis.IsoelectricPoint),
 		Confidence: api.ConfidenceHigh,
 		Blocks:     buildAnalysisBlocks(call, sequence, analysis, helices),
-		NextSteps: []api.NextStep{
-			call.newFollowUpStep(followUpStabilityMutations, sequence.Name),
-			call.newExpressionOrderStep(sequence),
-			call.newFollowUpStep(followUpHomologs, sequence.Name),
-		},
-		Data: analysis,
+		NextSteps:  listAnalysisSteps(call, sequence),
+		Data:       analysis,
 	}, nil
+}
+
+// listAnalysisSteps offers no step that would be charged and then refuse the sequence's length.
+func listAnalysisSteps(call *Call, sequence Sequence) []api.NextStep {
+	if !predictionLimits.containsLength(len(sequence.Residues)) {
+		return nil
+	}
+	return []api.NextStep{
+		call.newFollowUpStep(followUpStabilityMutations, sequence.Name),
+		call.newExpressionOrderStep(sequence),
+		call.newFollowUpStep(followUpHomologs, sequence.Name),
+	}
 }
 
 func countMembraneHelices(helices []protein.MembraneHelix) int {
@@ -94,7 +102,8 @@ func buildAnalysisBlocks(call *Call, sequence Sequence, analysis SequenceAnalysi
 	if analysis.OxidizedExtinction != analysis.ReducedExtinction {
 		oxidizedExtinction = formatCount(analysis.OxidizedExtinction)
 	}
-	result := []api.Block{call.newLabeledTable("sequence_property", []propertyRow{
+	title := call.Translate("tools.analyze_sequence.table_title", locale.Data{"Name": sequence.Name})
+	result := []api.Block{call.newTitledPropertyTable(title, []propertyRow{
 		{"mass", formatDecimal(analysis.MassDaltons, 1) + " Da"},
 		{"isoelectric_point", formatDecimal(analysis.IsoelectricPoint, 2)},
 		{"charge", formatSignedDecimal(analysis.ChargeAtPH7, 1)},

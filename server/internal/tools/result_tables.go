@@ -29,18 +29,22 @@ func (c *Call) translateLabels(labelNames ...string) []string {
 
 // newPropertyTable returns a table of the properties that have a value.
 func (c *Call) newPropertyTable(properties []propertyRow) api.Block {
-	return c.newLabeledTable("property", properties)
+	return c.newTitledPropertyTable("", properties)
 }
 
-// newLabeledTable is newPropertyTable with the label headerName over its first column.
-func (c *Call) newLabeledTable(headerName string, properties []propertyRow) api.Block {
+// newLabeledTable is newPropertyTable with the label labelName as its title.
+func (c *Call) newLabeledTable(labelName string, properties []propertyRow) api.Block {
+	return c.newTitledPropertyTable(c.translateLabel(labelName), properties)
+}
+
+func (c *Call) newTitledPropertyTable(title string, properties []propertyRow) api.Block {
 	var rows [][]string
 	for _, property := range properties {
 		if property.value != "" {
 			rows = append(rows, []string{c.translateLabel(property.labelName), property.value})
 		}
 	}
-	return blocks.NewTable("", c.translateLabels(headerName, "value"), rows)
+	return blocks.NewTable(title, c.translateLabels("property", "value"), rows)
 }
 
 // joinFirstItems joins at most maxCount items with commas, and marks an omission with an ellipsis.

@@ -24,6 +24,10 @@ var (
 	predictionLimits = lengthLimits{minLength: 20, maxLength: homology.MaxQueryLength}
 )
 
+func (l lengthLimits) containsLength(length int) bool {
+	return l.minLength <= length && length <= l.maxLength
+}
+
 // resolveProteinWithin is ResolveProtein with a check of the sequence's length.
 func (c *Call) resolveProteinWithin(ctx context.Context, reference string, limits lengthLimits) (Sequence, error) {
 	sequence, err := c.ResolveProtein(ctx, reference)
@@ -34,7 +38,7 @@ func (c *Call) resolveProteinWithin(ctx context.Context, reference string, limit
 	if length <= limits.maxLength {
 		length -= protein.CountUnknownResidues(sequence.Residues)
 	}
-	if length < limits.minLength || length > limits.maxLength {
+	if !limits.containsLength(length) {
 		return Sequence{}, ErrSequenceLength.WithData(locale.Data{
 			"Name":      sequence.Name,
 			"Length":    formatCount(length),

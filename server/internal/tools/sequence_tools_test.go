@@ -147,3 +147,13 @@ func TestOnlyAnIdenticalSequenceHasItsOwnMeasurement(t *testing.T) {
 		assert.Equal(t, expected, outcome.Summary)
 	}
 }
+
+func TestAnalysisOfPeptideOffersNoToolThatWouldRefuseIt(t *testing.T) {
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
+
+	outcome := workspace.RunTool(t, "analyze_sequence", map[string]any{"sequence": workspace.AddProtein("FLAG", "DYKDDDDK")})
+
+	assert.Equal(t, 1013.0, requireToolData[tools.SequenceAnalysis](t, outcome).MassDaltons)
+	assert.Empty(t, outcome.NextSteps)
+}

@@ -12,6 +12,7 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
 	"foldwell/server/internal/bio/mutation"
+	"foldwell/server/internal/bio/protein"
 	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/locale"
 )
@@ -45,7 +46,7 @@ func (c *Call) listVariantSteps(variant Sequence, confidence api.Confidence) []a
 func (c *Call) newProfileNote(sequence Sequence, profile sequenceProfile) api.Block {
 	return blocks.NewParagraph(c.Translate("tools.variants.note", locale.Data{
 		"Name":        sequence.Name,
-		"Start":       fmt.Sprintf("%c1", sequence.Residues[0]),
+		"Start":       protein.GetResidueName(sequence.Residues[0]) + "1",
 		"IsReliable":  profile.IsReliable(),
 		"Count":       profile.HomologCount(),
 		"CatalogSize": profile.catalogSize,

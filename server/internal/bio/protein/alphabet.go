@@ -14,8 +14,8 @@ const (
 )
 
 var threeLetterCodes = [AlphabetSize]string{
-	"ALA", "CYS", "ASP", "GLU", "PHE", "GLY", "HIS", "ILE", "LYS", "LEU",
-	"MET", "ASN", "PRO", "GLN", "ARG", "SER", "THR", "VAL", "TRP", "TYR",
+	"Ala", "Cys", "Asp", "Glu", "Phe", "Gly", "His", "Ile", "Lys", "Leu",
+	"Met", "Asn", "Pro", "Gln", "Arg", "Ser", "Thr", "Val", "Trp", "Tyr",
 }
 
 var indexByLetter = buildIndexTable()
@@ -53,12 +53,19 @@ func Decode(indexes []uint8) string {
 	return string(letters)
 }
 
+// GetResidueName returns the three-letter code of letter, such as Ala, or Xaa for an unknown residue.
+func GetResidueName(letter byte) string {
+	if index := GetIndex(letter); index != UnknownIndex {
+		return threeLetterCodes[index]
+	}
+	return "Xaa"
+}
+
 // ParseResidueName returns the letter of a standard amino acid from its one-letter or
 // three-letter code, in either case.
 func ParseResidueName(name string) (letter byte, ok bool) {
-	name = strings.ToUpper(name)
 	for index, code := range threeLetterCodes {
-		if name == code || name == Alphabet[index:index+1] {
+		if strings.EqualFold(name, code) || strings.EqualFold(name, Alphabet[index:index+1]) {
 			return Alphabet[index], true
 		}
 	}
