@@ -6,13 +6,14 @@ import { Banner, OfflineBanner } from "@/components"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { formatShortDate, formatTime } from "@/utils/formatDate"
 
-import { isNotFound, type QueryState } from "./queryState"
+import { isNotFound, type QueryState, useRetryOnReconnect } from "./queryState"
 
 /** Says when the data of `query` may be stale: offline, or after a failed refetch. */
 export function ConnectionBanner({ query }: { query?: QueryState }) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
   const savedAt = query?.currentData === undefined ? undefined : query.fulfilledTimeStamp
+  useRetryOnReconnect(query)
 
   function getOfflineDetail() {
     if (savedAt === undefined) return t("common.offline.waiting")

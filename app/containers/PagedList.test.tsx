@@ -1,3 +1,4 @@
+import { AppState } from "react-native"
 import { act, screen } from "@testing-library/react-native"
 
 import { api } from "@/services/api"
@@ -18,6 +19,16 @@ function createLedgerApi(entryCount: number) {
     createEntry(index + 1),
   )
   return fakeApi
+}
+
+async function returnToForeground() {
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener)
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.results
+  const isSubscribed = (_: unknown, index: number) =>
+    subscriptions[index].value.remove.mock.calls.length === 0
+  await act(async () => listeners.filter(isSubscribed).forEach((listener) => listener("active")))
 }
 
 it("shows a skeleton until the first page arrives", async () => {
@@ -106,4 +117,28 @@ it("says that nothing is cached when a request finds the server unreachable", as
   await pressButton(/See usage/)
 
   expect(await screen.findByText("Not saved on this phone")).toBeOnTheScreen()
+})
+
+it("refetches when the app returns to the foreground", async () => {
+  const { fakeApi } = await renderApp({ fakeApi: createLedgerApi(1), initialRoute })
+  await screen.findByText("+1")
+  fakeApi.account.pointsEntries.unshift(createEntry(99))
+
+  await returnToForeground()
+
+  expect(await screen.findByText("+99")).toBeOnTheScreen()
+})
+
+it("stays cached through a reconnection and a return to the foreground while it is closed", async () => {
+  const { setOnline } = await renderApp({ fakeApi: createLedgerApi(2), initialRoute })
+  await screen.findByText("+1")
+  await pressButton("Back")
+
+  await setOnline(false)
+  await setOnline(true)
+  await setOnline(false)
+  await returnToForeground()
+  await pressButton(/See usage/)
+
+  expect(listDeltas()).toEqual([1, 2])
 })

@@ -6,7 +6,7 @@ import { EmptyState, ErrorState, SkeletonList } from "@/components"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { getErrorMessage } from "@/services/api"
 
-import { isNotFound, type QueryState } from "./queryState"
+import { isNotFound, type QueryState, useRetryOnReconnect } from "./queryState"
 
 interface QueryPlaceholderProps {
   query: QueryState
@@ -30,6 +30,7 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
 export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
+  useRetryOnReconnect(query)
 
   if (!isOnline) {
     return (

@@ -1,3 +1,4 @@
+import { useReconnectEffect } from "@/hooks/useReconnectEffect"
 import { isApiError } from "@/services/api"
 
 /** The fields of an RTK Query hook's result that the containers read. */
@@ -13,4 +14,10 @@ export type QueryState<Data = unknown> = {
 /** Reports that the record no longer exists, so that its cached copy must not be shown. */
 export function isNotFound({ error }: QueryState): boolean {
   return isApiError(error) && error.status === 404
+}
+
+export function useRetryOnReconnect(query?: QueryState): void {
+  useReconnectEffect(() => {
+    if (query?.isError) query.refetch()
+  })
 }

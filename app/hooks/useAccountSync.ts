@@ -13,7 +13,11 @@ export function useAccountSync(): void {
   const isOnline = useIsOnline()
   const language = useAppSelector(selectLanguage)
   const [updateAccount] = useUpdateAccountMutation()
-  useGetAccountQuery(undefined, { skip: accountLanguage === undefined })
+  useGetAccountQuery(undefined, {
+    skip: accountLanguage === undefined,
+    refetchOnFocus: true,
+    refetchOnReconnect: true,
+  })
 
   useEffect(() => {
     if (isOnline && accountLanguage !== undefined && accountLanguage !== language) {

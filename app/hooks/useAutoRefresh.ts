@@ -2,7 +2,10 @@ import { useEffect, useEffectEvent } from "react"
 import { AppState } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 
+import { addForegroundListener } from "@/utils/addForegroundListener"
+
 import { useIsOnline } from "./useIsOnline"
+import { useReconnectEffect } from "./useReconnectEffect"
 
 type RefreshableQuery = { isUninitialized: boolean; refetch: () => unknown }
 
@@ -10,7 +13,10 @@ type AutoRefreshOptions = { isPolling?: boolean; intervalMs?: number }
 
 const POLLING_INTERVAL_MS = 15_000
 
-/** Refetches `query` when its screen regains focus and, with `isPolling`, while it is visible. */
+/**
+ * Refetches `query` while its screen is visible: when the screen or the app regains focus, on
+ * reconnection and, with `isPolling`, periodically.
+ */
 export function useAutoRefresh(
   query: RefreshableQuery,
   { isPolling = false, intervalMs = POLLING_INTERVAL_MS }: AutoRefreshOptions = {},
@@ -18,16 +24,21 @@ export function useAutoRefresh(
   const navigation = useNavigation()
   const isOnline = useIsOnline()
 
-  const refetchIfVisible = useEffectEvent(() => {
+  function refetchIfVisible() {
     const isVisible = navigation.isFocused() && AppState.currentState !== "background"
     if (isVisible && isOnline && !query.isUninitialized) query.refetch()
-  })
+  }
+  const handleTrigger = useEffectEvent(refetchIfVisible)
 
-  useEffect(() => navigation.addListener("focus", () => refetchIfVisible()), [navigation])
+  useReconnectEffect(refetchIfVisible)
+
+  useEffect(() => navigation.addListener("focus", () => handleTrigger()), [navigation])
+
+  useEffect(() => addForegroundListener(() => handleTrigger()), [])
 
   useEffect(() => {
     if (!isPolling) return
-    const timer = setInterval(() => refetchIfVisible(), intervalMs)
+    const timer = setInterval(() => handleTrigger(), intervalMs)
     return () => clearInterval(timer)
   }, [isPolling, intervalMs])
 }

@@ -25,6 +25,12 @@ function openPushTarget({ data: { orderId, consultationId } }: Push) {
     pushUnlessCurrent("ConsultThread", { consultationId })
 }
 
+/** Names only the pushed record and its list, so that the other records stay cached. */
+function listChangedTags({ data: { orderId, consultationId } }: Push) {
+  const type = orderId ? "Orders" : "Consultations"
+  return ["LIST", String(orderId ?? consultationId)].map((id) => ({ type, id }) as const)
+}
+
 /** Keeps the push token registered. A push refreshes the data, and a tap opens its record. */
 export function PushReceiver() {
   const { notifications } = useDevice()
@@ -44,7 +50,7 @@ export function PushReceiver() {
   useEffect(
     () =>
       notifications.addReceiveListener((push) => {
-        dispatch(api.util.invalidateTags(["Orders", "Consultations"]))
+        dispatch(api.util.invalidateTags(listChangedTags(push)))
         setForegroundPush(push)
       }),
     [dispatch, notifications],

@@ -36,7 +36,7 @@ export function TabNavigator() {
   const { t } = useTranslation(undefined, { keyPrefix: "common.tabs" })
   useUploadResumption()
   // Loaded in advance, so that an order can be drafted offline.
-  useGetOrderOptionsQuery()
+  useGetOrderOptionsQuery(undefined, { refetchOnReconnect: true })
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

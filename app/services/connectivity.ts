@@ -1,5 +1,7 @@
 import NetInfo from "@react-native-community/netinfo"
 
+import { addForegroundListener } from "@/utils/addForegroundListener"
+
 import type { Health } from "./api"
 import { apiClient, getApiUrl } from "./api/client"
 
@@ -42,16 +44,21 @@ export function monitorConnectivity(onResult: (isOnline: boolean) => void): Conn
     onResult(isOnline)
   }
 
-  NetInfo.configure({ reachabilityUrl: getApiUrl("/health"), reachabilityShouldRun: () => false })
-  const unsubscribe = NetInfo.addEventListener(() => {
+  /** Discards a probe that was sent on the previous network or suspended in the background. */
+  function restartProbe() {
     cancelProbe()
     void probeServer()
-  })
+  }
+
+  NetInfo.configure({ reachabilityUrl: getApiUrl("/health"), reachabilityShouldRun: () => false })
+  const removeNetworkListener = NetInfo.addEventListener(restartProbe)
+  const removeForegroundListener = addForegroundListener(restartProbe)
 
   return {
     probeServer,
     stop() {
-      unsubscribe()
+      removeNetworkListener()
+      removeForegroundListener()
       cancelProbe()
     },
   }

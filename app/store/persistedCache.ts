@@ -14,7 +14,7 @@ export type CacheEntries = Record<string, CacheEntry | undefined>
 
 // Android's AsyncStorage cannot read a value above 2 MB, and a character takes up to 3 bytes.
 export const MAX_CACHE_LENGTH = 600_000
-export const MAX_PERSISTED_PAGE_COUNT = 3
+const MAX_PERSISTED_PAGE_COUNT = 3
 
 const TRANSIENT_ENDPOINTS = new Set([
   "getFilePreview",

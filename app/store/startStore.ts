@@ -27,7 +27,7 @@ function isServerFailure(action: UnknownAction): boolean {
   return action.payload.status === null || action.payload.status >= 500
 }
 
-/** Reports connectivity and app focus to the store, and to RTK Query, which refetches on both. */
+/** Reports connectivity and app focus to the store and to RTK Query. */
 function watchEnvironment({ dispatch, getState }: AppStore, persistor: Persistor): () => void {
   return setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
     const monitor = monitorConnectivity((isOnline) => {
@@ -46,7 +46,6 @@ function watchEnvironment({ dispatch, getState }: AppStore, persistor: Persistor
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") {
         dispatch(onFocus())
-        void monitor.probeServer()
       } else {
         dispatch(onFocusLost())
         void persistor.flush()

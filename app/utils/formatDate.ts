@@ -27,11 +27,6 @@ export function formatDatePattern(input: DateInput, pattern: string): string {
   return format(parseDate(input), pattern, { locale: locales[getLanguage()] })
 }
 
-/** "2027-01-09", the API's form of a calendar date. */
-export function formatIsoDate(input: DateInput): string {
-  return formatDatePattern(input, "yyyy-MM-dd")
-}
-
 /** "09:41" */
 export function formatTime(input: DateInput): string {
   return formatDatePattern(input, "HH:mm")

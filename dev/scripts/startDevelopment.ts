@@ -1,29 +1,14 @@
-import { existsSync } from "node:fs"
-import { networkInterfaces } from "node:os"
 import { setTimeout as wait } from "node:timers/promises"
 import concurrently from "concurrently"
 
 import testAccounts from "../testAccounts.json"
+import { apiPort, host, metroPort, phoneApiBaseUrl } from "./addresses"
 
 const READINESS_INTERVAL_MS = 500
-
-if (existsSync(".env")) process.loadEnvFile(".env")
-const { PORT: apiPort = "8080", METRO_PORT: metroPort = "8081", API_BASE_URL } = process.env
-
-/** Returns the address at which a phone on the same network reaches this computer. */
-function getNetworkAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flat()
-  return (
-    addresses.find((entry) => entry?.family === "IPv4" && !entry.internal)?.address ?? "localhost"
-  )
-}
 
 async function waitUntilReady(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => null))?.ok) await wait(READINESS_INTERVAL_MS)
 }
-
-const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getNetworkAddress()
-const phoneApiBaseUrl = API_BASE_URL || `http://${host}:${apiPort}`
 
 async function printInstructions(): Promise<void> {
   await waitUntilReady(`http://localhost:${apiPort}/health`)
@@ -47,11 +32,11 @@ const { result } = concurrently(
     { name: "api", command: "go -C server run ./dev", env: { PORT: apiPort } },
     {
       name: "metro",
-      command: `expo start --port ${Number(metroPort)}`,
+      command: `expo start --port ${metroPort}`,
       env: {
         API_BASE_URL: phoneApiBaseUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
-        EXPO_PUBLIC_API_BASE_URL: API_BASE_URL ?? "",
+        EXPO_PUBLIC_API_BASE_URL: process.env.API_BASE_URL ?? "",
         EXPO_PUBLIC_API_PORT: apiPort,
         EXPO_PUBLIC_FOLDER: "dev/public",
         EXPO_OFFLINE: "1",

@@ -9,7 +9,6 @@ export const common = {
   edit: "Edit",
   keep: "Keep",
   open: "Open",
-  remove: "Remove",
   rename: "Rename",
   retry: "Retry",
   save: "Save",

@@ -12,7 +12,6 @@ export const common: Translation<typeof english> = {
   edit: "编辑",
   keep: "保留",
   open: "打开",
-  remove: "移除",
   rename: "重命名",
   retry: "重试",
   save: "保存",

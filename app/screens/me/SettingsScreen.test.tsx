@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent, waitFor } from "@testing-library/react-native"
+import { screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { createFakeDevice } from "@dev/testing/createFakeDevice"
 import { pressButton } from "@dev/testing/interactions"
@@ -46,7 +46,7 @@ it("remembers the theme and the language", async () => {
 it("registers the phone when notifications are switched on", async () => {
   const { fakeApi } = await renderApp({ initialRoute })
 
-  await fireEventAsync(screen.getByRole("switch"), "valueChange", true)
+  await userEvent.press(screen.getByRole("switch"))
 
   await waitFor(() => expect(fakeApi.account.pushToken).toBe("ExponentPushToken[fake]"))
 })
@@ -56,7 +56,7 @@ it("unregisters the phone on reconnection when notifications were switched off o
   await waitFor(() => expect(fakeApi.account.pushToken).not.toBeNull())
   await setOnline(false)
 
-  await fireEventAsync(screen.getByRole("switch"), "valueChange", false)
+  await userEvent.press(screen.getByRole("switch"))
   await setOnline(true)
 
   await waitFor(() => expect(fakeApi.account.pushToken).toBeNull())

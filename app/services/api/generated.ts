@@ -62,11 +62,7 @@ const injectedRtkApi = api
         providesTags: ["Account"],
       }),
       updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
-        query: (queryArg) => ({
-          url: `/account`,
-          method: "PATCH",
-          body: queryArg.accountUpdate,
-        }),
+        query: (queryArg) => ({ url: `/account`, method: "PATCH", body: queryArg.accountUpdate }),
         invalidatesTags: ["Account"],
       }),
       deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
@@ -96,11 +92,7 @@ const injectedRtkApi = api
         providesTags: ["Points"],
       }),
       createFeedback: build.mutation<CreateFeedbackApiResponse, CreateFeedbackApiArg>({
-        query: (queryArg) => ({
-          url: `/feedback`,
-          method: "POST",
-          body: queryArg.newFeedback,
-        }),
+        query: (queryArg) => ({ url: `/feedback`, method: "POST", body: queryArg.newFeedback }),
         invalidatesTags: ["Feedback"],
       }),
       listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
@@ -123,9 +115,7 @@ const injectedRtkApi = api
         invalidatesTags: ["Conversations"],
       }),
       getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
-        query: (queryArg) => ({
-          url: `/conversations/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/conversations/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ["Conversations"],
       }),
       renameConversation: build.mutation<RenameConversationApiResponse, RenameConversationApiArg>({
@@ -196,17 +186,11 @@ const injectedRtkApi = api
         invalidatesTags: ["Drive"],
       }),
       createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
-        query: (queryArg) => ({
-          url: `/files/uploads`,
-          method: "POST",
-          body: queryArg.newUpload,
-        }),
+        query: (queryArg) => ({ url: `/files/uploads`, method: "POST", body: queryArg.newUpload }),
         invalidatesTags: ["Uploads"],
       }),
       getUpload: build.query<GetUploadApiResponse, GetUploadApiArg>({
-        query: (queryArg) => ({
-          url: `/files/uploads/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/files/uploads/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ["Uploads"],
       }),
       appendUploadChunk: build.mutation<AppendUploadChunkApiResponse, AppendUploadChunkApiArg>({
@@ -245,9 +229,7 @@ const injectedRtkApi = api
         providesTags: ["Drive"],
       }),
       getFile: build.query<GetFileApiResponse, GetFileApiArg>({
-        query: (queryArg) => ({
-          url: `/files/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/files/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ["Drive"],
       }),
       updateFile: build.mutation<UpdateFileApiResponse, UpdateFileApiArg>({
@@ -266,21 +248,15 @@ const injectedRtkApi = api
         invalidatesTags: ["Drive"],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
-        query: (queryArg) => ({
-          url: `/files/${encodeURIComponent(String(queryArg.id))}/content`,
-        }),
+        query: (queryArg) => ({ url: `/files/${encodeURIComponent(String(queryArg.id))}/content` }),
         providesTags: ["Drive"],
       }),
       getFilePreview: build.query<GetFilePreviewApiResponse, GetFilePreviewApiArg>({
-        query: (queryArg) => ({
-          url: `/files/${encodeURIComponent(String(queryArg.id))}/preview`,
-        }),
+        query: (queryArg) => ({ url: `/files/${encodeURIComponent(String(queryArg.id))}/preview` }),
         providesTags: ["Previews"],
       }),
       listFileLinks: build.query<ListFileLinksApiResponse, ListFileLinksApiArg>({
-        query: (queryArg) => ({
-          url: `/files/${encodeURIComponent(String(queryArg.id))}/links`,
-        }),
+        query: (queryArg) => ({ url: `/files/${encodeURIComponent(String(queryArg.id))}/links` }),
         providesTags: ["Drive"],
       }),
       listFolders: build.query<ListFoldersApiResponse, ListFoldersApiArg>({
@@ -296,11 +272,7 @@ const injectedRtkApi = api
         providesTags: ["Drive"],
       }),
       createFolder: build.mutation<CreateFolderApiResponse, CreateFolderApiArg>({
-        query: (queryArg) => ({
-          url: `/folders`,
-          method: "POST",
-          body: queryArg.newFolder,
-        }),
+        query: (queryArg) => ({ url: `/folders`, method: "POST", body: queryArg.newFolder }),
         invalidatesTags: ["Drive"],
       }),
       updateFolder: build.mutation<UpdateFolderApiResponse, UpdateFolderApiArg>({
@@ -319,9 +291,7 @@ const injectedRtkApi = api
         invalidatesTags: ["Drive"],
       }),
       listFolderLinks: build.query<ListFolderLinksApiResponse, ListFolderLinksApiArg>({
-        query: (queryArg) => ({
-          url: `/folders/${encodeURIComponent(String(queryArg.id))}/links`,
-        }),
+        query: (queryArg) => ({ url: `/folders/${encodeURIComponent(String(queryArg.id))}/links` }),
         providesTags: ["Drive"],
       }),
       getOrderOptions: build.query<GetOrderOptionsApiResponse, GetOrderOptionsApiArg>({
@@ -340,17 +310,11 @@ const injectedRtkApi = api
         providesTags: ["Orders"],
       }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/orders`,
-          method: "POST",
-          body: queryArg.newOrder,
-        }),
+        query: (queryArg) => ({ url: `/orders`, method: "POST", body: queryArg.newOrder }),
         invalidatesTags: ["Orders"],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ["Orders"],
       }),
       cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
@@ -371,17 +335,11 @@ const injectedRtkApi = api
         providesTags: ["Consultations"],
       }),
       createConsultation: build.mutation<CreateConsultationApiResponse, CreateConsultationApiArg>({
-        query: (queryArg) => ({
-          url: `/consults`,
-          method: "POST",
-          body: queryArg.newConsultation,
-        }),
+        query: (queryArg) => ({ url: `/consults`, method: "POST", body: queryArg.newConsultation }),
         invalidatesTags: ["Consultations", "Points"],
       }),
       getConsultation: build.query<GetConsultationApiResponse, GetConsultationApiArg>({
-        query: (queryArg) => ({
-          url: `/consults/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/consults/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ["Consultations"],
       }),
       replyToConsultation: build.mutation<

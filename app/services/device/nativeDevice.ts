@@ -1,5 +1,10 @@
 import { Appearance, Platform } from "react-native"
-import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store"
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from "expo-secure-store"
 
 import { AndroidDatePicker } from "./AndroidDatePicker"
 import { IosDatePicker } from "./IosDatePicker"
@@ -8,7 +13,13 @@ import { nativeNotifications } from "./nativeNotifications"
 import type { DeviceServices } from "./types"
 
 export const nativeDevice: DeviceServices = {
-  secureStorage: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
+  secureStorage: {
+    getItem: getItemAsync,
+    // iOS can launch the app while the phone is locked, and an unreadable token ends the session.
+    setItem: (key, value) =>
+      setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+    deleteItem: deleteItemAsync,
+  },
   files: nativeFiles,
   notifications: nativeNotifications,
   DatePicker: Platform.OS === "android" ? AndroidDatePicker : IosDatePicker,

@@ -62,7 +62,8 @@ export const nativeFiles: FileService = {
 
   async shareDownload({ url, headers, name, mime }) {
     downloadDirectory.create({ idempotent: true })
-    const destination = new File(downloadDirectory, name.replace(/[/\\]/g, "_"))
+    // Besides separators, this replaces what Android rejects in a file URI.
+    const destination = new File(downloadDirectory, name.replace(/[/\\|[\]^]/g, "_"))
     const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true })
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: name })
   },
