@@ -15,14 +15,14 @@ const (
 )
 
 func TestImportCommandsReportEntryCounts(t *testing.T) {
-	t.Setenv("DATABASE_URL", databasetest.CreateMigrated(t).URL)
+	t.Setenv("DATABASE_URL", databasetest.AcquireMigrated(t).URL)
 
 	assert.Equal(t, "Imported 245 entries\n", requireCommandOutput(t, "import-catalog", sampleEntriesPath))
 	assert.Equal(t, "Read 16 entries\rImported 16 entries\n", requireCommandOutput(t, "import-measurements", sampleMeasurementsPath))
 }
 
 func TestImportCatalogNamesFileAndLineOfAnError(t *testing.T) {
-	t.Setenv("DATABASE_URL", databasetest.CreateMigrated(t).URL)
+	t.Setenv("DATABASE_URL", databasetest.AcquireMigrated(t).URL)
 
 	err := runCommand(t.Context(), []string{"import-catalog", sampleMeasurementsPath}, io.Discard)
 

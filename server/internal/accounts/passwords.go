@@ -34,7 +34,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, credentials api.Passwo
 	if err := db.Raw("SELECT password_hash FROM users WHERE email = ?", email).Scan(&passwordHash).Error; err != nil {
 		return api.Session{}, fmt.Errorf("read password hash: %w", err)
 	}
-	if !isPasswordCorrect(passwordHash, credentials.Password) {
+	if !s.isPasswordCorrect(passwordHash, credentials.Password) {
 		return api.Session{}, errInvalidCredentials
 	}
 
@@ -60,7 +60,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, credentials api.Passwo
 
 // setPassword also revokes every session of user and lifts the limit on password attempts.
 func (s *Service) setPassword(tx *gorm.DB, user api.User, password string) error {
-	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), s.passwordHashCost)
 	if err != nil {
 		return fmt.Errorf("hash password: %w", err)
 	}
@@ -83,13 +83,13 @@ func validatePassword(password string) error {
 	return nil
 }
 
-func isPasswordCorrect(passwordHash, password string) bool {
+func (s *Service) isPasswordCorrect(passwordHash, password string) bool {
 	if len(password) > maxPasswordBytes {
 		return false
 	}
 	if passwordHash == "" {
 		// Hashing takes as long as a comparison, so the response time does not reveal an account.
-		_, _ = bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
+		_, _ = bcrypt.GenerateFromPassword([]byte(password), s.passwordHashCost)
 		return false
 	}
 	return bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) == nil

@@ -2,12 +2,14 @@
 package accounts
 
 import (
+	"cmp"
 	"context"
 	"crypto/hmac"
 	"crypto/sha256"
 	"errors"
 	"strings"
 
+	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
 	"foldwell/server/internal/apperror"
@@ -30,14 +32,16 @@ var (
 
 // Service manages accounts. Its responses never reveal whether an address has an account.
 type Service struct {
-	db     *gorm.DB
-	mailer mail.Mailer
-	secret []byte
+	db               *gorm.DB
+	mailer           mail.Mailer
+	secret           []byte
+	passwordHashCost int
 }
 
 // NewService returns a Service that signs tokens and hashes codes with secret.
-func NewService(db *gorm.DB, mailer mail.Mailer, secret string) *Service {
-	return &Service{db: db, mailer: mailer, secret: []byte(secret)}
+// A passwordHashCost of 0 selects bcrypt.DefaultCost.
+func NewService(db *gorm.DB, mailer mail.Mailer, secret string, passwordHashCost int) *Service {
+	return &Service{db: db, mailer: mailer, secret: []byte(secret), passwordHashCost: cmp.Or(passwordHashCost, bcrypt.DefaultCost)}
 }
 
 // DeleteExpiredRows removes expired codes, attempt counters and sessions.

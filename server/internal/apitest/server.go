@@ -14,6 +14,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"foldwell/server/dev/fakemail"
 	"foldwell/server/dev/fakemodel"
@@ -59,7 +60,7 @@ func NewServer(t testing.TB, overrides ...func(options *wiring.Options)) *Server
 	}
 	server.options = wiring.Options{
 		Config: config.Server{
-			Database:             databasetest.CreateMigrated(t),
+			Database:             databasetest.AcquireMigrated(t),
 			RedisURL:             server.redisNamespace.URL,
 			JWTSecret:            rand.Text() + rand.Text(),
 			StorageDirectory:     t.TempDir(),
@@ -67,11 +68,12 @@ func NewServer(t testing.TB, overrides ...func(options *wiring.Options)) *Server
 			ModelAttachmentBytes: 1_024_000,
 			ShutdownTimeout:      time.Millisecond,
 		},
-		Model:       fakemodel.New(0),
-		Mailer:      server.Mailer,
-		PushSender:  server.PushSender,
-		Now:         server.Clock.Now,
-		RedisPrefix: server.redisNamespace.Prefix,
+		Model:            fakemodel.New(0),
+		Mailer:           server.Mailer,
+		PushSender:       server.PushSender,
+		Now:              server.Clock.Now,
+		RedisPrefix:      server.redisNamespace.Prefix,
+		PasswordHashCost: bcrypt.MinCost,
 	}
 	t.Cleanup(server.Stop)
 	server.Restart(t, overrides...)

@@ -48,7 +48,7 @@ func newFixture(t testing.TB, overrides ...func(options *wiring.Options)) fixtur
 	model.SetBehavior(failingQuestion, fakemodel.BehaviorFail)
 	applyDefaults := func(options *wiring.Options) {
 		options.Model = model
-		options.Chat.Timing = chat.Timing{HeartbeatInterval: 50 * time.Millisecond, RecoveryInterval: time.Hour}
+		options.ChatTiming = chat.Timing{HeartbeatInterval: 50 * time.Millisecond, RecoveryInterval: time.Hour}
 	}
 	client := apitest.NewServer(t, slices.Insert(overrides, 0, applyDefaults)...).CreateResearcher(t)
 	return fixture{Client: client, model: model, conversationID: client.CreateConversation(t)}

@@ -73,7 +73,7 @@ func TestHeartbeatProtectsALiveTurnFromRecovery(t *testing.T) {
 func TestWorkerThatOutlivesItsRefundChargesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, func(options *wiring.Options) {
-		options.Chat.Timing.HeartbeatInterval = time.Hour
+		options.ChatTiming.HeartbeatInterval = time.Hour
 		options.Config.ShutdownTimeout = apitest.WaitTimeout
 	})
 	messageID := f.startHeldTurn(t, lysozyme)
@@ -89,7 +89,7 @@ func TestWorkerThatOutlivesItsRefundChargesNothing(t *testing.T) {
 
 func TestStopRefundsATurnWithoutAWorker(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, func(options *wiring.Options) { options.Chat.Timing.StopTimeout = time.Millisecond })
+	f := newFixture(t, func(options *wiring.Options) { options.ChatTiming.StopTimeout = time.Millisecond })
 	messageID := f.insertOrphanedTurn(t, api.MessageStatusRunning, 0)
 
 	result := apitest.Post[api.TurnResult](t, f.Client, buildMessagePath(messageID, "/stop"), nil)
@@ -124,7 +124,7 @@ func TestRecoveryRepeatsALostTrigger(t *testing.T) {
 
 func TestEmptiedRedisLosesNoEventAndRepeatsNone(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, func(options *wiring.Options) { options.Chat.Timing.StreamHeartbeatInterval = apitest.WaitTimeout })
+	f := newFixture(t, func(options *wiring.Options) { options.ChatTiming.StreamHeartbeatInterval = apitest.WaitTimeout })
 	runningID := f.startHeldTurn(t, lysozyme)
 	queuedID := f.sendQuestion(t, "Second")
 	earlyStream := f.OpenStream(t, runningID)

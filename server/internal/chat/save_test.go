@@ -25,7 +25,7 @@ func designFakeVariant(ctx context.Context, call *tools.Call, _ fakeToolInput) (
 func createDesignAnswer(t *testing.T) (fixture, api.Message) {
 	t.Helper()
 	f := newFixture(t, func(options *wiring.Options) {
-		options.Chat.Tools = tools.Registry{tools.Define(tools.Definition[fakeToolInput]{Name: tools.AnalyzeSequenceToolName, Run: designFakeVariant})}
+		options.Tools = tools.Registry{tools.Define(tools.Definition[fakeToolInput]{Name: tools.AnalyzeSequenceToolName, Run: designFakeVariant})}
 	})
 	f.model.addReply("", newFakeToolCall("design"))
 	f.model.addReply("## One variant\n\nTry **K2R**.")

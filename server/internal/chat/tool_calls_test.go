@@ -34,7 +34,7 @@ func runFakeTool(ctx context.Context, _ *tools.Call, input fakeToolInput) (tools
 }
 
 func useFakeTools(options *wiring.Options) {
-	options.Chat.Tools = tools.Registry{
+	options.Tools = tools.Registry{
 		tools.Define(tools.Definition[fakeToolInput]{Name: tools.AnalyzeSequenceToolName, Run: runFakeTool}),
 		tools.Define(tools.Definition[fakeToolInput]{Name: "dock", UnavailableReason: "no docking program", Run: runFakeTool}),
 	}
@@ -137,7 +137,7 @@ func TestCallBeyondTheBalanceIsSkippedWithANotice(t *testing.T) {
 
 func TestToolErrorReachesTheCardAndTheModel(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, useFakeTools, func(options *wiring.Options) { options.Chat.Timing.ToolTimeout = 10 * time.Millisecond })
+	f := newFixture(t, useFakeTools, func(options *wiring.Options) { options.ChatTiming.ToolTimeout = 10 * time.Millisecond })
 	for action, expected := range map[string]string{
 		"refuse": "That file is not in your drive. Attach it again.",
 		"block":  "This calculation took too long and was stopped.",

@@ -75,7 +75,7 @@ func TestSecondConnectionReplaysTheTurnFromItsStart(t *testing.T) {
 
 func TestIdleStreamSendsHeartbeats(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, func(options *wiring.Options) { options.Chat.Timing.StreamHeartbeatInterval = time.Millisecond })
+	f := newFixture(t, func(options *wiring.Options) { options.ChatTiming.StreamHeartbeatInterval = time.Millisecond })
 	f.startHeldTurn(t)
 	stream := f.OpenStream(t, f.sendQuestion(t, "Queued"))
 
@@ -96,7 +96,7 @@ func TestFailedTurnRefundsItsWholeReservation(t *testing.T) {
 	}{
 		"model error":   {failingQuestion, func(*wiring.Options) {}, api.FailureCodeModelError},
 		"model timeout": {stalledQuestion, func(o *wiring.Options) { o.Config.ModelTimeout = 50 * time.Millisecond }, api.FailureCodeTimeout},
-		"turn timeout":  {heldQuestion, func(o *wiring.Options) { o.Chat.Timing.TurnTimeout = 300 * time.Millisecond }, api.FailureCodeTimeout},
+		"turn timeout":  {heldQuestion, func(o *wiring.Options) { o.ChatTiming.TurnTimeout = 300 * time.Millisecond }, api.FailureCodeTimeout},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

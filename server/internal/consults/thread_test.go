@@ -46,6 +46,7 @@ func (f threadFixture) getConsultation(t *testing.T) api.Consultation {
 }
 
 func TestStaffReplySetsAnswered(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 
 	fixture.sendReply(t, fixture.staff)
@@ -54,6 +55,7 @@ func TestStaffReplySetsAnswered(t *testing.T) {
 }
 
 func TestRepliesKeepScheduledStatus(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 	fixture.sendSchedule(t, time.Hour, meetingLink)
 
@@ -64,6 +66,7 @@ func TestRepliesKeepScheduledStatus(t *testing.T) {
 }
 
 func TestNeedsReplyFollowsLastAuthor(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 	for _, author := range []*apitest.Client{fixture.staff, fixture.owner} {
 		fixture.sendReply(t, author)
@@ -74,6 +77,7 @@ func TestNeedsReplyFollowsLastAuthor(t *testing.T) {
 }
 
 func TestRepeatedReplyIsStoredOnce(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 	reply := api.NewConsultMessage{Text: "Thanks.", IdempotencyKey: new(uuid.New())}
 	apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/messages", reply)
@@ -84,6 +88,7 @@ func TestRepeatedReplyIsStoredOnce(t *testing.T) {
 }
 
 func TestReschedulingReplacesLink(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 	fixture.sendSchedule(t, time.Hour, meetingLink)
 
@@ -93,6 +98,7 @@ func TestReschedulingReplacesLink(t *testing.T) {
 }
 
 func TestMeetingLinkMustBeHTTPS(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 
 	for _, link := range []string{"", "meet.example.org", "http://meet.example.org", "https://", "https://example.org/a b"} {
@@ -101,10 +107,12 @@ func TestMeetingLinkMustBeHTTPS(t *testing.T) {
 }
 
 func TestPastMeetingIsRefused(t *testing.T) {
+	t.Parallel()
 	newThreadFixture(t).sendSchedule(t, -time.Hour, meetingLink).RequireError(t, 400, "meeting_in_past")
 }
 
 func TestClosedConsultationIsReadOnly(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 
 	apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/close", nil)
@@ -114,6 +122,7 @@ func TestClosedConsultationIsReadOnly(t *testing.T) {
 }
 
 func TestEachStaffActionNotifiesOwner(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 	pushToken := fixture.owner.RegisterDevice(t)
 
@@ -125,6 +134,7 @@ func TestEachStaffActionNotifiesOwner(t *testing.T) {
 }
 
 func TestConsultationIsHiddenFromOtherResearchers(t *testing.T) {
+	t.Parallel()
 	fixture := newThreadFixture(t)
 	otherUser := fixture.server.CreateResearcher(t)
 

@@ -12,37 +12,31 @@ type ConsultHandlers struct {
 	Consults *consults.Service
 }
 
-// ListConsultations handles GET /consults.
 func (h ConsultHandlers) ListConsultations(ctx context.Context, request api.ListConsultationsRequestObject) (api.ListConsultationsResponseObject, error) {
 	page, err := h.Consults.ListConsultations(ctx, getUser(ctx).ID, request.Params)
 	return api.ListConsultations200JSONResponse(page), err
 }
 
-// CreateConsultation handles POST /consults.
 func (h ConsultHandlers) CreateConsultation(ctx context.Context, request api.CreateConsultationRequestObject) (api.CreateConsultationResponseObject, error) {
 	consultation, err := h.Consults.CreateConsultation(ctx, getUser(ctx), *request.Body)
 	return api.CreateConsultation201JSONResponse(consultation), err
 }
 
-// GetConsultation handles GET /consults/{id}.
 func (h ConsultHandlers) GetConsultation(ctx context.Context, request api.GetConsultationRequestObject) (api.GetConsultationResponseObject, error) {
 	consultation, err := h.Consults.GetConsultation(ctx, getUser(ctx), request.ID)
 	return api.GetConsultation200JSONResponse(consultation), err
 }
 
-// ReplyToConsultation handles POST /consults/{id}/messages.
 func (h ConsultHandlers) ReplyToConsultation(ctx context.Context, request api.ReplyToConsultationRequestObject) (api.ReplyToConsultationResponseObject, error) {
 	consultation, err := h.Consults.AddReply(ctx, getUser(ctx), request.ID, *request.Body)
 	return api.ReplyToConsultation201JSONResponse(consultation), err
 }
 
-// CloseConsultation handles POST /consults/{id}/close.
 func (h ConsultHandlers) CloseConsultation(ctx context.Context, request api.CloseConsultationRequestObject) (api.CloseConsultationResponseObject, error) {
 	consultation, err := h.Consults.CloseConsultation(ctx, getUser(ctx), request.ID)
 	return api.CloseConsultation200JSONResponse(consultation), err
 }
 
-// ScheduleMeeting handles POST /staff/consults/{id}/schedule.
 func (h ConsultHandlers) ScheduleMeeting(ctx context.Context, request api.ScheduleMeetingRequestObject) (api.ScheduleMeetingResponseObject, error) {
 	consultation, err := h.Consults.ScheduleMeeting(ctx, getUser(ctx), request.ID, *request.Body)
 	return api.ScheduleMeeting200JSONResponse(consultation), err

@@ -14,42 +14,35 @@ type OrderHandlers struct {
 	StaffQueue *staffqueue.Service
 }
 
-// GetOrderOptions handles GET /orders/options.
 func (h OrderHandlers) GetOrderOptions(context.Context, api.GetOrderOptionsRequestObject) (api.GetOrderOptionsResponseObject, error) {
 	return api.GetOrderOptions200JSONResponse(h.Orders.GetOptions()), nil
 }
 
-// ListOrders handles GET /orders.
 func (h OrderHandlers) ListOrders(ctx context.Context, request api.ListOrdersRequestObject) (api.ListOrdersResponseObject, error) {
 	page, err := h.Orders.ListOrders(ctx, getUser(ctx).ID, request.Params)
 	return api.ListOrders200JSONResponse(page), err
 }
 
-// CreateOrder handles POST /orders.
 func (h OrderHandlers) CreateOrder(ctx context.Context, request api.CreateOrderRequestObject) (api.CreateOrderResponseObject, error) {
 	order, err := h.Orders.CreateOrder(ctx, getUser(ctx), *request.Body)
 	return api.CreateOrder201JSONResponse(order), err
 }
 
-// GetOrder handles GET /orders/{id}.
 func (h OrderHandlers) GetOrder(ctx context.Context, request api.GetOrderRequestObject) (api.GetOrderResponseObject, error) {
 	order, err := h.Orders.GetOrder(ctx, getUser(ctx), request.ID)
 	return api.GetOrder200JSONResponse(order), err
 }
 
-// CancelOrder handles POST /orders/{id}/cancel.
 func (h OrderHandlers) CancelOrder(ctx context.Context, request api.CancelOrderRequestObject) (api.CancelOrderResponseObject, error) {
 	order, err := h.Orders.CancelOrder(ctx, getUser(ctx), request.ID)
 	return api.CancelOrder200JSONResponse(order), err
 }
 
-// UpdateOrderTimeline handles POST /staff/orders/{id}/timeline.
 func (h OrderHandlers) UpdateOrderTimeline(ctx context.Context, request api.UpdateOrderTimelineRequestObject) (api.UpdateOrderTimelineResponseObject, error) {
 	order, err := h.Orders.UpdateTimeline(ctx, getUser(ctx), request.ID, *request.Body)
 	return api.UpdateOrderTimeline200JSONResponse(order), err
 }
 
-// GetStaffQueue handles GET /staff/queue.
 func (h OrderHandlers) GetStaffQueue(ctx context.Context, request api.GetStaffQueueRequestObject) (api.GetStaffQueueResponseObject, error) {
 	page, err := h.StaffQueue.GetQueue(ctx, request.Params)
 	return api.GetStaffQueue200JSONResponse(page), err

@@ -30,7 +30,6 @@ type Handlers struct {
 	ConsultHandlers
 	DriveHandlers
 	OrderHandlers
-	unimplementedHandlers
 }
 
 // LoadOperationRouter returns the router that finds a request's operation in openapi.yaml.

@@ -11,6 +11,7 @@ import (
 )
 
 func TestAccountDeletionCancelsSubmittedOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 
 	fixture.owner.Delete(t, "/account")
@@ -19,6 +20,7 @@ func TestAccountDeletionCancelsSubmittedOrder(t *testing.T) {
 }
 
 func TestAccountDeletionRemovesPersonalFields(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.sendUpdate(t, api.TimelineUpdate{Note: new("Shipping to Dr Lee.")})
 
@@ -32,6 +34,7 @@ func TestAccountDeletionRemovesPersonalFields(t *testing.T) {
 }
 
 func TestStaffAdvanceAnonymizedOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.advanceOrder(t, "accepted")
 	fixture.owner.Delete(t, "/account")
@@ -42,6 +45,7 @@ func TestStaffAdvanceAnonymizedOrder(t *testing.T) {
 }
 
 func TestAnonymizedOrderIsPurgedAfter30Days(t *testing.T) {
+	t.Parallel()
 	for dayCount, expectedStatusCode := range map[int]int{29: http.StatusOK, 30: http.StatusNotFound} {
 		fixture := newOrderFixture(t)
 		fixture.owner.Delete(t, "/account")

@@ -14,6 +14,7 @@ import (
 )
 
 func TestOrderKeepsSubmittedFields(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.CreateResearcher(t)
 	for _, service := range []api.OrderService{"synthesis", "expression", "purification"} {
@@ -30,6 +31,7 @@ func TestOrderKeepsSubmittedFields(t *testing.T) {
 }
 
 func TestConcurrentSubmissionsWithOneKeyCreateOneOrder(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.CreateResearcher(t)
 	request := server.BuildOrderRequest(api.OrderServiceSynthesis)
@@ -44,6 +46,7 @@ func TestConcurrentSubmissionsWithOneKeyCreateOneOrder(t *testing.T) {
 }
 
 func TestHistoryListsNewestFirst(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.server.Clock.Advance(time.Minute)
 	newest := fixture.owner.CreateOrder(t, fixture.server.BuildOrderRequest(api.OrderServiceExpression))
@@ -55,6 +58,7 @@ func TestHistoryListsNewestFirst(t *testing.T) {
 }
 
 func TestHistoryFiltersByStatus(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.owner.CreateOrder(t, fixture.server.BuildOrderRequest(api.OrderServiceExpression))
 	fixture.advanceOrder(t, "accepted")
@@ -66,6 +70,7 @@ func TestHistoryFiltersByStatus(t *testing.T) {
 }
 
 func TestOrderIsHiddenFromOtherResearchers(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	otherUser := fixture.server.CreateResearcher(t)
 
@@ -75,12 +80,14 @@ func TestOrderIsHiddenFromOtherResearchers(t *testing.T) {
 }
 
 func TestStaffSeeRequester(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 
 	assert.Equal(t, fixture.owner.User.Email, fixture.getOrder(t).Requester.Email)
 }
 
 func TestOrderRefusesAnotherUsersFile(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	request := server.BuildOrderRequest(api.OrderServiceSynthesis)
 	request.AttachmentFileIDs = []uuid.UUID{server.CreateResearcher(t).UploadFile(t, "map.txt", []byte("map")).ID}
@@ -89,6 +96,7 @@ func TestOrderRefusesAnotherUsersFile(t *testing.T) {
 }
 
 func TestAttachmentOutlivesDeletionFromDrive(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.CreateResearcher(t)
 	file := client.UploadFile(t, "map.txt", []byte("map"))
@@ -102,6 +110,7 @@ func TestAttachmentOutlivesDeletionFromDrive(t *testing.T) {
 }
 
 func TestVectorsReferenceListedHostsAndEnzymes(t *testing.T) {
+	t.Parallel()
 	options := apitest.Get[api.OrderOptions](t, apitest.NewServer(t).CreateResearcher(t), "/orders/options")
 	var hostIDs, enzymeNames []string
 	for _, host := range options.Hosts {

@@ -12,6 +12,7 @@ import (
 )
 
 func TestEachStatusChangeAppendsToTimeline(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 
 	fixture.advanceOrder(t, "accepted", "in_progress", "shipped", "completed")
@@ -21,6 +22,7 @@ func TestEachStatusChangeAppendsToTimeline(t *testing.T) {
 }
 
 func TestStaffMoveOnlyOneStatusForward(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.advanceOrder(t, "accepted")
 
@@ -30,6 +32,7 @@ func TestStaffMoveOnlyOneStatusForward(t *testing.T) {
 }
 
 func TestNoteAloneKeepsStatus(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 
 	fixture.sendUpdate(t, api.TimelineUpdate{Note: new("Quote sent.")})
@@ -39,10 +42,12 @@ func TestNoteAloneKeepsStatus(t *testing.T) {
 }
 
 func TestBlankUpdateIsRefused(t *testing.T) {
+	t.Parallel()
 	newOrderFixture(t).sendUpdate(t, api.TimelineUpdate{Note: new(" ")}).RequireError(t, 400, "field_required")
 }
 
 func TestRepeatedUpdateAppendsOneEntry(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	update := api.TimelineUpdate{Note: new("Quote sent."), IdempotencyKey: new(uuid.New())}
 	fixture.sendUpdate(t, update)
@@ -52,12 +57,14 @@ func TestRepeatedUpdateAppendsOneEntry(t *testing.T) {
 }
 
 func TestStaffCancellationNeedsReason(t *testing.T) {
+	t.Parallel()
 	update := api.TimelineUpdate{Status: new(api.OrderStatusCancelled)}
 
 	newOrderFixture(t).sendUpdate(t, update).RequireError(t, 400, "cancel_reason_required")
 }
 
 func TestStaffCancelOrderInProgress(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.advanceOrder(t, "accepted", "in_progress")
 
@@ -67,6 +74,7 @@ func TestStaffCancelOrderInProgress(t *testing.T) {
 }
 
 func TestStaffCannotCancelShippedOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.advanceOrder(t, "accepted", "in_progress", "shipped")
 
@@ -76,6 +84,7 @@ func TestStaffCannotCancelShippedOrder(t *testing.T) {
 }
 
 func TestOwnerCancelsSubmittedOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 
 	fixture.sendCancellation(t)
@@ -84,6 +93,7 @@ func TestOwnerCancelsSubmittedOrder(t *testing.T) {
 }
 
 func TestOwnerCannotCancelAcceptedOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.advanceOrder(t, "accepted")
 
@@ -91,6 +101,7 @@ func TestOwnerCannotCancelAcceptedOrder(t *testing.T) {
 }
 
 func TestCancelRacingAcceptHasOneWinner(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	for range 20 {
 		order := fixture.owner.CreateOrder(t, fixture.server.BuildOrderRequest(api.OrderServiceSynthesis))
@@ -110,6 +121,7 @@ func TestCancelRacingAcceptHasOneWinner(t *testing.T) {
 }
 
 func TestStatusChangeNotifiesOwner(t *testing.T) {
+	t.Parallel()
 	fixture := newOrderFixture(t)
 	pushToken := fixture.owner.RegisterDevice(t)
 

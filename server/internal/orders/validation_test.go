@@ -13,6 +13,7 @@ import (
 )
 
 func TestInvalidOrderNamesItsField(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.CreateResearcher(t)
 	for _, testCase := range []struct {
@@ -58,6 +59,7 @@ func TestInvalidOrderNamesItsField(t *testing.T) {
 }
 
 func TestOtherVectorIsAcceptedWithNotes(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	request := server.BuildOrderRequest(api.OrderServiceSynthesis)
 	request.Vector = "other"

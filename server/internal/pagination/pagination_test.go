@@ -28,7 +28,7 @@ var byName = pagination.Order[item, string]{
 // createItems inserts rows that share three names, so that pages end between equal values.
 func createItems(t *testing.T, rowCount int) *gorm.DB {
 	t.Helper()
-	db := databasetest.Open(t)
+	db := databasetest.OpenWithSettings(t, databasetest.CreateEmpty(t))
 	require.NoError(t, db.Exec("CREATE TABLE items (id uuid, name text)").Error)
 	require.NoError(t, db.Exec("INSERT INTO items SELECT gen_random_uuid(), number % 3 FROM generate_series(1, ?) number", rowCount).Error)
 	return db

@@ -36,6 +36,7 @@ func (f queueFixture) getQueue(t *testing.T, query string) api.StaffQueuePage {
 }
 
 func TestQueuePagesOldestFirstAcrossKinds(t *testing.T) {
+	t.Parallel()
 	fixture := newQueueFixture(t)
 
 	firstPage := fixture.getQueue(t, "limit=1")
@@ -46,6 +47,7 @@ func TestQueuePagesOldestFirstAcrossKinds(t *testing.T) {
 }
 
 func TestKindFilterKeepsBothCounts(t *testing.T) {
+	t.Parallel()
 	page := newQueueFixture(t).getQueue(t, "kind=consultation")
 
 	assert.Len(t, page.Items, 1)
@@ -53,12 +55,14 @@ func TestKindFilterKeepsBothCounts(t *testing.T) {
 }
 
 func TestQueueNamesRequester(t *testing.T) {
+	t.Parallel()
 	fixture := newQueueFixture(t)
 
 	assert.Equal(t, fixture.owner.User.Email, fixture.getQueue(t, "").Items[0].Requester.Email)
 }
 
 func TestQueueOmitsFinishedRequests(t *testing.T) {
+	t.Parallel()
 	fixture := newQueueFixture(t)
 
 	apitest.Post[api.Order](t, fixture.owner, "/orders/"+fixture.order.ID.String()+"/cancel", nil)
@@ -68,6 +72,7 @@ func TestQueueOmitsFinishedRequests(t *testing.T) {
 }
 
 func TestAnonymizedOrderHasNoRequester(t *testing.T) {
+	t.Parallel()
 	fixture := newQueueFixture(t)
 	acceptance := api.TimelineUpdate{Status: new(api.OrderStatusAccepted)}
 	apitest.Post[api.Order](t, fixture.staff, "/staff/orders/"+fixture.order.ID.String()+"/timeline", acceptance)

@@ -49,7 +49,7 @@ func (a *Application) Serve(ctx context.Context, listener net.Listener) error {
 
 	slog.Info("server stopping")
 	a.Jobs.Stop()
-	close(a.ShutdownStarted)
+	close(a.shutdownStarted)
 	if err := a.HTTP.ShutdownWithTimeout(httpShutdownTimeout); err != nil {
 		slog.Warn("requests were still open at shutdown", "error", err)
 	}
