@@ -28,6 +28,13 @@ var (
 	leadingNumberPattern  = regexp.MustCompile(`(?:(?:^|\n)[ \t]*\d+[ \t]+)?-*$`)
 	trailingNumberPattern = regexp.MustCompile(`^-*\*?(?:[ \t]+\d+[ \t\r]*(?:\n|$))?`)
 	lineEndPattern        = regexp.MustCompile(`^[-*.\d \t\r]*(?:\n|$)`)
+	// alignmentRowPattern tells gaps from the hyphens of "EGFR-RAS-RAF-MEK-ERK-MAPK" or an InChIKey.
+	alignmentRowPattern = regexp.MustCompile(`--|[A-Za-z]{15}`)
+	// terminalGroupPattern matches the end groups of a peptide, as in "Ac-GIGAVLKVLT…KRQQ-NH2".
+	terminalGroupPattern = regexp.MustCompile(`\b(?:Ac|H2N|[Bb]iotin)-|(?:\bH-[A-Z]+)?-(?:CO)?(?:NH[2₂]|OH\b)|-amide\b`)
+	// englishPattern matches the prose that has the composition of a protein: a long enzyme name, and
+	// two or three 10-letter words.
+	englishPattern = regexp.MustCompile(`(?i)^(?:[a-z-]{0,45}ases?|(?:[a-z]{7,8}(?:ing|ed|es|ly|ity|ive|ent|ate|ase|al|ic|ts|rs)\b\s*){2,3}[a-z]{0,9})$`)
 )
 
 // ExtractSequences returns the sequences in text, and the text without them and their headers.
@@ -35,9 +42,10 @@ var (
 func ExtractSequences(text string) ([]bio.SequenceRecord, string) {
 	var records []bio.SequenceRecord
 	var prose strings.Builder
+	maskedText := maskTerminalHyphens(text)
 	proseStart, rejectedEnd := 0, 0
 	for offset := 0; offset < len(text); {
-		first, isFound := findWord(text, offset)
+		first, isFound := findWord(maskedText, offset)
 		if !isFound {
 			break
 		}
@@ -46,7 +54,7 @@ func ExtractSequences(text string) ([]bio.SequenceRecord, string) {
 			offset = first.start + 1
 			continue
 		}
-		record, end, isSequence := readRecord(text, first)
+		record, end, isSequence := readRecord(maskedText, first)
 		if !isSequence {
 			offset, rejectedEnd = end, max(rejectedEnd, first.end)
 			continue
@@ -58,6 +66,18 @@ func ExtractSequences(text string) ([]bio.SequenceRecord, string) {
 	}
 	prose.WriteString(text[proseStart:])
 	return records, strings.TrimSpace(prose.String())
+}
+
+// maskTerminalHyphens separates end groups from the residues without changing any byte offset.
+func maskTerminalHyphens(text string) string {
+	var masked strings.Builder
+	for line := range strings.Lines(text) {
+		if strings.Contains(line, "-") && !strings.HasPrefix(line, ">") {
+			line = terminalGroupPattern.ReplaceAllStringFunc(line, func(match string) string { return strings.ReplaceAll(match, "-", ":") })
+		}
+		masked.WriteString(line)
+	}
+	return masked.String()
 }
 
 // readRecord reads the record that starts at first. It also returns the offset at which to continue.
@@ -73,7 +93,7 @@ func readRecord(text string, first word) (bio.SequenceRecord, int, bool) {
 	if !first.isUpperCase() && bio.DetectSequenceType(residues) == bio.SequenceTypeProtein {
 		minLength = minLowerCaseLength
 	}
-	if len(residues) < minLength || !hasResidueComposition(residues) {
+	if len(residues) < minLength || !hasResidueComposition(residues) || englishPattern.MatchString(text[first.start:end]) {
 		return bio.SequenceRecord{}, end, false
 	}
 	return newRecord("", residues), end, true

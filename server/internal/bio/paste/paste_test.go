@@ -76,6 +76,9 @@ func TestAdjacentWordsAreNotResidues(t *testing.T) {
 	sequence := lysozyme[:120]
 	for _, text := range []string{
 		"分析" + sequence + "的溶解性",
+		"Ac-" + sequence + "-NH2",
+		"H-" + sequence + "-OH",
+		"NH2-" + sequence + "-COOH",
 		"GFP " + sequence + " I need its pI",
 		sequence + " SDS gel is smeared",
 		"I need >95% purity for " + wrapSequence(sequence, 60, "\n"),
@@ -116,6 +119,15 @@ func TestProseHasNoSequences(t *testing.T) {
 		"Dock CCCCCCCCCCCCCCCCCCCCCC(=O)O and CC(C)CC1=CC=C(C=C1)C(C)C(=O)O",
 		"I need purity >95%\nIMAC first",
 		"I need purity >95%\nTHANKS",
+		"Does EGFR-RAS-RAF-MEK-ERK-MAPK signalling need it?",
+		"Will His-GST-TEV-EGFP-FLAG-Strep express?",
+		"Is ALA-GLY-SER-THR-LYS-ARG-VAL cleaved?",
+		"Dock RYYVLZVMVIAVGH-GASAEMHNSA-N",
+		"The entry is titled GERANYLGERANYLTRANSFERASE",
+		"Find an acetylgalactosaminyltransferase",
+		"POLYPEPTIDE N-ACETYLGALACTOSAMINYLTRANSFERASE 2",
+		"Predicting engineered interfaces",
+		"WHICH ENGINEERED STRATEGIES HELP",
 		"> quoted remark\nwhat next",
 	} {
 		sequences, prose := extractResidues(text)

@@ -43,10 +43,10 @@ func (w word) isCapitalized() bool {
 	return len(w.text) > 1 && w.text != strings.ToLower(w.text) && w.text[1:] == strings.ToLower(w.text[1:])
 }
 
-// canStartSequence excludes hyphenated words and the carbon chains of SMILES.
+// canStartSequence excludes hyphenated names and the carbon chains of SMILES.
 func (w word) canStartSequence() bool {
-	isHyphenatedWord := strings.Contains(w.text, "-") && !w.isUpperCase()
-	return !isHyphenatedWord && strings.Trim(w.getResidues(), "CNO") != ""
+	isHyphenatedName := strings.Contains(w.text, "-") && (!w.isUpperCase() || !alignmentRowPattern.MatchString(w.text))
+	return !isHyphenatedName && strings.Trim(w.getResidues(), "CNO") != ""
 }
 
 func (w word) getResidues() string {
