@@ -14,12 +14,21 @@ import (
 func TestDetectLanguage(t *testing.T) {
 	const fallback api.Language = "fallback"
 	for prose, expected := range map[string]api.Language{
-		"Is it soluble?":             api.LanguageEn,
-		"分析 hen egg white lysozyme":  api.LanguageZh,
-		"请 分析lysozyme.fasta":         api.LanguageZh,
-		"Analyse 溶菌酶序列.fasta please": api.LanguageEn,
-		"P00698 A12V?":               fallback,
-		"":                           fallback,
+		"Is it soluble?":                                      api.LanguageEn,
+		"分析 hen egg white lysozyme":                           api.LanguageZh,
+		"请 分析lysozyme.fasta":                                  api.LanguageZh,
+		"Analyse 溶菌酶序列.fasta please":                          api.LanguageEn,
+		"What does 溶菌酶 mean?":                                 api.LanguageEn,
+		"Translate this step: 请在冰上保存裂解液":                      api.LanguageEn,
+		"Lysozyme 能否表达于E.coli":                                api.LanguageZh,
+		"请总结：" + strings.Repeat("The enzyme is stable. ", 20): api.LanguageZh,
+		strings.Repeat("The enzyme is stable. ", 20) + "什么意思": api.LanguageZh,
+		"PETase 热稳定性":                                         api.LanguageZh,
+		"Homologs of 溶菌酶序列.fasta":                             api.LanguageEn,
+		"Predict 这个蛋白的溶解性":                                    api.LanguageZh,
+		"kcat/Km?":                                            fallback,
+		"P00698 A12V?":                                        fallback,
+		"":                                                    fallback,
 	} {
 		assert.Equal(t, expected, prompt.DetectLanguage(prose, fallback), prose)
 	}
