@@ -32,19 +32,25 @@ CREATE TABLE turns (
     heartbeat_at        timestamptz,
     points_charged      integer NOT NULL DEFAULT 0,
 
-    answer              jsonb NOT NULL DEFAULT '{}',
-    tool_results        jsonb,
-    labeled_sequences   jsonb,
-    search_text         text GENERATED ALWAYS AS (lower(question || ' ' || coalesce(answer ->> 'text', ''))) STORED,
+    -- These columns can quote a NUL character of an attachment, which json accepts and jsonb does not.
+    answer              json NOT NULL DEFAULT '{}',
+    tool_results        json,
+    labeled_sequences   json,
     UNIQUE (conversation_id, idempotency_key)
 );
--- Search reads this column of many rows, so the JSON columns are moved out of line before it is.
-ALTER TABLE turns ALTER search_text SET STORAGE MAIN;
 CREATE INDEX turns_by_conversation ON turns (conversation_id, ordinal, id);
 CREATE INDEX turns_by_owner ON turns (owner_id);
 CREATE INDEX turns_unfinished ON turns (conversation_id) WHERE status IN ('queued', 'running');
 CREATE UNIQUE INDEX turns_one_running ON turns (conversation_id) WHERE status = 'running';
 
+-- One row holds the words of one done or failed turn.
+CREATE TABLE search_entries (
+    conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
+    terms           tsvector NOT NULL
+) WITH (toast_tuple_target = 128);
+CREATE INDEX search_entries_by_conversation ON search_entries (conversation_id);
+-- With fastupdate, every search would scan the pending list, and single turns would wait for its merge.
+CREATE INDEX search_entries_by_term ON search_entries USING gin (terms) WITH (fastupdate = off);
+
 -- +goose Down
-DROP TABLE turns;
-DROP TABLE conversations;
+DROP TABLE search_entries, turns, conversations;

@@ -80,6 +80,16 @@ func NewServer(t testing.TB, overrides ...func(options *wiring.Options)) *Server
 	return server
 }
 
+// StartReplica starts a second server on the same database, Redis keys and storage.
+func (s *Server) StartReplica(t testing.TB) *Server {
+	t.Helper()
+	replica := *s
+	replica.stopApplication = nil
+	t.Cleanup(replica.Stop)
+	replica.Restart(t)
+	return &replica
+}
+
 // Restart stops the server if it runs, and starts it on the same database, Redis keys and storage.
 func (s *Server) Restart(t testing.TB, overrides ...func(options *wiring.Options)) {
 	t.Helper()

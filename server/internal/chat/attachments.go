@@ -77,24 +77,3 @@ func (a *attachmentReader) addNotice(file prompt.File, maxKilobytes int) {
 		a.runner.addNotice("chat.notices.file_truncated", data)
 	}
 }
-
-// readQuestionSequences returns the pasted and attached sequences of turn, and a notice for each
-// malformed sequence or structure file.
-func (r *turnRunner) readQuestionSequences(ctx context.Context, turn turnRow) (sequences []tools.Sequence, notices []string, err error) {
-	sequences = tools.ExtractPastedSequences(turn.Question)
-	for _, fileID := range turn.AttachmentFileIDs {
-		content, err := r.workspace.OpenFile(ctx, fileID.String())
-		if errors.Is(err, tools.ErrUnknownFile) {
-			continue
-		}
-		if err != nil {
-			return nil, nil, fmt.Errorf("open attachment %s: %w", fileID, err)
-		}
-		fileSequences, err := tools.ReadAttachedSequences(content)
-		if err := errors.Join(err, content.Close()); err != nil {
-			notices = append(notices, r.workspace.NewUnreadableFileError(content, err).TranslateMessage(r.turn.Language))
-		}
-		sequences = append(sequences, fileSequences...)
-	}
-	return sequences, notices, nil
-}

@@ -2,7 +2,6 @@ package chat
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"strings"
 	"time"
@@ -19,11 +18,6 @@ import (
 	"foldwell/server/internal/pagination"
 	"foldwell/server/internal/points"
 )
-
-// searchCondition has a scalar subquery where EXISTS would let the planner scan every turn before it
-// returns the first row.
-const searchCondition = `(strpos(lower(title), lower(@text)) > 0 OR (
-	SELECT true FROM turns WHERE conversation_id = conversations.id AND strpos(search_text, lower(@text)) > 0 LIMIT 1))`
 
 type conversationRow struct {
 	ID      uuid.UUID
@@ -74,7 +68,7 @@ func getConversation(db *gorm.DB, ownerID, conversationID uuid.UUID) (conversati
 func (s *Service) ListConversations(ctx context.Context, ownerID uuid.UUID, params api.ListConversationsParams) (api.ConversationPage, error) {
 	query := selectConversations(s.DB.WithContext(ctx), ownerID)
 	if params.Query != nil && strings.TrimSpace(*params.Query) != "" {
-		query = query.Where(searchCondition, sql.Named("text", strings.TrimSpace(*params.Query)))
+		query = filterBySearchText(query, ownerID, strings.TrimSpace(*params.Query))
 	}
 	rows, nextCursor, err := conversationOrder.FindPage(query, params.Cursor, params.Limit)
 	page := api.ConversationPage{Items: make([]api.Conversation, len(rows)), NextCursor: nextCursor}

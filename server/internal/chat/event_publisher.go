@@ -2,7 +2,6 @@ package chat
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"log/slog"
 	"strconv"
@@ -17,45 +16,22 @@ import (
 )
 
 const (
-	eventToken     = "token"
-	eventBlock     = "block"
-	eventToolCall  = "toolcall"
-	eventDone      = "done"
-	eventFailed    = "failed"
-	eventHeartbeat = "heartbeat"
-
 	// Tokens are joined for minTokenBatchInterval, and for longer on a busy server, so that a process
 	// publishes at most maxTokenBatchesPerSecond however many turns it runs.
 	minTokenBatchInterval    = 50 * time.Millisecond
 	maxTokenBatchesPerSecond = 800
 
-	eventStreamExpiry = 15 * time.Minute
 	// endEntryID marks the end of a Redis stream. It sorts after the events, whose IDs are "0-N".
 	endEntryID = "1-0"
 )
 
-// Event is one server-sent event. Data is JSON.
-type Event struct {
-	Name string
-	Data string
-}
-
-type publishFunc func(name string, data any)
-
-// newEvent panics if data is not JSON-encodable, which holds for no API type.
-func newEvent(name string, data any) Event {
-	encoded, err := json.Marshal(data)
-	if err != nil {
-		panic(err)
-	}
-	return Event{Name: name, Data: string(encoded)}
-}
-
 // eventPublisher copies the events of one turn to its Redis stream in the background, so that Redis
 // never delays the turn. If Redis loses the stream, it writes every event again under the same ID.
 type eventPublisher struct {
-	redis            *redis.Client
-	key              string
+	redis *redis.Client
+	key   string
+	// expiry is renewed by each flush, so it removes only the events of a dead worker.
+	expiry           time.Duration
 	changed          chan struct{}
 	waitGroup        sync.WaitGroup
 	publishedCount   int
@@ -73,7 +49,12 @@ func (s *Service) buildStreamKey(turnID uuid.UUID) string {
 }
 
 func (s *Service) startEventPublisher(ctx context.Context, turnID uuid.UUID) *eventPublisher {
-	publisher := &eventPublisher{redis: s.Redis, key: s.buildStreamKey(turnID), changed: make(chan struct{}, 1)}
+	publisher := &eventPublisher{
+		redis:   s.Redis,
+		key:     s.buildStreamKey(turnID),
+		expiry:  s.Timing.HeartbeatTimeout,
+		changed: make(chan struct{}, 1),
+	}
 	publisher.waitGroup.Go(func() {
 		var flushedAt time.Time
 		for isOpen := true; isOpen; {
@@ -143,7 +124,7 @@ func (p *eventPublisher) flushEvents(ctx context.Context, events []Event) {
 			Values:     []string{events[index].Name, events[index].Data},
 		})
 	}
-	streamExists := transaction.Expire(ctx, p.key, eventStreamExpiry)
+	streamExists := transaction.PExpire(ctx, p.key, p.expiry)
 	_, err := transaction.Exec(ctx)
 
 	p.publishedCount = len(events)
@@ -162,7 +143,7 @@ func (s *Service) publishTurnEnd(ctx context.Context, turnID uuid.UUID) {
 	key := s.buildStreamKey(turnID)
 	transaction := s.Redis.TxPipeline()
 	transaction.XAdd(ctx, &redis.XAddArgs{Stream: key, ID: endEntryID, Values: []string{"end", ""}})
-	transaction.Expire(ctx, key, eventStreamExpiry)
+	transaction.PExpire(ctx, key, s.Timing.EventRetention)
 	if _, err := transaction.Exec(ctx); err != nil {
 		slog.DebugContext(ctx, "publishing turn end failed", "messageId", turnID, "error", err)
 	}

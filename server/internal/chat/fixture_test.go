@@ -48,7 +48,14 @@ func newFixture(t testing.TB, overrides ...func(options *wiring.Options)) fixtur
 	model.SetBehavior(failingQuestion, fakemodel.BehaviorFail)
 	applyDefaults := func(options *wiring.Options) {
 		options.Model = model
-		options.ChatTiming = chat.Timing{HeartbeatInterval: 50 * time.Millisecond, RecoveryInterval: time.Hour}
+		options.ChatTiming = chat.Timing{
+			HeartbeatInterval: 50 * time.Millisecond,
+			// These must not elapse on a slow machine.
+			RecoveryInterval:        time.Hour,
+			StopTimeout:             apitest.WaitTimeout,
+			StreamHeartbeatInterval: apitest.WaitTimeout,
+			EventRetention:          apitest.WaitTimeout,
+		}
 	}
 	client := apitest.NewServer(t, slices.Insert(overrides, 0, applyDefaults)...).CreateResearcher(t)
 	return fixture{Client: client, model: model, conversationID: client.CreateConversation(t)}
@@ -125,9 +132,13 @@ func (m *scriptedModel) StreamCompletion(ctx context.Context, request llm.Reques
 }
 
 func (m *scriptedModel) addReply(content string, toolCalls ...llm.ToolCall) {
+	m.addMessage(llm.Message{Role: llm.RoleAssistant, Content: content, ToolCalls: toolCalls})
+}
+
+func (m *scriptedModel) addMessage(reply llm.Message) {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	m.replies = append(m.replies, llm.Message{Role: llm.RoleAssistant, Content: content, ToolCalls: toolCalls})
+	m.replies = append(m.replies, reply)
 }
 
 func (m *scriptedModel) getLastRequest() llm.Request {

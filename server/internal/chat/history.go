@@ -11,7 +11,6 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/llm"
 	"foldwell/server/internal/prompt"
-	"foldwell/server/internal/tools"
 )
 
 const (
@@ -23,44 +22,6 @@ const (
 // selectEarlierTurns selects the done turns of the conversation. Turns run in order, so all are earlier.
 func (r *turnRunner) selectEarlierTurns(ctx context.Context) *gorm.DB {
 	return r.service.DB.WithContext(ctx).Where("conversation_id = ? AND status = ?", r.turn.ConversationID, api.MessageStatusDone)
-}
-
-// labelSequences restores the sequences of all earlier turns, labels those of the question and
-// returns the ones that are new to the conversation.
-func (r *turnRunner) labelSequences(ctx context.Context) ([]tools.Sequence, error) {
-	var turns []turnRow
-	err := r.selectEarlierTurns(ctx).Select("labeled_sequences").Where("labeled_sequences IS NOT NULL").Order("ordinal").Find(&turns).Error
-	if err != nil {
-		return nil, fmt.Errorf("list the sequences of conversation %s: %w", r.turn.ConversationID, err)
-	}
-	for _, turn := range turns {
-		r.workspace.RestoreSequences(turn.Output.LabeledSequences)
-	}
-	sequences, notices, err := r.readQuestionSequences(ctx, r.turn)
-	if err != nil {
-		return nil, err
-	}
-	for _, notice := range notices {
-		r.writer.addNotice(notice)
-	}
-	if len(sequences) == 0 {
-		return nil, r.labelSequencesOfFailedTurn(ctx)
-	}
-	return r.workspace.LabelUserSequences(sequences), nil
-}
-
-// labelSequencesOfFailedTurn makes a follow-up to a failed question refer to that question's protein
-// and not to an older one.
-func (r *turnRunner) labelSequencesOfFailedTurn(ctx context.Context) error {
-	var previous turnRow
-	err := r.service.DB.WithContext(ctx).Select("status", "question", "attachment_file_ids").
-		Where("conversation_id = ? AND status IN ('done', 'failed')", r.turn.ConversationID).Order("ordinal DESC").Limit(1).Find(&previous).Error
-	if err != nil || previous.Status != api.MessageStatusFailed {
-		return err
-	}
-	sequences, _, err := r.readQuestionSequences(ctx, previous)
-	r.workspace.LabelUserSequences(sequences)
-	return err
 }
 
 // buildMessages returns the system prompt, the history and the question. It works from the question

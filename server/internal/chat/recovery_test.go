@@ -35,7 +35,7 @@ func (f fixture) insertOrphanedTurn(t *testing.T, status api.MessageStatus, hear
 func (f fixture) startSecondServer(t *testing.T) fixture {
 	t.Helper()
 	client := *f.Client
-	client.Server = apitest.NewServer(t, func(options *wiring.Options) { *options = f.Server.App.Options })
+	client.Server = f.Server.StartReplica(t)
 	f.Client = &client
 	return f
 }
@@ -101,12 +101,12 @@ func TestStopRefundsATurnWithoutAWorker(t *testing.T) {
 func TestRestartRefundsTheRunningTurnAndResumesTheQueue(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	runningStream := f.OpenStream(t, f.startHeldTurn(t, lysozyme))
+	runningID := f.startHeldTurn(t, lysozyme)
 	queuedID := f.sendQuestion(t, "Second")
 
 	f.Server.Restart(t)
 
-	assert.Equal(t, new(api.FailureCodeInterrupted), runningStream.ReadResult(t).Message.FailureCode)
+	assert.Equal(t, new(api.FailureCodeInterrupted), f.WaitForAnswer(t, runningID).FailureCode)
 	assert.Equal(t, api.MessageStatusDone, f.WaitForAnswer(t, queuedID).Status)
 	f.assertSettled(t, initialBalance-1)
 }
@@ -124,7 +124,7 @@ func TestRecoveryRepeatsALostTrigger(t *testing.T) {
 
 func TestEmptiedRedisLosesNoEventAndRepeatsNone(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, func(options *wiring.Options) { options.ChatTiming.StreamHeartbeatInterval = apitest.WaitTimeout })
+	f := newFixture(t)
 	runningID := f.startHeldTurn(t, lysozyme)
 	queuedID := f.sendQuestion(t, "Second")
 	earlyStream := f.OpenStream(t, runningID)

@@ -24,7 +24,7 @@ func (s *Service) SaveMessage(ctx context.Context, ownerID, messageID uuid.UUID)
 		return api.FilePage{}, err
 	}
 	if len(turn.Output.Answer.Blocks) == 0 {
-		return api.FilePage{}, ErrMessageNotFinished
+		return api.FilePage{}, errMessageNotFinished
 	}
 	messages, err := describeTurn(db, turn)
 	if err != nil {

@@ -23,7 +23,7 @@ const maxQueuedTurnCount = 5
 func (s *Service) SendMessage(ctx context.Context, ownerID, conversationID uuid.UUID, fallbackLanguage api.Language, input api.NewMessage) (api.Turn, error) {
 	question := strings.TrimSpace(input.Text)
 	if question == "" && len(input.AttachmentFileIDs) == 0 {
-		return api.Turn{}, ErrMessageBlank
+		return api.Turn{}, errMessageBlank
 	}
 	_, prose := paste.ExtractSequences(question)
 	turn := turnRow{
@@ -51,7 +51,7 @@ func (s *Service) RetryMessage(ctx context.Context, ownerID, messageID uuid.UUID
 		return api.Turn{}, err
 	}
 	if failed.Status != api.MessageStatusFailed {
-		return api.Turn{}, ErrMessageNotFailed
+		return api.Turn{}, errMessageNotFailed
 	}
 	turn := turnRow{
 		ConversationID:    failed.ConversationID,
@@ -85,7 +85,7 @@ func (s *Service) queueTurn(ctx context.Context, turn turnRow, beforeInsert func
 		case balance < points.TurnCost:
 			return points.ErrInsufficientPoints
 		case conversation.UnfinishedCount > maxQueuedTurnCount:
-			return ErrQueueFull
+			return errQueueFull
 		}
 		if err := beforeInsert(tx); err != nil {
 			return err
@@ -96,7 +96,7 @@ func (s *Service) queueTurn(ctx context.Context, turn turnRow, beforeInsert func
 	if err != nil {
 		return api.Turn{}, fmt.Errorf("queue a turn in conversation %s: %w", turn.ConversationID, err)
 	}
-	s.triggerNextTurn(ctx, turn.ConversationID)
+	s.triggerNextTurn(ctx, turn.getQueueKey())
 	return messages, nil
 }
 

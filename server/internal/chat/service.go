@@ -20,14 +20,13 @@ import (
 	"foldwell/server/internal/tools"
 )
 
-// The refusals of this package.
 var (
-	ErrQueueFull          = apperror.New(apperror.KindConflict, "queue_full")
-	ErrMessageBlank       = apperror.New(apperror.KindInvalid, "message_blank")
-	ErrMessageNotQueued   = apperror.New(apperror.KindConflict, "message_not_queued")
-	ErrMessageNotRunning  = apperror.New(apperror.KindConflict, "message_not_running")
-	ErrMessageNotFailed   = apperror.New(apperror.KindConflict, "message_not_failed")
-	ErrMessageNotFinished = apperror.New(apperror.KindConflict, "message_not_finished")
+	errQueueFull          = apperror.New(apperror.KindConflict, "queue_full")
+	errMessageBlank       = apperror.New(apperror.KindInvalid, "message_blank")
+	errMessageNotQueued   = apperror.New(apperror.KindConflict, "message_not_queued")
+	errMessageNotRunning  = apperror.New(apperror.KindConflict, "message_not_running")
+	errMessageNotFailed   = apperror.New(apperror.KindConflict, "message_not_failed")
+	errMessageNotFinished = apperror.New(apperror.KindConflict, "message_not_finished")
 )
 
 // Timing holds the timeouts and intervals of a turn. A zero field takes its default.
@@ -42,6 +41,9 @@ type Timing struct {
 	StopTimeout             time.Duration
 	RecoveryInterval        time.Duration
 	StreamHeartbeatInterval time.Duration
+	// EventRetention is how long Redis keeps the events of a finished or deleted turn. Only streams
+	// that are already open read them.
+	EventRetention time.Duration
 }
 
 // Dependencies are the collaborators and settings of a Service.
@@ -82,6 +84,7 @@ func NewService(dependencies Dependencies) *Service {
 		StopTimeout:             cmp.Or(timing.StopTimeout, 5*time.Second),
 		RecoveryInterval:        cmp.Or(timing.RecoveryInterval, 10*time.Second),
 		StreamHeartbeatInterval: cmp.Or(timing.StreamHeartbeatInterval, 5*time.Second),
+		EventRetention:          cmp.Or(timing.EventRetention, 5*time.Second),
 	}
 	service := &Service{
 		Dependencies: dependencies,

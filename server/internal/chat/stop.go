@@ -21,7 +21,7 @@ func (s *Service) CancelMessage(ctx context.Context, ownerID, messageID uuid.UUI
 			return err
 		}
 		if turn.Status != api.MessageStatusQueued && turn.Status != api.MessageStatusCancelled {
-			return ErrMessageNotQueued
+			return errMessageNotQueued
 		}
 		return updateTurn(tx, messageID, turnRow{Status: api.MessageStatusCancelled})
 	})
@@ -41,7 +41,7 @@ func (s *Service) StopMessage(ctx context.Context, ownerID, messageID uuid.UUID)
 			return err
 		}
 		if turn.Status == api.MessageStatusQueued {
-			return ErrMessageNotRunning
+			return errMessageNotRunning
 		}
 		return updateTurn(tx, messageID, turnRow{IsStopped: true})
 	})

@@ -10,6 +10,7 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/apperror"
 )
 
 // Stream is one client's authorized view of the events of a turn.
@@ -46,7 +47,7 @@ func (s *Stream) SendEvents(ctx context.Context, send func(Event) error) error {
 		switch turn, err := getTurn(db, s.turn.OwnerID, s.turn.ID); {
 		case err == nil:
 			s.turn = turn
-		case ignoreNotFound(err) == nil || ctx.Err() != nil:
+		case errors.Is(err, apperror.ErrNotFound) || ctx.Err() != nil:
 			return err
 		default:
 			slog.WarnContext(ctx, "checking a streamed turn failed", "messageId", s.turn.ID, "error", err)

@@ -51,7 +51,8 @@ func summarizeAnswer(answerBlocks []api.Block) string {
 	if len(paragraphs) == 0 {
 		return ""
 	}
-	return abbreviateText(blocks.CollapseWhitespace(blocks.JoinSpans(paragraphs[0].Content)), maxExcerptLength)
+	text := database.SanitizeText(blocks.JoinSpans(paragraphs[0].Content))
+	return abbreviateText(blocks.CollapseWhitespace(text), maxExcerptLength)
 }
 
 // abbreviateText shortens text to maxLength code points, at a word boundary where one is near.

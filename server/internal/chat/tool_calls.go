@@ -50,9 +50,9 @@ func (r *turnRunner) answerToolCalls(ctx context.Context, reply llm.Message, add
 
 // answerToolCall charges for request only if it runs. The model is told why a call did not.
 func (r *turnRunner) answerToolCall(ctx context.Context, request llm.ToolCall, addResult func(tools.Result)) (prompt.ToolResult, error) {
-	call, refusal := r.service.Tools.PrepareCall(r.workspace, request)
-	if call == nil {
-		return prompt.ToolResult{Tool: request.Name, Error: refusal.Error()}, nil
+	call, err := r.service.Tools.PrepareCall(r.workspace, request)
+	if err != nil {
+		return prompt.ToolResult{Tool: request.Name, Error: err.Error()}, nil
 	}
 	for _, earlier := range r.toolResults {
 		if call.IsRepeatOf(earlier.Tool, earlier.Arguments) {
@@ -63,7 +63,7 @@ func (r *turnRunner) answerToolCall(ctx context.Context, request llm.ToolCall, a
 		return r.withdrawTools(request, "chat.notices.tool_limit", maxToolCallCount), nil
 	}
 	// A stop during the commit could otherwise leave a reservation for a call that has no card.
-	err := r.service.reserveToolPoints(context.WithoutCancel(ctx), r.turn)
+	err = r.service.reserveToolPoints(context.WithoutCancel(ctx), r.turn)
 	if errors.Is(err, points.ErrInsufficientPoints) {
 		return r.withdrawTools(request, "chat.notices.tool_points_spent", points.ToolCost), nil
 	}
@@ -90,8 +90,14 @@ func (r *turnRunner) runToolCall(ctx context.Context, call *tools.Call, addResul
 		card.MessageID = r.turn.ID
 		r.writer.setToolCall(card)
 	})
-	if err == nil {
+	switch {
+	case err == nil:
 		addResult(result)
+	case errors.Is(err, tools.ErrServerBusy):
+		if err := r.service.releaseToolPoints(context.WithoutCancel(ctx), r.turn); err != nil {
+			return prompt.ToolResult{}, fmt.Errorf("release points of tool %s: %w", card.Tool, err)
+		}
+		r.addNotice("chat.notices.tool_not_started", nil)
 	}
 	toolResult, err := prompt.NewToolResult(card, result.Data)
 	if err != nil {

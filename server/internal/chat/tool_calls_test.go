@@ -26,6 +26,8 @@ func runFakeTool(ctx context.Context, _ *tools.Call, input fakeToolInput) (tools
 	case "block":
 		<-ctx.Done()
 		return tools.Result{}, ctx.Err()
+	case "busy":
+		return tools.Result{}, tools.ErrServerBusy
 	case "refuse":
 		return tools.Result{}, tools.ErrUnknownFile
 	default:
@@ -58,6 +60,18 @@ func TestCallsThatNeverRanAreAnsweredAndCostNothing(t *testing.T) {
 	assert.Empty(t, answer.ToolCalls)
 	assert.Len(t, f.model.listContents(llm.RoleTool), 3)
 	f.assertSettled(t, initialBalance-1)
+}
+
+func TestCallThatFindsNoJobSlotCostsNothing(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, useFakeTools)
+	f.model.addReply("", newFakeToolCall("run"), newFakeToolCall("busy"))
+	f.model.addReply("Sorry.")
+
+	answer := f.getAnswer(t, "Hello")
+
+	assert.Equal(t, []string{"A calculation could not start, so it was not charged."}, answer.Notices)
+	f.assertSettled(t, initialBalance-3)
 }
 
 func TestUnavailableToolIsWithheldWithItsReason(t *testing.T) {

@@ -5,11 +5,11 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
+	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/points"
 )
 
@@ -23,16 +23,11 @@ type claimedTurn struct {
 }
 
 // claimNextTurn starts the oldest queued turn. Its ID is uuid.Nil if one is running or none is queued.
-func (s *Service) claimNextTurn(ctx context.Context, conversationID uuid.UUID) (claimedTurn, error) {
-	var ownerIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&conversationRow{}).Where("id = ?", conversationID).Pluck("owner_id", &ownerIDs).Error
-	if err != nil || len(ownerIDs) == 0 {
-		return claimedTurn{}, err
-	}
+func (s *Service) claimNextTurn(ctx context.Context, queue queueKey) (claimedTurn, error) {
 	var claimed claimedTurn
-	err = s.runOwnerTransaction(ctx, ownerIDs[0], func(tx *gorm.DB, balance int) error {
+	err := s.runOwnerTransaction(ctx, queue.OwnerID, func(tx *gorm.DB, balance int) error {
 		var oldest turnRow
-		err := selectTurns(tx).Where("conversation_id = ?", conversationID).Where(unfinishedCondition).Order("ordinal").Limit(1).Find(&oldest).Error
+		err := selectTurns(tx).Where("conversation_id = ?", queue.ConversationID).Where(unfinishedCondition).Order("ordinal").Limit(1).Find(&oldest).Error
 		if err != nil || oldest.Status != api.MessageStatusQueued {
 			return err
 		}
@@ -48,7 +43,7 @@ func (s *Service) claimNextTurn(ctx context.Context, conversationID uuid.UUID) (
 		return updateTurn(tx, oldest.ID, map[string]any{"status": claimed.Status, "heartbeat_at": gorm.Expr("now()")})
 	})
 	if err != nil {
-		return claimedTurn{}, ignoreNotFound(fmt.Errorf("claim a turn of conversation %s: %w", conversationID, err))
+		return claimedTurn{}, ignoreNotFound(fmt.Errorf("claim a turn of conversation %s: %w", queue.ConversationID, err))
 	}
 	return claimed, nil
 }
@@ -67,13 +62,25 @@ func (s *Service) reserveToolPoints(ctx context.Context, turn turnRow) error {
 	})
 }
 
+// releaseToolPoints returns the cost of a tool call that was reserved and never ran.
+func (s *Service) releaseToolPoints(ctx context.Context, turn turnRow) error {
+	return s.runOwnerTransaction(ctx, turn.OwnerID, func(tx *gorm.DB, _ int) error {
+		return points.ReleasePoints(tx, turn.OwnerID, turn.ID, points.ToolCost)
+	})
+}
+
 // finishTurn ends a turn that is still running, and triggers the next one. It stores output and
 // settles if failureCode is empty or the user stopped the turn. Otherwise, and always when output is
 // nil, it refunds.
 func (s *Service) finishTurn(ctx context.Context, turn turnRow, output *turnOutput, failureCode api.FailureCode) error {
+	var queuedCount int64
 	err := s.runOwnerTransaction(ctx, turn.OwnerID, func(tx *gorm.DB, _ int) error {
 		current, err := getTurn(tx, turn.OwnerID, turn.ID)
 		if err != nil || current.Status != api.MessageStatusRunning {
+			return err
+		}
+		err = tx.Model(&turnRow{}).Where("conversation_id = ?", turn.ConversationID).Where(queuedCondition).Count(&queuedCount).Error
+		if err != nil {
 			return err
 		}
 		if output != nil && (failureCode == "" || current.IsStopped) {
@@ -85,7 +92,9 @@ func (s *Service) finishTurn(ctx context.Context, turn turnRow, output *turnOutp
 		return fmt.Errorf("finish turn %s: %w", turn.ID, err)
 	}
 	s.publishTurnEnd(ctx, turn.ID)
-	s.triggerNextTurn(ctx, turn.ConversationID)
+	if queuedCount > 0 {
+		s.triggerNextTurn(ctx, turn.getQueueKey())
+	}
 	return nil
 }
 
@@ -97,6 +106,9 @@ func completeTurn(tx *gorm.DB, turn turnRow, output turnOutput) error {
 	if err := updateTurn(tx, turn.ID, turnRow{Status: api.MessageStatusDone, PointsCharged: chargedPoints, Output: output}); err != nil {
 		return err
 	}
+	if err := insertSearchEntry(tx, turn, blocks.FormatMarkdown(output.Answer.Blocks)); err != nil {
+		return err
+	}
 	// Updates skips an empty LastMessage, which keeps the question as the excerpt.
 	excerpt := conversationRow{LastMessage: summarizeAnswer(output.Answer.Blocks), LastMessageAt: tx.NowFunc()}
 	return tx.Model(&conversationRow{ID: turn.ConversationID}).Updates(excerpt).Error
@@ -104,6 +116,9 @@ func completeTurn(tx *gorm.DB, turn turnRow, output turnOutput) error {
 
 func failTurn(tx *gorm.DB, turn turnRow, failureCode api.FailureCode) error {
 	if err := points.RefundPoints(tx, turn.OwnerID, turn.ID); err != nil {
+		return err
+	}
+	if err := insertSearchEntry(tx, turn, ""); err != nil {
 		return err
 	}
 	return updateTurn(tx, turn.ID, turnRow{Status: api.MessageStatusFailed, FailureCode: &failureCode})

@@ -60,6 +60,10 @@ type answer struct {
 	Notices   []string       `json:"notices,omitempty"`
 }
 
+func (t turnRow) getQueueKey() queueKey {
+	return queueKey{OwnerID: t.OwnerID, ConversationID: t.ConversationID}
+}
+
 func (t turnRow) isFinished() bool {
 	return t.Status != api.MessageStatusQueued && t.Status != api.MessageStatusRunning
 }

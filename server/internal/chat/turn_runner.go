@@ -60,10 +60,7 @@ func (r *turnRunner) generateAnswer(ctx context.Context) error {
 			return err
 		}
 		if len(reply.ToolCalls) == 0 {
-			if r.writer.endProse(); r.writer.isEmpty() {
-				return fmt.Errorf("%w: the answer is empty", errModelFailed)
-			}
-			return nil
+			return r.endAnswer(reply)
 		}
 		r.writer.endPreamble()
 		if err := r.answerToolCalls(ctx, reply, r.writer.addToolResult); err != nil {
@@ -71,6 +68,17 @@ func (r *turnRunner) generateAnswer(ctx context.Context) error {
 		}
 	}
 	return fmt.Errorf("%w: no answer after %d completions", errModelFailed, maxCompletionCount)
+}
+
+func (r *turnRunner) endAnswer(lastReply llm.Message) error {
+	r.writer.endProse()
+	if r.writer.isEmpty() {
+		return fmt.Errorf("%w: the answer is empty", errModelFailed)
+	}
+	if lastReply.IsTruncated {
+		r.addNotice("chat.notices.answer_truncated", nil)
+	}
+	return nil
 }
 
 // requestCompletion streams one reply into the answer. Any output restarts ModelTimeout.

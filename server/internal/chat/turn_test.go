@@ -13,6 +13,7 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
 	"foldwell/server/internal/chat"
+	"foldwell/server/internal/llm"
 	"foldwell/server/internal/wiring"
 )
 
@@ -130,6 +131,28 @@ func TestNULAndInvalidUTF8FromTheModelAreNotStored(t *testing.T) {
 
 	assert.Equal(t, api.MessageStatusDone, answer.Status)
 	assert.Contains(t, answer.Text, "ab ")
+}
+
+func TestNULInAnAttachmentDoesNotFailTheTurn(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for _, text := range []string{">lyz\x00\n" + lysozyme, ">ubq\n" + ubiquitin + "\x00"} {
+		answer := f.getAnswer(t, "Analyse this", f.uploadText(t, "padded.fasta", text))
+
+		assert.Equal(t, api.MessageStatusDone, answer.Status)
+	}
+}
+
+func TestAnswerCutAtTheTokenLimitSaysSo(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.model.addMessage(llm.Message{Content: "Add 5 m", IsTruncated: true})
+
+	notices := f.getAnswer(t, "Hello").Notices
+
+	require.Len(t, notices, 1)
+	assert.Contains(t, notices[0], "ends early")
 }
 
 func TestRetryQueuesTheSameInputOnce(t *testing.T) {

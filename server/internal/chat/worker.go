@@ -3,17 +3,23 @@ package chat
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 
 	"github.com/google/uuid"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/apperror"
 	"foldwell/server/internal/jobs"
 )
 
-// runNextTurnTask carries a conversation ID. Running it more often than needed has no effect.
-var runNextTurnTask = jobs.Task[uuid.UUID]{Name: "run_next_turn", Queue: jobs.QueueTurns}
+// queueKey identifies the queue of one conversation.
+type queueKey struct {
+	OwnerID        uuid.UUID
+	ConversationID uuid.UUID
+}
+
+// runNextTurnTask has no effect when it runs more often than needed.
+var runNextTurnTask = jobs.Task[queueKey]{Name: "run_next_turn", Queue: jobs.QueueTurns}
 
 var (
 	errTimeout     = errors.New("model or turn timeout exceeded")
@@ -21,20 +27,20 @@ var (
 )
 
 // triggerNextTurn only logs a failure, because recoverTurns repeats a lost trigger.
-func (s *Service) triggerNextTurn(ctx context.Context, conversationID uuid.UUID) {
-	if err := runNextTurnTask.Enqueue(ctx, s.Jobs, conversationID); err != nil {
-		slog.WarnContext(ctx, "turn trigger failed", "conversationId", conversationID, "error", err)
+func (s *Service) triggerNextTurn(ctx context.Context, queue queueKey) {
+	if err := runNextTurnTask.Enqueue(ctx, s.Jobs, queue); err != nil {
+		slog.WarnContext(ctx, "turn trigger failed", "conversationId", queue.ConversationID, "error", err)
 	}
 }
 
-func (s *Service) runNextTurn(ctx context.Context, conversationID uuid.UUID) error {
-	turn, err := s.claimNextTurn(ctx, conversationID)
+func (s *Service) runNextTurn(ctx context.Context, queue queueKey) error {
+	turn, err := s.claimNextTurn(ctx, queue)
 	if err != nil || turn.ID == uuid.Nil {
 		return err
 	}
 	if turn.isFinished() {
 		s.publishTurnEnd(ctx, turn.ID)
-		s.triggerNextTurn(ctx, conversationID)
+		s.triggerNextTurn(ctx, queue)
 		return nil
 	}
 	output, failureCode := s.runTurn(ctx, turn)
@@ -67,7 +73,7 @@ func (s *Service) runTurn(ctx context.Context, turn claimedTurn) (turnOutput, ap
 	case errors.Is(err, errTimeout) || errors.Is(context.Cause(ctx), errTimeout):
 		slog.WarnContext(ctx, "turn timed out", "messageId", turn.ID)
 		return output, api.FailureCodeTimeout
-	case ctx.Err() != nil || errors.Is(err, errTurnNotRunning) || ignoreNotFound(err) == nil:
+	case ctx.Err() != nil || errors.Is(err, errTurnNotRunning) || errors.Is(err, apperror.ErrNotFound):
 		return output, api.FailureCodeInterrupted
 	}
 	slog.ErrorContext(ctx, "turn failed", "messageId", turn.ID, "error", err)
@@ -75,32 +81,4 @@ func (s *Service) runTurn(ctx context.Context, turn claimedTurn) (turnOutput, ap
 		return output, api.FailureCodeModelError
 	}
 	return output, api.FailureCodeInterrupted
-}
-
-// recoverTurns refunds the turns of dead workers and triggers the queues that have no running turn.
-// Heartbeats use the database's clock, so the clocks of several servers need not agree.
-func (s *Service) recoverTurns(ctx context.Context) error {
-	db := s.DB.WithContext(ctx)
-	var staleTurns []turnRow
-	err := selectTurns(db).Where(runningCondition).
-		Find(&staleTurns, "heartbeat_at < now() - make_interval(secs => ?)", s.Timing.HeartbeatTimeout.Seconds()).Error
-	if err != nil {
-		return fmt.Errorf("list turns with a stale heartbeat: %w", err)
-	}
-	var failures []error
-	for _, turn := range staleTurns {
-		slog.WarnContext(ctx, "refunding turn with a stale heartbeat", "messageId", turn.ID)
-		failures = append(failures, s.finishTurn(ctx, turn, nil, api.FailureCodeInterrupted))
-	}
-
-	var stalledIDs []uuid.UUID
-	err = db.Model(&turnRow{}).Where(unfinishedCondition).Group("conversation_id").Having("bool_and("+queuedCondition+")").
-		Pluck("conversation_id", &stalledIDs).Error
-	if err != nil {
-		failures = append(failures, fmt.Errorf("list stalled conversations: %w", err))
-	}
-	for _, conversationID := range stalledIDs {
-		s.triggerNextTurn(ctx, conversationID)
-	}
-	return errors.Join(failures...)
 }

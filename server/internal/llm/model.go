@@ -40,6 +40,8 @@ type Message struct {
 	ToolCalls []ToolCall
 	// ToolCallID is the ID of the call that a RoleTool message answers.
 	ToolCallID string
+	// IsTruncated reports a reply that ended at the model's token limit.
+	IsTruncated bool
 }
 
 // ToolCall is the model's request to run a tool. Arguments is unvalidated JSON text.

@@ -10,7 +10,14 @@ import (
 	"strings"
 )
 
-const maxLineBytes = 16 << 20
+const (
+	maxLineBytes = 16 << 20
+	// maxOutputBytes ends a model that repeats itself. It exceeds the token limit of common models.
+	maxOutputBytes = 1 << 20
+)
+
+// ErrOutputTooLong reports a reply whose text, reasoning and tool calls exceed maxOutputBytes.
+var ErrOutputTooLong = fmt.Errorf("completion output exceeds %d bytes", maxOutputBytes)
 
 // ErrIncompleteStream reports a stream that ended with neither a finish reason nor [DONE].
 var ErrIncompleteStream = errors.New("completion stream ended without finish_reason or [DONE]")
@@ -39,14 +46,23 @@ type streamDelta struct {
 	ToolCalls        []toolCallDelta `json:"tool_calls"`
 }
 
+func (d streamDelta) countBytes() int {
+	byteCount := len(d.Content) + len(cmp.Or(d.ReasoningContent, d.Reasoning))
+	for _, toolCall := range d.ToolCalls {
+		byteCount += len(toolCall.ID) + len(toolCall.Function.Name) + len(toolCall.Function.Arguments)
+	}
+	return byteCount
+}
+
 // messageBuilder accumulates the deltas of one completion.
 type messageBuilder struct {
-	content     strings.Builder
-	reasoning   strings.Builder
-	thinkFilter thinkFilter
-	toolCalls   toolCallAccumulator
-	isFinished  bool
-	onOutput    func(text string)
+	content      strings.Builder
+	reasoning    strings.Builder
+	thinkFilter  thinkFilter
+	toolCalls    toolCallAccumulator
+	finishReason string
+	outputBytes  int
+	onOutput     func(text string)
 }
 
 func readStream(body io.Reader, onOutput func(text string)) (Message, error) {
@@ -66,7 +82,7 @@ func readStream(body io.Reader, onOutput func(text string)) (Message, error) {
 			return Message{}, err
 		}
 	}
-	if !builder.isFinished {
+	if builder.finishReason == "" {
 		return Message{}, errors.Join(ErrIncompleteStream, scanner.Err())
 	}
 	return builder.buildMessage(), nil
@@ -81,8 +97,11 @@ func (b *messageBuilder) addChunk(data string) error {
 		return fmt.Errorf("completion stream returned an error: %s", chunk.describeError())
 	}
 	for _, choice := range chunk.Choices {
+		if b.outputBytes += choice.Delta.countBytes(); b.outputBytes > maxOutputBytes {
+			return ErrOutputTooLong
+		}
 		b.addDelta(choice.Delta)
-		b.isFinished = b.isFinished || choice.FinishReason != ""
+		b.finishReason = cmp.Or(b.finishReason, choice.FinishReason)
 	}
 	return nil
 }
@@ -109,9 +128,10 @@ func (b *messageBuilder) buildMessage() Message {
 		b.emitText(text)
 	}
 	return Message{
-		Role:      RoleAssistant,
-		Content:   b.content.String(),
-		Reasoning: b.reasoning.String(),
-		ToolCalls: b.toolCalls.buildCalls(),
+		Role:        RoleAssistant,
+		Content:     b.content.String(),
+		Reasoning:   b.reasoning.String(),
+		ToolCalls:   b.toolCalls.buildCalls(),
+		IsTruncated: b.finishReason == "length",
 	}
 }

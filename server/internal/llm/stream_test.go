@@ -141,3 +141,16 @@ func TestFailingStreams(t *testing.T) {
 		})
 	}
 }
+
+func TestFinishReasonLengthMarksTheReplyAsTruncated(t *testing.T) {
+	reply, _, err := readResponse(t, formatContent("Add 5 m")+strings.Replace(finishLine, "stop", "length", 1)+doneLine)
+
+	require.NoError(t, err)
+	assert.True(t, reply.IsTruncated)
+}
+
+func TestOutputAboveTheLimitIsAnError(t *testing.T) {
+	_, _, err := readResponse(t, strings.Repeat(formatContent(strings.Repeat("A", 100_000)), 11)+doneLine)
+
+	assert.ErrorIs(t, err, llm.ErrOutputTooLong)
+}

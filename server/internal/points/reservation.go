@@ -25,6 +25,22 @@ func ReservePoints(tx *gorm.DB, userID, messageID uuid.UUID, amount int) error {
 	return nil
 }
 
+// ReleasePoints moves amount, a part of the reservation of messageID, back to the balance.
+// Without a reservation it does nothing.
+func ReleasePoints(tx *gorm.DB, userID, messageID uuid.UUID, amount int) error {
+	if _, err := LockBalance(tx, userID); err != nil {
+		return err
+	}
+	result := tx.Exec("UPDATE points_reservations SET amount = amount - ? WHERE message_id = ? AND user_id = ?", amount, messageID, userID)
+	if result.Error != nil {
+		return fmt.Errorf("release %d points of message %s: %w", amount, messageID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil
+	}
+	return changeBalance(tx, userID, amount)
+}
+
 // SettlePoints turns the reservation of messageID into one ledger entry and returns its amount.
 // Without a reservation it does nothing and returns 0.
 func SettlePoints(tx *gorm.DB, userID, messageID, conversationID uuid.UUID) (int, error) {

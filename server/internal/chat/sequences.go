@@ -1,0 +1,69 @@
+package chat
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"foldwell/server/internal/api"
+	"foldwell/server/internal/tools"
+)
+
+// labelSequences restores the sequences of all earlier turns, labels those of the question and
+// returns the ones that are new to the conversation.
+func (r *turnRunner) labelSequences(ctx context.Context) ([]tools.Sequence, error) {
+	var turns []turnRow
+	err := r.selectEarlierTurns(ctx).Select("labeled_sequences").Where("labeled_sequences IS NOT NULL").Order("ordinal").Find(&turns).Error
+	if err != nil {
+		return nil, fmt.Errorf("list the sequences of conversation %s: %w", r.turn.ConversationID, err)
+	}
+	for _, turn := range turns {
+		r.workspace.RestoreSequences(turn.Output.LabeledSequences)
+	}
+	sequences, notices, err := r.readQuestionSequences(ctx, r.turn)
+	if err != nil {
+		return nil, err
+	}
+	for _, notice := range notices {
+		r.writer.addNotice(notice)
+	}
+	if len(sequences) == 0 {
+		return nil, r.labelSequencesOfFailedTurn(ctx)
+	}
+	return r.workspace.LabelUserSequences(sequences), nil
+}
+
+// labelSequencesOfFailedTurn makes a follow-up to a failed question refer to that question's protein
+// and not to an older one.
+func (r *turnRunner) labelSequencesOfFailedTurn(ctx context.Context) error {
+	var previous turnRow
+	err := r.service.DB.WithContext(ctx).Select("status", "question", "attachment_file_ids").
+		Where("conversation_id = ? AND status IN ('done', 'failed')", r.turn.ConversationID).Order("ordinal DESC").Limit(1).Find(&previous).Error
+	if err != nil || previous.Status != api.MessageStatusFailed {
+		return err
+	}
+	sequences, _, err := r.readQuestionSequences(ctx, previous)
+	r.workspace.LabelUserSequences(sequences)
+	return err
+}
+
+// readQuestionSequences returns the pasted and attached sequences of turn, and a notice for each
+// malformed sequence or structure file.
+func (r *turnRunner) readQuestionSequences(ctx context.Context, turn turnRow) (sequences []tools.Sequence, notices []string, err error) {
+	sequences = tools.ExtractPastedSequences(turn.Question)
+	for _, fileID := range turn.AttachmentFileIDs {
+		content, err := r.workspace.OpenFile(ctx, fileID.String())
+		if errors.Is(err, tools.ErrUnknownFile) {
+			continue
+		}
+		if err != nil {
+			return nil, nil, fmt.Errorf("open attachment %s: %w", fileID, err)
+		}
+		fileSequences, err := tools.ReadAttachedSequences(content)
+		if err := errors.Join(err, content.Close()); err != nil {
+			notices = append(notices, r.workspace.NewUnreadableFileError(content, err).TranslateMessage(r.turn.Language))
+		}
+		sequences = append(sequences, fileSequences...)
+	}
+	return sequences, notices, nil
+}
