@@ -1,6 +1,7 @@
 export { Badge } from "./base/Badge"
 export { Icon, type IconComponent } from "./base/Icon"
 export { IconTile } from "./base/IconTile"
+export { LongPressArea } from "./base/LongPressArea"
 export { Spinner } from "./base/Spinner"
 export { Text, type TextProps } from "./base/Text"
 export type { TextColor } from "./base/textColor"
@@ -28,13 +29,7 @@ export { Skeleton, SkeletonList } from "./feedback/Skeleton"
 export { useToast } from "./feedback/Toast"
 export { useCopyText } from "./feedback/useCopyText"
 export { FieldError, FieldFrame } from "./form/FieldFrame"
-export {
-  FormSegmentedControl,
-  FormSelect,
-  FormSwitchRow,
-  FormTextField,
-  useBoundField,
-} from "./form/FormFields"
+export { FormSegmentedControl, FormSelect, FormTextField, useBoundField } from "./form/FormFields"
 export { PickerField } from "./form/PickerField"
 export { SearchField } from "./form/SearchField"
 export { Select } from "./form/Select"

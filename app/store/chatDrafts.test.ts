@@ -44,7 +44,7 @@ it("clears the idempotency key when the text changes", () => {
 it("moves text typed during the first send to the new conversation", () => {
   const drafts = reduceActions(
     draftTextChanged({ draftKey, text: "Why? And how" }),
-    draftSent({ draftKey, sentText: "Why?", conversationId: "id" }),
+    draftSent({ draftKey, sentDraft: { text: "Why?", attachments: [] }, conversationId: "id" }),
   )
 
   expect(drafts).toEqual({ id: { text: "And how", attachments: [] } })

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
+import { MAX_ATTACHMENT_COUNT } from "@/domain/attachments"
 import type { Attachment } from "@/services/api"
 
 export interface ChatDraft {
@@ -16,7 +17,6 @@ type ChatDrafts = Partial<Record<string, ChatDraft>>
 type DraftAction<Payload> = PayloadAction<{ draftKey: string } & Payload>
 
 export const NEW_CHAT_KEY = "new"
-export const MAX_ATTACHMENT_COUNT = 5
 
 const EMPTY_DRAFT: ChatDraft = { text: "", attachments: [] }
 const initialState: ChatDrafts = {}
@@ -55,14 +55,19 @@ const slice = createSlice({
     draftIdempotencyKeyChanged(drafts, { payload }: DraftAction<{ idempotencyKey?: string }>) {
       updateDraft(drafts, payload.draftKey, { idempotencyKey: payload.idempotencyKey })
     },
-    /** Clears the draft. Text typed during the request becomes the draft of `conversationId`. */
-    draftSent(drafts, { payload }: DraftAction<{ sentText: string; conversationId: string }>) {
-      const { text } = drafts[payload.draftKey] ?? EMPTY_DRAFT
-      const remainingText = text.startsWith(payload.sentText)
-        ? text.slice(payload.sentText.length)
-        : text
-      delete drafts[payload.draftKey]
-      updateDraft(drafts, payload.conversationId, { text: remainingText.trimStart() })
+    /** Clears the draft. Whatever was added during the request becomes the conversation's draft. */
+    draftSent(drafts, { payload }: DraftAction<{ sentDraft: ChatDraft; conversationId: string }>) {
+      const { draftKey, sentDraft, conversationId } = payload
+      const { text, attachments } = drafts[draftKey] ?? EMPTY_DRAFT
+      delete drafts[draftKey]
+      updateDraft(drafts, conversationId, {
+        text: text.startsWith(sentDraft.text)
+          ? text.slice(sentDraft.text.length).trimStart()
+          : text,
+        attachments: attachments.filter(
+          ({ id }) => !sentDraft.attachments.some((sent) => sent.id === id),
+        ),
+      })
     },
     draftDiscarded(drafts, { payload: draftKey }: PayloadAction<string>) {
       delete drafts[draftKey]

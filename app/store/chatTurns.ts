@@ -110,7 +110,7 @@ export function sendDraft(conversationId: string | undefined): AppThunk<Promise<
       }
       throw error
     }
-    dispatch(draftSent({ draftKey, sentText: text, conversationId: id }))
+    dispatch(draftSent({ draftKey, sentDraft: { text, attachments }, conversationId: id }))
     return id
   }
 }

@@ -8,6 +8,7 @@ import { createStyles } from "@/theme"
 import { CELL_PADDING, computeColumnLayouts, type TableColumn } from "./tableLayout"
 import { TableRow } from "./TableRow"
 import { Icon } from "../base/Icon"
+import { LongPressArea } from "../base/LongPressArea"
 import { MAX_FONT_SCALE, Text } from "../base/Text"
 import { LinkButton } from "../buttons/LinkButton"
 import { Card } from "../layout/Card"
@@ -58,7 +59,7 @@ export function DataTable({
         scrollEnabled={isScrollable}
         onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width || viewportWidth)}
       >
-        <View
+        <LongPressArea
           role="table"
           aria-label={title}
           style={{ width: Math.max(minTableWidth, viewportWidth) }}
@@ -72,7 +73,7 @@ export function DataTable({
               detailSeparator={detailSeparator}
             />
           ))}
-        </View>
+        </LongPressArea>
       </ScrollView>
       {isScrollable && (
         <Row aria-hidden gap="xs" justify="center" style={styles.footer}>

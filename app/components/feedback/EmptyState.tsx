@@ -65,7 +65,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
       tone="danger"
       title={title ?? t("components.errorTitle")}
       message={message}
-      action={{ label: t("components.retry"), icon: RotateCw, onPress: onRetry }}
+      action={{ label: t("common.retry"), icon: RotateCw, onPress: onRetry }}
     />
   )
 }

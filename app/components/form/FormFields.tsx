@@ -2,7 +2,6 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { useTranslation } from "react-i18next"
 
 import { Select, type SelectProps } from "./Select"
-import { SwitchRow, type SwitchRowProps } from "./SwitchRow"
 import { TextField, type TextFieldProps } from "./TextField"
 import { SegmentedControl, type SegmentedControlProps } from "../buttons/SegmentedControl"
 
@@ -58,16 +57,6 @@ export function FormSelect<Values extends FieldValues, Output, Value extends str
   const { value, onChange, error } = useBoundField({ control, name })
 
   return <Select value={value} onChange={onChange} {...props} error={props.error ?? error} />
-}
-
-export function FormSwitchRow<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Binding<Values, Output> & Unbound<SwitchRowProps>) {
-  const { value, onChange } = useBoundField({ control, name })
-
-  return <SwitchRow value={Boolean(value)} onChange={onChange} {...props} />
 }
 
 export function FormSegmentedControl<Values extends FieldValues, Output, Value>({

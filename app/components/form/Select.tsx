@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { Keyboard, useWindowDimensions, View } from "react-native"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown"
@@ -49,6 +49,7 @@ export function Select<Value extends string>({
   const selectedOption = options.find((option) => option.value === value)
 
   function openOptions() {
+    Keyboard.dismiss()
     setQuery("")
     dropdownRef.current?.open()
   }
@@ -104,6 +105,7 @@ export function Select<Value extends string>({
           )}
           flatListProps={{
             accessibilityLabel: t("components.options"),
+            keyboardDismissMode: "on-drag",
             ListEmptyComponent: (
               <Text color="muted" align="center" style={styles.search}>
                 {t("components.noMatches")}
@@ -115,6 +117,14 @@ export function Select<Value extends string>({
           role="combobox"
           aria-label={label}
           aria-valuetext={selectedOption?.label}
+          // VoiceOver treats Dropdown's modal as one element, so each option is also an action.
+          accessibilityActions={options.map((option, index) => ({
+            name: String(index),
+            label: option.label,
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onChange(options[Number(nativeEvent.actionName)].value)
+          }
           disabled={isDisabled}
           onPress={openOptions}
           style={[

@@ -11,6 +11,9 @@ import { createStyles, useTheme } from "@/theme"
 
 import { MAX_FONT_SCALE } from "../base/Text"
 
+/** Far above every field's limit, so a longer paste is still reported but cannot bloat a draft. */
+const MAX_INPUT_LENGTH = 250_000
+
 export type TextInputHandle = NativeTextInput
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -45,6 +48,7 @@ export function TextInput({ style, onFocus, onBlur, ...props }: TextInputProps) 
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? "dark" : "light"}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxLength={MAX_INPUT_LENGTH}
       placeholderTextColor={colors.textMuted}
       {...props}
       onFocus={handleFocus}

@@ -8,7 +8,6 @@ import { Touchable } from "../base/Touchable"
 interface CardProps {
   children: ReactNode
   onPress?: () => void
-  onLongPress?: () => void
   accessibilityLabel?: string
   isSelected?: boolean
   hasPadding?: boolean
@@ -18,7 +17,6 @@ interface CardProps {
 export function Card({
   children,
   onPress,
-  onLongPress,
   accessibilityLabel,
   isSelected,
   hasPadding = true,
@@ -27,7 +25,7 @@ export function Card({
   const styles = useStyles()
   const cardStyle = [styles.card, hasPadding && styles.padded, isSelected && styles.selected, style]
 
-  if (!onPress && !onLongPress) {
+  if (!onPress) {
     return (
       <View aria-label={accessibilityLabel} style={cardStyle}>
         {children}
@@ -39,7 +37,6 @@ export function Card({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      onLongPress={onLongPress}
       style={cardStyle}
     >
       {children}

@@ -22,7 +22,6 @@ interface ScreenProps {
   isScrollable?: boolean
   /** The tab bar covers the bottom safe area, so a tab screen omits that inset. */
   isTab?: boolean
-  hasMargins?: boolean
   isRefreshing?: boolean
   onRefresh?: () => void
   scrollRef?: Ref<ScrollView | null>
@@ -36,7 +35,6 @@ export function Screen({
   floatingAction,
   isScrollable = false,
   isTab = false,
-  hasMargins = true,
   isRefreshing = false,
   onRefresh,
   scrollRef,
@@ -50,7 +48,6 @@ export function Screen({
 
   const bottomInset = isTab ? 0 : insets.bottom
   const contentBottomInset = footer ? 0 : bottomInset
-  const contentStyle = [styles.content, hasMargins && styles.margins]
   const footerBar = footer ? (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -87,14 +84,14 @@ export function Screen({
                   onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
                 }
                 contentContainerStyle={[
-                  contentStyle,
+                  styles.content,
                   { paddingBottom: contentBottomInset + spacing.xl },
                 ]}
               >
                 {children}
               </KeyboardAwareScrollView>
             ) : (
-              <View style={[contentStyle, styles.fill, { paddingBottom: contentBottomInset }]}>
+              <View style={[styles.content, styles.fill, { paddingBottom: contentBottomInset }]}>
                 {children}
               </View>
             )}
@@ -118,8 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   body: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   viewport: { flex: 1, marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, gap: spacing.md },
-  margins: { paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.md,

@@ -29,9 +29,7 @@ interface InputBarProps {
   placeholder: string
   canSend: boolean
   onSend: PressHandler
-  isSending?: boolean
   onAttach?: () => void
-  isAttachDisabled?: boolean
   /** When set, the round button is Stop instead of Send. */
   onStop?: PressHandler
 }
@@ -42,9 +40,7 @@ export function InputBar({
   placeholder,
   canSend,
   onSend,
-  isSending,
   onAttach,
-  isAttachDisabled,
   onStop,
 }: InputBarProps) {
   const { t } = useTranslation()
@@ -56,7 +52,6 @@ export function InputBar({
     lastSendTimeRef.current = Date.now()
     return onSend()
   })
-  const isBusy = isPending || isSending
   const isActive = canSend || !!onStop
   const color = isActive ? "onAccent" : "muted"
   const glyph = onStop ? (
@@ -79,7 +74,6 @@ export function InputBar({
             iconSize={20}
             color="muted"
             label={t("components.attach")}
-            isDisabled={isAttachDisabled}
             onPress={onAttach}
             style={styles.attachButton}
           />
@@ -103,12 +97,12 @@ export function InputBar({
       </Row>
       <Touchable
         aria-label={t(onStop ? "components.stop" : "components.send")}
-        disabled={!isActive || isBusy}
+        disabled={!isActive || isPending}
         isFilled
         onPress={handlePress}
         style={[styles.button, isActive && styles.activeButton]}
       >
-        {isBusy ? <Spinner color={color} /> : glyph}
+        {isPending ? <Spinner color={color} /> : glyph}
       </Touchable>
     </Row>
   )

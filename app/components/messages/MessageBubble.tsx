@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
-import { Pressable } from "react-native"
 
 import { createStyles } from "@/theme"
+
+import { LongPressArea } from "../base/LongPressArea"
 
 interface MessageBubbleProps {
   side: "own" | "other"
@@ -13,14 +14,9 @@ export function MessageBubble({ side, children, onLongPress }: MessageBubbleProp
   const styles = useStyles()
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onLongPress={onLongPress}
-      style={[styles.bubble, styles[side]]}
-    >
+    <LongPressArea onLongPress={onLongPress} style={[styles.bubble, styles[side]]}>
       {children}
-    </Pressable>
+    </LongPressArea>
   )
 }
 

@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from "react"
-import { ScrollView, View } from "react-native"
+import { ScrollView } from "react-native"
+
+import { LongPressArea } from "../base/LongPressArea"
 
 export const VIEWPORT_LINE_COUNT = 14
 
@@ -48,9 +50,11 @@ export function LineViewport({
       // Half a line at the bottom edge shows that the content scrolls.
       style={{ maxHeight: (VIEWPORT_LINE_COUNT - 0.5) * lineHeight }}
     >
-      <View style={{ height: lineCount * lineHeight, paddingTop: firstLineIndex * lineHeight }}>
+      <LongPressArea
+        style={{ height: lineCount * lineHeight, paddingTop: firstLineIndex * lineHeight }}
+      >
         {renderLines(firstLineIndex, VIEWPORT_LINE_COUNT + 2 * OVERSCAN_LINE_COUNT)}
-      </View>
+      </LongPressArea>
     </ScrollView>
   )
 }

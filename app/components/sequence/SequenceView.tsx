@@ -54,7 +54,9 @@ export function SequenceView({
   )
 
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE)
-  const glyphWidth = typography.mono.fontSize * MONO_GLYPH_WIDTH_RATIO * fontScale
+  // Android rounds a font size up to whole pixels.
+  const fontSizePx = Math.ceil(typography.mono.fontSize * fontScale * dimensions.scale)
+  const glyphWidth = (fontSizePx / dimensions.scale) * MONO_GLYPH_WIDTH_RATIO
   const lineHeight = Math.ceil(typography.mono.lineHeight * fontScale)
   const numberWidth = Math.ceil(String(sequence.length).length * glyphWidth)
   const lineLength = fitLineLength(width - numberWidth - NUMBER_GAP, glyphWidth)

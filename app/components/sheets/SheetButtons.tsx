@@ -23,7 +23,7 @@ export function SheetButtons({
     <Row gap="md" align="stretch">
       <Button
         variant="secondary"
-        label={cancelLabel ?? t("components.cancel")}
+        label={cancelLabel ?? t("common.cancel")}
         onPress={onCancel}
         style={styles.button}
       />

@@ -13,7 +13,6 @@ export interface SheetContentProps {
   illustration?: ReactNode
   title?: string
   subtitle?: string
-  footer?: ReactNode
   /** Gives `children` a fixed, tall area to fill with a `BottomSheetFlatList`. */
   isFullHeight?: boolean
 }
@@ -23,7 +22,6 @@ export function SheetContent({
   illustration,
   title,
   subtitle,
-  footer,
   isFullHeight,
 }: SheetContentProps) {
   const insets = useSafeAreaInsets()
@@ -53,7 +51,6 @@ export function SheetContent({
         </Column>
       )}
       {children}
-      {footer}
     </Column>
   )
 

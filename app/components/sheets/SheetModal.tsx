@@ -12,6 +12,8 @@ import { createStyles, spacing } from "@/theme"
 import { useAndroidBackButton } from "@/utils/useAndroidBackButton"
 
 const FULL_HEIGHT_SNAP_POINTS = ["92%"]
+/** The sheet takes only vertical drags, so that rows inside it can scroll horizontally. */
+const PAN_THRESHOLDS: [number, number] = [-10, 10]
 
 interface SheetModalProps {
   children: ReactNode
@@ -53,6 +55,8 @@ export function SheetModal({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      activeOffsetY={PAN_THRESHOLDS}
+      failOffsetX={PAN_THRESHOLDS}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture

@@ -1,7 +1,6 @@
 export const components = {
   attach: "Attach from drive",
   back: "Back",
-  cancel: "Cancel",
   chartRange: "From {{min}} to {{max}}",
   choose: "Choose",
   clearSearch: "Clear search",
@@ -17,7 +16,6 @@ export const components = {
   options: "Options",
   pointsBalance: "Points balance: {{balance}}",
   remove: "Remove {{name}}",
-  retry: "Retry",
   scrollColumns: "Swipe to see all {{columnCount}} columns",
   search: "Search",
   send: "Send",

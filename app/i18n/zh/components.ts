@@ -3,7 +3,6 @@ import type { components as en } from "../en/components"
 export const components: typeof en = {
   attach: "从云盘添加",
   back: "返回",
-  cancel: "取消",
   chartRange: "范围 {{min}} 至 {{max}}",
   choose: "请选择",
   clearSearch: "清除搜索",
@@ -19,7 +18,6 @@ export const components: typeof en = {
   options: "选项",
   pointsBalance: "积分余额：{{balance}}",
   remove: "移除 {{name}}",
-  retry: "重试",
   scrollColumns: "左右滑动查看全部 {{columnCount}} 列",
   search: "搜索",
   send: "发送",

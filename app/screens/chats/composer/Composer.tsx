@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next"
 
 import { FieldError, InputBar, triggerHaptic } from "@/components"
 import { DriveFilePickerSheet } from "@/containers/DriveFilePickerSheet"
+import { MAX_ATTACHMENT_COUNT } from "@/domain/attachments"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { type Attachment, getErrorMessage, isApiError, type Message } from "@/services/api"
 import {
   draftAttachmentsChanged,
   draftTextChanged,
-  MAX_ATTACHMENT_COUNT,
   NEW_CHAT_KEY,
   selectChatDraft,
 } from "@/store/chatDrafts"

@@ -1,12 +1,11 @@
-import { useState } from "react"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
-import { ActionSheet, ConfirmationSheet, TextPromptSheet, useToast } from "@/components"
+import { ActionSheet, ConfirmationSheet, TextPromptSheet } from "@/components"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
 import {
   type Conversation,
-  getErrorMessage,
   useDeleteConversationMutation,
   useRenameConversationMutation,
 } from "@/services/api"
@@ -29,36 +28,28 @@ const MAX_TITLE_LENGTH = 120
 export function ConversationSheets({ openSheet, onChange }: ConversationSheetsProps) {
   const { t } = useTranslation()
   const dispatch = useAppDispatch()
-  const showToast = useToast()
   const [renameConversation] = useRenameConversationMutation()
   const [deleteConversation] = useDeleteConversationMutation()
-  const [errorMessage, setErrorMessage] = useState<string>()
+  const { error, closeSheet, submitSheet } = useSheetSubmit(() => onChange(null))
   const { id = "", title = "", isAnswering = false } = openSheet?.conversation ?? {}
 
   const switchSheet = (kind: ConversationSheet["kind"]) =>
     onChange(openSheet && { ...openSheet, kind })
 
-  function closeSheet() {
-    setErrorMessage(undefined)
-    onChange(null)
-  }
+  const submitTitle = (newTitle: string) =>
+    submitSheet(async () => {
+      await renameConversation({ id, conversationUpdate: { title: newTitle } }).unwrap()
+      return t("chats.rename.done")
+    })
 
-  async function submitTitle(newTitle: string) {
-    const { error } = await renameConversation({ id, conversationUpdate: { title: newTitle } })
-    if (error) return setErrorMessage(getErrorMessage(error))
-    closeSheet()
-    showToast(t("chats.rename.done"))
-  }
-
-  async function confirmDeletion() {
-    const { error } = await deleteConversation({ id })
-    if (error) return setErrorMessage(getErrorMessage(error))
-    dispatch(draftDiscarded(id))
-    // The entry has no subscriber, so invalidation evicts the offline copy.
-    dispatch(refetchMessages(id))
-    closeSheet()
-    showToast(t("chats.delete.done"))
-  }
+  const confirmDeletion = () =>
+    submitSheet(async () => {
+      await deleteConversation({ id }).unwrap()
+      dispatch(draftDiscarded(id))
+      // The entry has no subscriber, so invalidation evicts the offline copy.
+      dispatch(refetchMessages(id))
+      return t("chats.delete.done")
+    })
 
   return (
     <>
@@ -84,7 +75,7 @@ export function ConversationSheets({ openSheet, onChange }: ConversationSheetsPr
         initialValue={title}
         maxCount={MAX_TITLE_LENGTH}
         submitLabel={t("common.save")}
-        error={errorMessage}
+        error={error}
         onSubmit={submitTitle}
       />
       <ConfirmationSheet
@@ -97,7 +88,7 @@ export function ConversationSheets({ openSheet, onChange }: ConversationSheetsPr
         })}
         cancelLabel={t("common.keep")}
         confirmLabel={t("common.delete")}
-        error={errorMessage}
+        error={error}
         onConfirm={confirmDeletion}
       />
     </>

@@ -1,6 +1,7 @@
 import { use } from "react"
-import { Pressable, StyleSheet } from "react-native"
+import { StyleSheet } from "react-native"
 
+import { LongPressArea } from "@/components"
 import type { Message } from "@/services/api"
 import { isUnfinished } from "@/store/chatTurns"
 import { spacing } from "@/theme"
@@ -24,19 +25,14 @@ export function Answer({
   const hasActions = !reply && blocks.length > 0
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onLongPress={hasActions ? onOpenActions : undefined}
-      style={styles.answer}
-    >
+    <LongPressArea onLongPress={hasActions ? onOpenActions : undefined} style={styles.answer}>
       <AnswerContent toolCalls={toolCalls} blocks={blocks} />
       {reply ? (
         <ReplyProgress reply={reply} />
       ) : (
         <AnswerFooter message={message} onOpenActions={hasActions ? onOpenActions : undefined} />
       )}
-    </Pressable>
+    </LongPressArea>
   )
 }
 

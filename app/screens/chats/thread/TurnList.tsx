@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
 import { useTranslation } from "react-i18next"
@@ -77,7 +77,7 @@ export function TurnList({ turns, pagination, onOpenActions }: TurnListProps) {
         getItemType={(item) => typeof item}
         renderItem={renderItem}
         initialScrollIndex={initialIndex}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
