@@ -2,6 +2,7 @@ package align
 
 import (
 	"slices"
+	"sync"
 
 	"foldwell/server/internal/bio/protein"
 )
@@ -21,23 +22,53 @@ const (
 	opensSubjectGapBit
 )
 
+// tracebackPool reuses traceback storage, of which a search would otherwise allocate gigabytes.
+var tracebackPool = sync.Pool{New: func() any { return new([]uint8) }}
+
 // AlignLocal returns the best local alignment (Smith and Waterman 1981, with the affine gaps of
 // Gotoh 1982) under BLOSUM62. It allocates len(query) × len(subject) bytes.
 func AlignLocal(query, subject string) Alignment { //nolint:revive // Function names start with a verb.
+	return Band{Radius: len(query) + len(subject)}.AlignSequences(query, subject)
+}
+
+// Band is the part of the alignment matrix within Radius of Diagonal, which is a subject offset minus
+// a query offset.
+type Band struct {
+	Diagonal, Radius int
+}
+
+// AlignSequences is AlignLocal within the band. Its time and memory grow with the band's area.
+func (b Band) AlignSequences(query, subject string) Alignment {
 	subjectIndexes := protein.Encode(subject)
-	traceback := make([]uint8, len(query)*len(subject))
-	columns := make([]columnState, len(subject))
+	// columns[0] is the zero state to the left of the first subject residue.
+	columns := make([]columnState, 1+len(subject))
+	traceback := make([]tracebackRow, len(query))
+	rowWidth := min(len(subject), 2*b.Radius+1)
+	cells := tracebackPool.Get().(*[]uint8)
+	defer tracebackPool.Put(cells)
+	*cells = slices.Grow((*cells)[:0], len(query)*rowWidth)
 
 	var alignment Alignment
 	for row, queryIndex := range protein.Encode(query) {
-		rowScore := fillRow(queryIndex, subjectIndexes, columns, traceback[row*len(subject):])
+		start, end := max(0, row+b.Diagonal-b.Radius), min(len(subject), row+b.Diagonal+b.Radius+1)
+		if start >= end {
+			continue
+		}
+		rowColumns := columns[start+1 : end+1]
+		traceback[row] = tracebackRow{startColumn: start, cells: (*cells)[row*rowWidth : (row+1)*rowWidth]}
+		rowScore := fillRow(queryIndex, subjectIndexes[start:end], columns[start].score, rowColumns, traceback[row].cells)
 		if rowScore > alignment.Score {
-			column := slices.IndexFunc(columns, func(state columnState) bool { return state.score == rowScore })
+			column := start + slices.IndexFunc(rowColumns, func(state columnState) bool { return state.score == rowScore })
 			alignment = Alignment{Score: rowScore, QueryEnd: row + 1, SubjectEnd: column + 1}
 		}
 	}
 	alignment.traceRows(query, subject, traceback)
 	return alignment
+}
+
+type tracebackRow struct {
+	startColumn int
+	cells       []uint8
 }
 
 // columnState holds a column's scores in the most recently filled row.
@@ -47,10 +78,10 @@ type columnState struct {
 }
 
 // fillRow advances columns by one query residue, writes the row's traceback and returns its best score.
-func fillRow(queryIndex uint8, subjectIndexes []uint8, columns []columnState, traceback []uint8) int {
+func fillRow(queryIndex uint8, subjectIndexes []uint8, diagonalScore int, columns []columnState, traceback []uint8) int {
 	substitutionScores := &blosum62[queryIndex]
 	columns, traceback = columns[:len(subjectIndexes)], traceback[:len(subjectIndexes)]
-	var bestScore, diagonalScore, leftScore, queryGapScore int
+	var bestScore, leftScore, queryGapScore int
 	for column, subjectIndex := range subjectIndexes {
 		above := columns[column]
 		matchScore := diagonalScore + int(substitutionScores[subjectIndex])
@@ -78,12 +109,12 @@ func selectBit(isSet bool, bit uint8) uint8 {
 }
 
 // traceRows follows traceback from the alignment's end, and sets its starts and rows.
-func (a *Alignment) traceRows(query, subject string, traceback []uint8) {
+func (a *Alignment) traceRows(query, subject string, traceback []tracebackRow) {
 	var queryRow, subjectRow []byte
 	var isInQueryGap, isInSubjectGap bool
 	row, column := a.QueryEnd-1, a.SubjectEnd-1
 	for row >= 0 && column >= 0 {
-		cell := traceback[row*len(subject)+column]
+		cell := traceback[row].cells[column-traceback[row].startColumn]
 		if !isInQueryGap && !isInSubjectGap {
 			if cell&isStartBit != 0 {
 				break

@@ -41,11 +41,13 @@ func TestAlignmentRowsReproduceScoreAndRanges(t *testing.T) {
 	sequences := rapid.StringMatching(`[ACWHX]{0,60}`)
 	rapid.Check(t, func(t *rapid.T) {
 		query, subject := sequences.Draw(t, "query"), sequences.Draw(t, "subject")
+		band := align.Band{Diagonal: rapid.IntRange(-70, 70).Draw(t, "diagonal"), Radius: rapid.IntRange(0, 130).Draw(t, "radius")}
 
-		alignment := align.AlignLocal(query, subject)
+		alignment := band.AlignSequences(query, subject)
 
+		mirroredBand := align.Band{Diagonal: -band.Diagonal, Radius: band.Radius}
 		assert.Equal(t, alignment.Score, scoreRows(alignment.QueryRow, alignment.SubjectRow))
-		assert.Equal(t, alignment.Score, align.AlignLocal(subject, query).Score)
+		assert.Equal(t, alignment.Score, mirroredBand.AlignSequences(subject, query).Score)
 		assert.Equal(t, query[alignment.QueryStart:alignment.QueryEnd], strings.ReplaceAll(alignment.QueryRow, "-", ""))
 		assert.Equal(t, subject[alignment.SubjectStart:alignment.SubjectEnd], strings.ReplaceAll(alignment.SubjectRow, "-", ""))
 	})

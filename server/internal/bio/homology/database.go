@@ -16,14 +16,10 @@ type Database struct {
 }
 
 type shard struct {
-	// residues is the storage of the subjects' residues.
-	residues []uint8
-	subjects []subject
-}
-
-type subject struct {
-	id       string
-	residues []uint8
+	// residues concatenates the sequences. The one with ids[n] ends at endOffsets[n].
+	residues   []uint8
+	endOffsets []int32
+	ids        []string
 }
 
 // AddSequence stores sequence under id.
@@ -32,9 +28,9 @@ func (d *Database) AddSequence(id, sequence string) {
 		d.shards = append(d.shards, &shard{residues: make([]uint8, 0, shardResidueCount)})
 	}
 	lastShard := d.shards[len(d.shards)-1]
-	start := len(lastShard.residues)
 	lastShard.residues = append(lastShard.residues, protein.Encode(sequence)...)
-	lastShard.subjects = append(lastShard.subjects, subject{id: id, residues: lastShard.residues[start:]})
+	lastShard.endOffsets = append(lastShard.endOffsets, int32(len(lastShard.residues)))
+	lastShard.ids = append(lastShard.ids, id)
 	d.sequenceCount++
 	d.residueCount += len(sequence)
 }

@@ -13,7 +13,8 @@ const (
 
 // candidate is a subject with its best ungapped alignment.
 type candidate struct {
-	subject subject
+	id       string
+	residues []uint8
 	seed
 }
 
@@ -39,12 +40,15 @@ type scanner struct {
 func scanShard(shard *shard, query []uint8, words *wordTable) []candidate {
 	s := &scanner{query: query, words: words}
 	var candidates []candidate
-	for _, subject := range shard.subjects {
+	var startOffset int32
+	for index, endOffset := range shard.endOffsets {
+		residues := shard.residues[startOffset:endOffset]
+		startOffset = endOffset
 		s.basePosition += maxHitDistance + 1
-		if best := s.scanSubject(subject.residues); best.score >= minUngappedScore {
-			candidates = append(candidates, candidate{subject: subject, seed: best})
+		if best := s.scanSubject(residues); best.score >= minUngappedScore {
+			candidates = append(candidates, candidate{id: shard.ids[index], residues: residues, seed: best})
 		}
-		s.basePosition += len(subject.residues)
+		s.basePosition += len(residues)
 	}
 	return candidates
 }

@@ -24,9 +24,9 @@ const (
 	screeningRadius   = 60
 	minScreeningScore = 60
 	minAlignmentScore = 80
-	// alignmentMargin is how far an alignment may extend, in subject residues, beyond the span of
-	// the query on the seed's diagonal. It bounds the cost of very long subjects.
-	alignmentMargin      = 300
+	// bandRadius is the largest net gap length between a seed and either end of its alignment.
+	// It bounds the time and memory of long sequences.
+	bandRadius           = 300
 	maxSignificantEValue = 1e-3
 
 	// Karlin–Altschul parameters of BLOSUM62 with gap costs 11 and 1.
@@ -85,9 +85,8 @@ func selectBestCandidates(candidates []candidate) []candidate {
 }
 
 func (c candidate) computeScreeningScore(query string) int {
-	residues := c.subject.residues
 	queryWindow := query[max(0, c.queryOffset-screeningRadius):min(len(query), c.queryOffset+screeningRadius)]
-	subjectWindow := residues[max(0, c.subjectOffset-screeningRadius):min(len(residues), c.subjectOffset+screeningRadius)]
+	subjectWindow := c.residues[max(0, c.subjectOffset-screeningRadius):min(len(c.residues), c.subjectOffset+screeningRadius)]
 	return align.AlignLocal(queryWindow, protein.Decode(subjectWindow)).Score
 }
 
@@ -96,15 +95,11 @@ func (d *Database) alignCandidate(query string, c candidate) Hit {
 	if c.score < minScreeningScore && c.computeScreeningScore(query) < minScreeningScore {
 		return Hit{}
 	}
-	diagonal := c.subjectOffset - c.queryOffset
-	start := max(0, diagonal-alignmentMargin)
-	end := min(len(c.subject.residues), diagonal+len(query)+alignmentMargin)
-	alignment := align.AlignLocal(query, protein.Decode(c.subject.residues[start:end]))
-	alignment.SubjectStart += start
-	alignment.SubjectEnd += start
+	band := align.Band{Diagonal: c.subjectOffset - c.queryOffset, Radius: bandRadius}
+	alignment := band.AlignSequences(query, protein.Decode(c.residues))
 	searchSpace := float64(len(query)) * float64(d.residueCount)
 	eValue := karlinK * searchSpace * math.Exp(-karlinLambda*float64(alignment.Score))
-	return Hit{Alignment: alignment, ID: c.subject.id, QueryCoverage: alignment.Coverage(len(query)), EValue: eValue}
+	return Hit{Alignment: alignment, ID: c.id, QueryCoverage: alignment.Coverage(len(query)), EValue: eValue}
 }
 
 func mapInParallel[Input, Output any](ctx context.Context, inputs []Input, convert func(Input) Output) ([]Output, error) {
