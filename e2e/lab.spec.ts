@@ -4,7 +4,7 @@ import type { Order, OrderPage } from "@/services/api"
 import { GFP_DNA, GFP_PROTEIN, LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
 
 import { type Account, expect, openApp, openTab, tapButton, test } from "./support"
-import { selectOption } from "./support/orderForm"
+import { createOrder, selectOption } from "./support/orderForm"
 import { advanceOrder, openQueueItem } from "./support/staff"
 
 async function openOrderForm(page: Page, researcher: Account, serviceName: RegExp): Promise<void> {
@@ -150,4 +150,23 @@ test("a purification order is submitted despite a site warning", async ({ page, 
     sites: ["NdeI", "XhoI"],
     purification: { method: "ni_nta", tag: "His6" },
   })
+})
+
+test("Order again repeats an order, including a file since deleted from the drive", async ({
+  page,
+  researcher,
+}) => {
+  const file = await researcher.api.uploadFile("gfp.fasta", `>gfp\n${GFP_DNA}\n`)
+  await createOrder(researcher, { attachments: [{ ...file, isDeleted: false }] })
+  await researcher.api.delete(`/files/${file.id}`)
+  await openApp(page, researcher)
+  await openTab(page, "Lab")
+  await tapButton(page, /^gfp, Submitted/)
+
+  await tapButton(page, "Order again")
+  await tapButton(page, "Submit order")
+
+  await expect(page.getByText(/^Order FW-\d+ submitted$/)).toBeVisible()
+  await expect(page.getByRole("button", { name: /^gfp\.fasta/ })).toBeVisible()
+  expect((await researcher.api.get<OrderPage>("/orders")).items).toHaveLength(2)
 })

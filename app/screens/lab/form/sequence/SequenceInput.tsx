@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react"
-import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
+import { useTranslation } from "react-i18next"
 import { useDebouncedCallback } from "use-debounce"
 
 import { Callout, TextField } from "@/components"

@@ -46,7 +46,6 @@ export function SequenceStep({ form, sequenceImport, onScrollTo }: SequenceStepP
             ? undefined
             : t(`lab.limits.${values.seqType}`, getLengthLimits(values.seqType, values.service))
         }
-        style={styles.input}
       />
       {hasText && (
         <Row justify="flex-end" style={styles.clearRow}>
