@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 
 import { Button, FieldFrame, Row } from "@/components"
 import { AttachmentChip } from "@/components/files"
+import { MAX_ATTACHMENT_COUNT } from "@/domain/attachments"
 import type { Attachment } from "@/services/api"
 
 import { DriveFilePickerSheet } from "./DriveFilePickerSheet"
@@ -16,7 +17,12 @@ interface AttachmentsFieldProps {
   maxCount?: number
 }
 
-export function AttachmentsField({ value, onChange, label, maxCount = 5 }: AttachmentsFieldProps) {
+export function AttachmentsField({
+  value,
+  onChange,
+  label,
+  maxCount = MAX_ATTACHMENT_COUNT,
+}: AttachmentsFieldProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [isPickerOpen, setIsPickerOpen] = useState(false)

@@ -2,12 +2,13 @@ import { useEffect, useRef, useState } from "react"
 import { StyleSheet } from "react-native"
 import Upload from "lucide-react-native/icons/upload"
 import { useTranslation } from "react-i18next"
+import { useKeyboardState } from "react-native-keyboard-controller"
 
 import { Button, Row, Sheet, Text } from "@/components"
 import { convertToAttachment } from "@/components/files"
 import { useDeviceUpload } from "@/hooks/useDeviceUpload"
 import { useIsOnline } from "@/hooks/useIsOnline"
-import type { Attachment, DriveFile, FileCategory, Folder } from "@/services/api"
+import type { Attachment, DriveFile, Folder } from "@/services/api"
 
 import { FileBrowser } from "./files/FileBrowser"
 
@@ -19,8 +20,6 @@ interface DriveFilePickerSheetProps {
   /** With 1, pressing a file confirms it. */
   maxCount: number
   selectedFiles?: Attachment[]
-  /** Files of other categories are disabled. */
-  categories?: readonly FileCategory[]
   showsUnreadableNote?: boolean
 }
 
@@ -44,15 +43,16 @@ function FilePicker({
   onConfirm,
   maxCount,
   selectedFiles = [],
-  categories,
   showsUnreadableNote,
 }: DriveFilePickerSheetProps) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   const [path, setPath] = useState<Folder[]>([])
   const [selection, setSelection] = useState(selectedFiles)
   const uploadFromDevice = useDeviceUpload(path.at(-1)?.id)
   const isMultiple = maxCount > 1
+  const isFull = isMultiple && selection.length >= maxCount
   const isSelected = (file: DriveFile) => isMultiple && selection.some(({ id }) => id === file.id)
 
   // An upload can finish after the picker has closed, and must then select nothing.
@@ -88,13 +88,10 @@ function FilePicker({
       <FileBrowser
         path={path}
         onPathChange={setPath}
-        categories={categories}
+
         getRowState={(file) => ({
           isChecked: isMultiple ? isSelected(file) : undefined,
-          isDisabled:
-            !isSelected(file) &&
-            (categories?.includes(file.category) === false ||
-              (isMultiple && selection.length >= maxCount)),
+          isDisabled: !isSelected(file) && isFull,
         })}
         onFilePress={(file) =>
           isSelected(file)
@@ -102,12 +99,12 @@ function FilePicker({
             : selectFiles([file])
         }
       />
-      {showsUnreadableNote && (
+      {showsUnreadableNote && !isKeyboardVisible && (
         <Text variant="small" color="muted">
           {t("drive.picker.unreadableNote")}
         </Text>
       )}
-      {isMultiple && (
+      {isMultiple && !isKeyboardVisible && (
         <Text variant="label" aria-live="polite">
           {t("drive.picker.selectedCount", { count: selection.length, maxCount })}
         </Text>
@@ -117,7 +114,7 @@ function FilePicker({
           variant="secondary"
           icon={Upload}
           label={t("drive.upload.action")}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || isFull}
           onPress={() => void uploadFromDevice().then(selectFiles)}
           style={styles.button}
         />

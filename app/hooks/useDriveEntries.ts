@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useMemo } from "react"
 import { addListener, isAnyOf } from "@reduxjs/toolkit"
 
 import {
-  api,
   type DriveFile,
   type FileCategory,
   type Folder,
   useFilePagesInfiniteQuery,
   useFolderPagesInfiniteQuery,
 } from "@/services/api"
+import { driveApi } from "@/services/api/driveApi"
 import { useAppDispatch } from "@/store/hooks"
 import { uploadRemoved } from "@/store/uploads"
 
@@ -19,19 +19,13 @@ export type DriveEntry = DriveFile | Folder
 
 export type DriveFilter = { folderId?: string; query?: string; category?: FileCategory }
 
-// Invalidating a tag evicts the lists of closed folders, which must stay available offline.
-// Mounted lists listen for changes instead, and the others refetch when they mount.
-api.enhanceEndpoints({
-  endpoints: { filePages: { providesTags: [] }, folderPages: { providesTags: [] } },
-})
-
 const isDriveChange = isAnyOf(
   uploadRemoved,
-  api.endpoints.updateFile.matchFulfilled,
-  api.endpoints.deleteFile.matchFulfilled,
-  api.endpoints.createFolder.matchFulfilled,
-  api.endpoints.updateFolder.matchFulfilled,
-  api.endpoints.deleteFolder.matchFulfilled,
+  driveApi.endpoints.updateFile.matchFulfilled,
+  driveApi.endpoints.deleteFile.matchFulfilled,
+  driveApi.endpoints.createFolder.matchFulfilled,
+  driveApi.endpoints.updateFolder.matchFulfilled,
+  driveApi.endpoints.deleteFolder.matchFulfilled,
 )
 
 export function isFolder(entry: DriveEntry): entry is Folder {

@@ -4,16 +4,12 @@ import { useDebounce } from "use-debounce"
 import type { FileCategory } from "@/services/api"
 
 const SEARCH_DELAY_MS = 200
-const MAX_QUERY_LENGTH = 200
 
 /** Holds the state of the drive's search field and category filter. */
 export function useDriveFilter() {
   const [searchText, setSearchText] = useState("")
   const [category, setCategory] = useState<FileCategory>()
-  const [query] = useDebounce(
-    [...searchText.trim()].slice(0, MAX_QUERY_LENGTH).join("") || undefined,
-    SEARCH_DELAY_MS,
-  )
+  const [query] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS)
 
   return {
     searchText,

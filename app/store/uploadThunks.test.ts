@@ -5,7 +5,7 @@ import { CHUNK_BYTES } from "@/services/api/fileTransfer"
 import { createTestStore } from "@dev/testing/renderApp"
 
 import { selectUploads } from "./uploads"
-import { cancelUpload, resumeInterruptedUploads, uploadFile } from "./uploadThunks"
+import { cancelUpload, resumeInterruptedUploads, uploadFiles } from "./uploadThunks"
 
 const CHUNK_ROUTE = "PATCH /files/uploads/:id"
 const content = randomBytes(2 * CHUNK_BYTES + 5)
@@ -17,7 +17,7 @@ async function setUpUpload() {
     store,
     fakeApi,
     device,
-    startUpload: () => store.dispatch(uploadFile(file)),
+    startUpload: async () => (await store.dispatch(uploadFiles([file])))[0],
     getUploads: () => selectUploads(store.getState()),
     getSentOffsets: () => fakeApi.getRequests(CHUNK_ROUTE).map(({ query }) => Number(query.offset)),
   }

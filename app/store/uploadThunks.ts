@@ -108,10 +108,6 @@ export function uploadFiles(
   }
 }
 
-export function uploadFile(file: PickedFile, destination?: Destination): AppThunk<UploadResult> {
-  return async (dispatch) => (await dispatch(uploadFiles([file], destination)))[0]
-}
-
 /** Resumes the uploads that a restart or a lost connection interrupted. */
 export function resumeInterruptedUploads(): AppThunk<Promise<DriveFile[]>> {
   return (dispatch, getState) => {

@@ -9,16 +9,11 @@ interface CategoryFilterProps {
   /** `undefined` stands for all categories. */
   value: FileCategory | undefined
   onChange: (category: FileCategory | undefined) => void
-  categories?: readonly FileCategory[]
 }
 
-export function CategoryFilter({
-  value,
-  onChange,
-  categories = FILE_CATEGORIES,
-}: CategoryFilterProps) {
+export function CategoryFilter({ value, onChange }: CategoryFilterProps) {
   const { t } = useTranslation()
-  const options = [undefined, ...categories].map((category) => ({
+  const options = [undefined, ...FILE_CATEGORIES].map((category) => ({
     value: category,
     label: category ? t(`drive.categories.${category}`) : t("drive.all"),
   }))

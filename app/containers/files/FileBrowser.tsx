@@ -5,7 +5,7 @@ import { Column, EmptyState, type RowPosition, SearchField } from "@/components"
 import { CategoryFilter, FileRow, FolderPathBar, FolderRow } from "@/components/files"
 import { type DriveEntry, isFolder, useDriveEntries } from "@/hooks/useDriveEntries"
 import { useDriveFilter } from "@/hooks/useDriveFilter"
-import type { DriveFile, FileCategory, Folder } from "@/services/api"
+import type { DriveFile, Folder } from "@/services/api"
 import { useAppSelector } from "@/store/hooks"
 import { selectHasUploads } from "@/store/uploads"
 import { spacing } from "@/theme"
@@ -16,19 +16,12 @@ import { UploadList } from "./UploadList"
 interface FileBrowserProps {
   path: Folder[]
   onPathChange: (path: Folder[]) => void
-  categories?: readonly FileCategory[]
   getRowState: (file: DriveFile) => { isChecked?: boolean; isDisabled: boolean }
   onFilePress: (file: DriveFile) => void
 }
 
 /** The search field, category filter and list of the drive file picker. */
-export function FileBrowser({
-  path,
-  onPathChange,
-  categories,
-  getRowState,
-  onFilePress,
-}: FileBrowserProps) {
+export function FileBrowser({ path, onPathChange, getRowState, onFilePress }: FileBrowserProps) {
   const { t } = useTranslation()
   const filter = useDriveFilter()
   const hasUploads = useAppSelector(selectHasUploads)
@@ -60,11 +53,7 @@ export function FileBrowser({
         onChangeText={filter.setSearchText}
         placeholder={t("drive.search")}
       />
-      <CategoryFilter
-        value={filter.category}
-        onChange={filter.setCategory}
-        categories={categories}
-      />
+      <CategoryFilter value={filter.category} onChange={filter.setCategory} />
       {path.length > 0 && <FolderPathBar path={path} onChange={onPathChange} />}
       <SheetList
         query={query}

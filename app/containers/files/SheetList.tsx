@@ -36,6 +36,7 @@ export function SheetList<Item extends { id: string }>({
         items ? empty : <QueryPlaceholder query={query} skeleton={<SkeletonList count={4} />} />
       }
       ListFooterComponent={<NextPageFooter query={query} />}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
     />

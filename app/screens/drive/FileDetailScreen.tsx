@@ -11,7 +11,7 @@ import { QueryPlaceholder, QueryView } from "@/containers/QueryView"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useUser } from "@/hooks/useUser"
 import type { ScreenProps } from "@/navigators/routes"
-import { api, useGetFilePreviewQuery, useGetFileQuery } from "@/services/api"
+import { driveApi } from "@/services/api/driveApi"
 import { radii } from "@/theme"
 
 import { type EntryAction, EntrySheets } from "./actions/EntrySheets"
@@ -20,16 +20,13 @@ import { FileMetadata } from "./FileMetadata"
 import { PreviewContent } from "./preview/PreviewContent"
 import { UseInBar } from "./UseInBar"
 
-// A new extension changes how the server parses the file.
-api.enhanceEndpoints({ endpoints: { updateFile: { invalidatesTags: ["Drive", "Previews"] } } })
-
 export function FileDetailScreen({ route, navigation }: ScreenProps<"FileDetail">) {
   const { t } = useTranslation()
   const user = useUser()
   const isOnline = useIsOnline()
   const shareFile = useShareFile()
-  const fileQuery = useGetFileQuery({ id: route.params.fileId })
-  const previewQuery = useGetFilePreviewQuery({ id: route.params.fileId })
+  const fileQuery = driveApi.useGetFileQuery({ id: route.params.fileId })
+  const previewQuery = driveApi.useGetFilePreviewQuery({ id: route.params.fileId })
   const [action, setAction] = useState<EntryAction | null>(null)
   const file = isNotFound(fileQuery) ? undefined : fileQuery.currentData
   const skeleton = <Skeleton height={280} radius={radii.md} />

@@ -47,7 +47,9 @@ export function UseInBar({ file }: { file: DriveFile }) {
           icon={showsIcons ? GraduationCap : undefined}
           label={t("drive.detail.consult")}
           accessibilityLabel={t("drive.detail.useInConsult")}
-          onPress={() => navigation.navigate("ConsultForm", { attachments: [attachment] })}
+          onPress={() =>
+            navigation.navigate("ConsultForm", { attachments: [attachment] }, { pop: true })
+          }
           style={styles.button}
         />
       </Row>

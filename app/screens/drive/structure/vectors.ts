@@ -10,7 +10,7 @@ export function addScaled(base: Vector, offset: Vector, factor: number): Vector 
   return [base[0] + factor * offset[0], base[1] + factor * offset[1], base[2] + factor * offset[2]]
 }
 
-export function scaleVector(vector: Vector, factor: number): Vector {
+function scaleVector(vector: Vector, factor: number): Vector {
   return addScaled(ORIGIN, vector, factor)
 }
 
@@ -42,7 +42,7 @@ export function rotateOrientation(
 
 function findLongestDirection(vectors: Vector[]): Vector {
   const longest = vectors.reduce((best, vector) =>
-    Math.hypot(...vector) > Math.hypot(...best) ? vector : best,
+    computeDotProduct(vector, vector) > computeDotProduct(best, best) ? vector : best,
   )
   return scaleVector(longest, 1 / Math.hypot(...longest))
 }
