@@ -49,7 +49,7 @@ func CheckFilesOwned(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID) error 
 	return nil
 }
 
-// LinkFiles makes fileIDs outlive their deletion from the drive, until UnlinkFiles. It returns
+// LinkFiles makes fileIDs outlive their deletion from the drive. It returns
 // ErrFileNotFound unless each is an active or retained file of the owner.
 func LinkFiles(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID, link Link) error {
 	if len(fileIDs) == 0 {
@@ -68,27 +68,6 @@ func LinkFiles(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID, link Link) e
 	}
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&rows).Error; err != nil {
 		return fmt.Errorf("link files to %s %s: %w", link.Kind, link.RecordID, err)
-	}
-	return nil
-}
-
-// UnlinkFiles removes the links of recordIDs, and deletes retained files that lose their last link.
-func UnlinkFiles(tx *gorm.DB, recordIDs ...uuid.UUID) error {
-	var ownerIDs []uuid.UUID
-	err := selectLinks(tx).Where("record_id IN ?", recordIDs).Distinct().Order("owner_id").Pluck("owner_id", &ownerIDs).Error
-	if err != nil {
-		return fmt.Errorf("list the file owners of records %v: %w", recordIDs, err)
-	}
-	for _, ownerID := range ownerIDs {
-		if err := lockOwner(tx, ownerID); err != nil {
-			return err
-		}
-		if err := tx.Where("record_id IN ?", recordIDs).Delete(&linkRow{}).Error; err != nil {
-			return fmt.Errorf("unlink the files of records %v: %w", recordIDs, err)
-		}
-		if err := deleteUnlinkedRetainedFiles(tx, ownerID); err != nil {
-			return err
-		}
 	}
 	return nil
 }

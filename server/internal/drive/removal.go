@@ -56,10 +56,6 @@ func deleteFiles(tx *gorm.DB, ownerID uuid.UUID, files *gorm.DB) error {
 	if err := files.Select("state", "folder_id").Updates(fileRow{State: fileStateRetained}).Error; err != nil {
 		return fmt.Errorf("delete files of user %s: %w", ownerID, err)
 	}
-	return deleteUnlinkedRetainedFiles(tx, ownerID)
-}
-
-func deleteUnlinkedRetainedFiles(tx *gorm.DB, ownerID uuid.UUID) error {
 	return scheduleObjectRemoval(tx, `UPDATE files SET state = 'deleted', tags = '[]', search_text = ''
 		WHERE owner_id = ? AND state = 'retained' AND NOT EXISTS (SELECT FROM file_links WHERE file_id = files.id)
 		RETURNING id`, ownerID)

@@ -12,71 +12,59 @@ type DriveHandlers struct {
 	Drive *drive.Service
 }
 
-// GetStorageUsage implements api.StrictServerInterface.
 func (h DriveHandlers) GetStorageUsage(ctx context.Context, _ api.GetStorageUsageRequestObject) (api.GetStorageUsageResponseObject, error) {
 	usage, err := h.Drive.GetStorageUsage(ctx, getUser(ctx).ID)
 	return api.GetStorageUsage200JSONResponse(usage), err
 }
 
-// ListFiles implements api.StrictServerInterface.
 func (h DriveHandlers) ListFiles(ctx context.Context, request api.ListFilesRequestObject) (api.ListFilesResponseObject, error) {
 	page, err := h.Drive.ListFiles(ctx, getUser(ctx).ID, request.Params)
 	return api.ListFiles200JSONResponse(page), err
 }
 
-// GetFile implements api.StrictServerInterface.
 func (h DriveHandlers) GetFile(ctx context.Context, request api.GetFileRequestObject) (api.GetFileResponseObject, error) {
 	file, err := h.Drive.GetFile(ctx, getFileViewer(ctx), request.ID)
 	return api.GetFile200JSONResponse(file), err
 }
 
-// GetFilePreview implements api.StrictServerInterface.
 func (h DriveHandlers) GetFilePreview(ctx context.Context, request api.GetFilePreviewRequestObject) (api.GetFilePreviewResponseObject, error) {
 	preview, err := h.Drive.GetPreview(ctx, getFileViewer(ctx), request.ID, getLanguage(ctx))
 	return api.GetFilePreview200JSONResponse(preview), err
 }
 
-// UpdateFile implements api.StrictServerInterface.
 func (h DriveHandlers) UpdateFile(ctx context.Context, request api.UpdateFileRequestObject) (api.UpdateFileResponseObject, error) {
 	file, err := h.Drive.UpdateFile(ctx, getUser(ctx).ID, request.ID, *request.Body)
 	return api.UpdateFile200JSONResponse(file), err
 }
 
-// DeleteFile implements api.StrictServerInterface.
 func (h DriveHandlers) DeleteFile(ctx context.Context, request api.DeleteFileRequestObject) (api.DeleteFileResponseObject, error) {
 	return api.DeleteFile204Response{}, h.Drive.DeleteFile(ctx, getUser(ctx).ID, request.ID)
 }
 
-// ListFileLinks implements api.StrictServerInterface.
 func (h DriveHandlers) ListFileLinks(ctx context.Context, request api.ListFileLinksRequestObject) (api.ListFileLinksResponseObject, error) {
 	links, err := h.Drive.ListFileLinks(ctx, getUser(ctx).ID, request.ID)
 	return api.ListFileLinks200JSONResponse(links), err
 }
 
-// ListFolders implements api.StrictServerInterface.
 func (h DriveHandlers) ListFolders(ctx context.Context, request api.ListFoldersRequestObject) (api.ListFoldersResponseObject, error) {
 	page, err := h.Drive.ListFolders(ctx, getUser(ctx).ID, request.Params)
 	return api.ListFolders200JSONResponse(page), err
 }
 
-// CreateFolder implements api.StrictServerInterface.
 func (h DriveHandlers) CreateFolder(ctx context.Context, request api.CreateFolderRequestObject) (api.CreateFolderResponseObject, error) {
 	folder, err := h.Drive.CreateFolder(ctx, getUser(ctx).ID, *request.Body)
 	return api.CreateFolder201JSONResponse(folder), err
 }
 
-// UpdateFolder implements api.StrictServerInterface.
 func (h DriveHandlers) UpdateFolder(ctx context.Context, request api.UpdateFolderRequestObject) (api.UpdateFolderResponseObject, error) {
 	folder, err := h.Drive.UpdateFolder(ctx, getUser(ctx).ID, request.ID, *request.Body)
 	return api.UpdateFolder200JSONResponse(folder), err
 }
 
-// DeleteFolder implements api.StrictServerInterface.
 func (h DriveHandlers) DeleteFolder(ctx context.Context, request api.DeleteFolderRequestObject) (api.DeleteFolderResponseObject, error) {
 	return api.DeleteFolder204Response{}, h.Drive.DeleteFolder(ctx, getUser(ctx).ID, request.ID)
 }
 
-// ListFolderLinks implements api.StrictServerInterface.
 func (h DriveHandlers) ListFolderLinks(ctx context.Context, request api.ListFolderLinksRequestObject) (api.ListFolderLinksResponseObject, error) {
 	links, err := h.Drive.ListFolderLinks(ctx, getUser(ctx).ID, request.ID)
 	return api.ListFolderLinks200JSONResponse(links), err

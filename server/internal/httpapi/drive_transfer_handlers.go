@@ -12,24 +12,20 @@ import (
 	"foldwell/server/internal/api"
 )
 
-// CreateUpload implements api.StrictServerInterface.
 func (h DriveHandlers) CreateUpload(ctx context.Context, request api.CreateUploadRequestObject) (api.CreateUploadResponseObject, error) {
 	upload, err := h.Drive.CreateUpload(ctx, getUser(ctx).ID, *request.Body)
 	return api.CreateUpload201JSONResponse(upload), err
 }
 
-// GetUpload implements api.StrictServerInterface.
 func (h DriveHandlers) GetUpload(ctx context.Context, request api.GetUploadRequestObject) (api.GetUploadResponseObject, error) {
 	upload, err := h.Drive.GetUpload(ctx, getUser(ctx).ID, request.ID)
 	return api.GetUpload200JSONResponse(upload), err
 }
 
-// CancelUpload implements api.StrictServerInterface.
 func (h DriveHandlers) CancelUpload(ctx context.Context, request api.CancelUploadRequestObject) (api.CancelUploadResponseObject, error) {
 	return api.CancelUpload204Response{}, h.Drive.CancelUpload(ctx, getUser(ctx).ID, request.ID)
 }
 
-// AppendUploadChunk implements api.StrictServerInterface.
 func (h DriveHandlers) AppendUploadChunk(ctx context.Context, request api.AppendUploadChunkRequestObject) (api.AppendUploadChunkResponseObject, error) {
 	var chunk bytes.Buffer
 	if _, err := io.Copy(&chunk, request.Body); err != nil {
@@ -39,7 +35,6 @@ func (h DriveHandlers) AppendUploadChunk(ctx context.Context, request api.Append
 	return api.AppendUploadChunk200JSONResponse(upload), err
 }
 
-// DownloadFile implements api.StrictServerInterface.
 func (h DriveHandlers) DownloadFile(ctx context.Context, request api.DownloadFileRequestObject) (api.DownloadFileResponseObject, error) {
 	file, content, err := h.Drive.OpenDownload(ctx, getFileViewer(ctx), request.ID)
 	return downloadResponse{file: file, content: content}, err
@@ -55,6 +50,5 @@ type downloadResponse struct {
 func (r downloadResponse) VisitDownloadFileResponse(c fiber.Ctx) error {
 	c.Set(fiber.HeaderContentType, r.file.Mime)
 	c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": r.file.Name}))
-	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
 	return c.SendStream(r.content, int(r.file.SizeBytes))
 }
