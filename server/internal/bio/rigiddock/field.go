@@ -12,17 +12,22 @@ const (
 	fullContactDistance = 4.5
 	cutoffDistance      = 6.0
 	clashDistance       = 3.2
-	maxOverlap          = 1.5
-	// The soft weight tolerates side chains that would move on binding. The hard one separates them.
-	softClashWeight = 12
-	hardClashWeight = 60
+)
+
+// clashPenalty is quadratic in the overlap of two atoms, up to maxOverlap.
+type clashPenalty struct{ weight, maxOverlap float64 }
+
+// The soft penalty tolerates side chains that would move on binding. The hard one separates them.
+var (
+	softPenalty = clashPenalty{weight: 12, maxOverlap: 1.5}
+	hardPenalty = clashPenalty{weight: 36, maxOverlap: clashDistance}
 )
 
 // scoreAtomPair rewards a contact and penalizes an overlap.
-func scoreAtomPair(distance, clashWeight float64) float64 {
+func scoreAtomPair(distance float64, penalty clashPenalty) float64 {
 	contact := min(1, (cutoffDistance-distance)/(cutoffDistance-fullContactDistance))
-	overlap := min(maxOverlap, max(0, clashDistance-distance))
-	return contact - clashWeight*overlap*overlap
+	overlap := min(penalty.maxOverlap, max(0, clashDistance-distance))
+	return contact - penalty.weight*overlap*overlap
 }
 
 // field samples the score that an atom would have at each point around a protein.
@@ -35,7 +40,7 @@ type field struct {
 	scores []float32
 }
 
-func newField(atoms []r3.Vec, spacing, clashWeight float64) *field {
+func newField(atoms []r3.Vec, spacing float64, penalty clashPenalty) *field {
 	bounds := structure.ComputeBounds(atoms)
 	low, extent := r3.Scale(1/spacing, bounds.Min), r3.Scale(1/spacing, bounds.Size())
 	margin := math.Ceil(cutoffDistance/spacing) + 1
@@ -46,13 +51,13 @@ func newField(atoms []r3.Vec, spacing, clashWeight float64) *field {
 	}
 	f.scores = make([]float32, f.size[0]*f.size[1]*f.size[2])
 	for _, atom := range atoms {
-		f.addAtom(f.convertToGrid(atom), clashWeight)
+		f.addAtom(f.convertToGrid(atom), penalty)
 	}
 	return f
 }
 
 // addAtom adds the score of one atom to the points within cutoffDistance of its grid position.
-func (f *field) addAtom(center r3.Vec, clashWeight float64) {
+func (f *field) addAtom(center r3.Vec, penalty clashPenalty) {
 	reach := cutoffDistance / f.spacing
 	for x := math.Ceil(center.X - reach); x <= center.X+reach; x++ {
 		for y := math.Ceil(center.Y - reach); y <= center.Y+reach; y++ {
@@ -63,7 +68,7 @@ func (f *field) addAtom(center r3.Vec, clashWeight float64) {
 			halfChord := math.Sqrt(reach*reach - squaredOffset)
 			row := f.scores[(int(x)*f.size[1]+int(y))*f.size[2]:]
 			for z := math.Ceil(center.Z - halfChord); z <= center.Z+halfChord; z++ {
-				row[int(z)] += float32(scoreAtomPair(f.spacing*math.Sqrt(squaredOffset+(z-center.Z)*(z-center.Z)), clashWeight))
+				row[int(z)] += float32(scoreAtomPair(f.spacing*math.Sqrt(squaredOffset+(z-center.Z)*(z-center.Z)), penalty))
 			}
 		}
 	}

@@ -30,8 +30,8 @@ func newSearch(receptor, ligand Partner, ligandRadius, spacing float64) *search 
 	s := &search{
 		receptor: receptor, ligand: ligand, ligandRadius: ligandRadius, spacing: spacing,
 		receptorSpectrum: new(complexGrid),
-		receptorField:    newField(receptor.Atoms, refinementSpacing, softClashWeight),
-		ligandField:      newField(ligand.Atoms, siteSpacing, 0),
+		receptorField:    newField(receptor.Atoms, refinementSpacing, softPenalty),
+		ligandField:      newField(ligand.Atoms, siteSpacing, clashPenalty{}),
 	}
 	for index := range s.receptorSpectrum {
 		s.receptorSpectrum[index].re = s.receptorField.interpolateScore(s.convertToPosition(index)) / gridPointCount
@@ -120,7 +120,7 @@ func (s *search) refinePose(start Motion) Pose {
 // the proteins together, so each pose is relaxed under the hard score, and dropped if its clashes
 // still outweigh its contacts. This replaces receptorField, and so ends the search.
 func (s *search) selectPoses(rankedPoses []Pose) []Pose {
-	s.receptorField = newField(s.receptor.Atoms, refinementSpacing, hardClashWeight)
+	s.receptorField = newField(s.receptor.Atoms, refinementSpacing, hardPenalty)
 	var selected []Pose
 	var selectedAtoms [][]r3.Vec
 	for _, pose := range rankedPoses {
