@@ -5,8 +5,6 @@ import (
 	"fmt"
 	"math"
 
-	"github.com/google/uuid"
-
 	"foldwell/server/internal/api"
 )
 
@@ -87,15 +85,6 @@ func NewFile(file api.DriveFile) api.Block {
 // NewAttachment returns a file block for an attachment, which may be deleted.
 func NewAttachment(attachment api.Attachment) api.Block {
 	return encodeBlock((*api.Block).FromFileBlock, api.FileBlock{Content: attachment})
-}
-
-// GetFileID returns the file of a file block, and false for any other block.
-func GetFileID(block api.Block) (uuid.UUID, bool) {
-	if blockType, err := block.Discriminator(); err != nil || blockType != "file" {
-		return uuid.Nil, false
-	}
-	file, err := block.AsFileBlock()
-	return file.Content.ID, err == nil
 }
 
 // encodeBlock panics on a value that JSON cannot represent, which is a defect of the caller.

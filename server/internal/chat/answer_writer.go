@@ -88,6 +88,9 @@ func introducesNextBlock(block api.Block) bool {
 func (w *answerWriter) appendBlocks(newBlocks ...api.Block) {
 	for _, block := range newBlocks {
 		w.answer.Blocks = append(w.answer.Blocks, block)
+		if file, isFile := blocks.Decode(block).(api.FileBlock); isFile {
+			w.answer.FileIDs = append(w.answer.FileIDs, file.Content.ID)
+		}
 		w.publishEvent(eventBlock, block)
 	}
 }

@@ -181,3 +181,9 @@ func listBlockTypes(t testing.TB, blocks []api.Block) []string {
 	}
 	return blockTypes
 }
+
+func assertSingleNotice(t testing.TB, answer api.Message, expectedText string) {
+	t.Helper()
+	require.Len(t, answer.Notices, 1)
+	assert.Contains(t, answer.Notices[0], expectedText)
+}

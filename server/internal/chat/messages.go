@@ -68,11 +68,7 @@ func loadFileIndex(db *gorm.DB, turns ...turnRow) (fileIndex, error) {
 	var fileIDs []uuid.UUID
 	for _, turn := range turns {
 		fileIDs = append(fileIDs, turn.AttachmentFileIDs...)
-		for _, block := range turn.Output.Answer.Blocks {
-			if fileID, isFile := blocks.GetFileID(block); isFile {
-				fileIDs = append(fileIDs, fileID)
-			}
-		}
+		fileIDs = append(fileIDs, turn.Output.Answer.FileIDs...)
 	}
 	attachments, err := drive.ListUnlinkedAttachments(db, fileIDs)
 	files := fileIndex{}
@@ -99,21 +95,20 @@ func (t turnRow) toAPI(files fileIndex) api.Turn {
 	reply.PointsCharged = t.PointsCharged
 	reply.ToolCalls = append(reply.ToolCalls, t.Output.Answer.ToolCalls...)
 	reply.Notices = append(reply.Notices, t.Output.Answer.Notices...)
-	for _, block := range t.Output.Answer.Blocks {
-		reply.Blocks = append(reply.Blocks, files.refreshBlock(block))
+	reply.Blocks = append(reply.Blocks, t.Output.Answer.Blocks...)
+	if len(t.Output.Answer.FileIDs) > 0 {
+		files.refreshFileBlocks(reply.Blocks)
 	}
 	return api.Turn{UserMessage: question, AssistantMessage: reply}
 }
 
-func (f fileIndex) refreshBlock(block api.Block) api.Block {
-	if len(f) == 0 {
-		return block
+func (f fileIndex) refreshFileBlocks(answerBlocks []api.Block) {
+	for index, block := range answerBlocks {
+		file, isFile := blocks.Decode(block).(api.FileBlock)
+		if attachment, exists := f[file.Content.ID]; isFile && exists {
+			answerBlocks[index] = blocks.NewAttachment(attachment)
+		}
 	}
-	fileID, _ := blocks.GetFileID(block)
-	if attachment, exists := f[fileID]; exists {
-		return blocks.NewAttachment(attachment)
-	}
-	return block
 }
 
 func (t turnRow) newMessage(id uuid.UUID, role api.MessageRole, text string, status api.MessageStatus) api.Message {

@@ -51,6 +51,13 @@ func (r *turnRunner) labelSequencesOfFailedTurn(ctx context.Context) error {
 // malformed sequence or structure file.
 func (r *turnRunner) readQuestionSequences(ctx context.Context, turn turnRow) (sequences []tools.Sequence, notices []string, err error) {
 	sequences = tools.ExtractPastedSequences(turn.Question)
+	if len(turn.AttachmentFileIDs) == 0 {
+		return sequences, nil, nil
+	}
+	if err := r.service.parserSlots.Acquire(ctx, 1); err != nil {
+		return nil, nil, err
+	}
+	defer r.service.parserSlots.Release(1)
 	for _, fileID := range turn.AttachmentFileIDs {
 		content, err := r.workspace.OpenFile(ctx, fileID.String())
 		if errors.Is(err, tools.ErrUnknownFile) {

@@ -7,10 +7,12 @@ package chat
 import (
 	"cmp"
 	"context"
+	"runtime"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"foldwell/server/internal/apperror"
@@ -71,6 +73,8 @@ type Dependencies struct {
 type Service struct {
 	Dependencies
 	localTurns *localTurns
+	// parserSlots bounds memory use, because the parser of a structure holds all of its atoms.
+	parserSlots *semaphore.Weighted
 }
 
 // NewService returns a Service and registers its worker and recovery job with dependencies.Jobs.
@@ -89,6 +93,7 @@ func NewService(dependencies Dependencies) *Service {
 	service := &Service{
 		Dependencies: dependencies,
 		localTurns:   &localTurns{db: dependencies.DB, heartbeatInterval: dependencies.Timing.HeartbeatInterval},
+		parserSlots:  semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0))),
 	}
 	runNextTurnTask.Handle(service.Jobs, service.runNextTurn)
 	service.Jobs.AddPeriodicJob("recover_turns", service.Timing.RecoveryInterval, service.recoverTurns)

@@ -58,6 +58,8 @@ type answer struct {
 	Blocks    []api.Block    `json:"blocks,omitempty"`
 	ToolCalls []api.ToolCall `json:"toolCalls,omitempty"`
 	Notices   []string       `json:"notices,omitempty"`
+	// FileIDs lists the files of Blocks, so that a page of messages need not decode every block.
+	FileIDs []uuid.UUID `json:"fileIds,omitempty"`
 }
 
 func (t turnRow) getQueueKey() queueKey {

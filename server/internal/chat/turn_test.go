@@ -149,10 +149,7 @@ func TestAnswerCutAtTheTokenLimitSaysSo(t *testing.T) {
 	f := newFixture(t)
 	f.model.addMessage(llm.Message{Content: "Add 5 m", IsTruncated: true})
 
-	notices := f.getAnswer(t, "Hello").Notices
-
-	require.Len(t, notices, 1)
-	assert.Contains(t, notices[0], "ends early")
+	assertSingleNotice(t, f.getAnswer(t, "Hello"), "ends early")
 }
 
 func TestRetryQueuesTheSameInputOnce(t *testing.T) {

@@ -84,9 +84,13 @@ func (r *Runner) Start() error {
 	}
 	ctx, cancel := context.WithCancel(context.Background())
 	r.cancelPeriodicJobs = cancel
-	for _, job := range r.periodicJobs {
-		r.goroutines.Go(func() { repeatJob(ctx, job) })
-	}
+	// The first runs are sequential, so that they share one database connection.
+	r.goroutines.Go(func() {
+		for _, job := range r.periodicJobs {
+			runAndLogFailure(ctx, job.name, job.run)
+			r.goroutines.Go(func() { repeatJob(ctx, job) })
+		}
+	})
 	return nil
 }
 
@@ -109,9 +113,9 @@ func (r *Runner) getQueueName(queue Queue) string {
 func repeatJob(ctx context.Context, job periodicJob) {
 	ticks := time.Tick(job.interval)
 	for {
-		runAndLogFailure(ctx, job.name, job.run)
 		select {
 		case <-ticks:
+			runAndLogFailure(ctx, job.name, job.run)
 		case <-ctx.Done():
 			return
 		}

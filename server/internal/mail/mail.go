@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	netmail "net/mail"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -77,7 +78,8 @@ func (m *SMTPMailer) SendMessage(ctx context.Context, message Message) error {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
 	if err := client.DialAndSendWithContext(ctx, email); err != nil {
-		return fmt.Errorf("send e-mail through %s: %w", m.host, err)
+		// The error is logged, and a refusal quotes the recipient's address.
+		return fmt.Errorf("send e-mail through %s: %s", m.host, strings.ReplaceAll(err.Error(), message.To, "RECIPIENT"))
 	}
 	return nil
 }

@@ -13,11 +13,14 @@ const (
 	maxLabeledRecordLength = 50_000
 )
 
-// ExtractPastedSequences returns the unlabeled sequences in the text of a question.
+// maxPastedSequenceCount bounds the labels of one question, which every later turn loads.
+const maxPastedSequenceCount = 50
+
+// ExtractPastedSequences returns the first sequences, unlabeled, in the text of a question.
 func ExtractPastedSequences(text string) []Sequence {
 	records, _ := paste.ExtractSequences(text)
 	var sequences []Sequence
-	for _, record := range records {
+	for _, record := range records[:min(len(records), maxPastedSequenceCount)] {
 		sequences = append(sequences, newUserSequence(record))
 	}
 	return sequences
