@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from "react"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
@@ -16,34 +15,10 @@ export interface SwitchRowProps {
   isDisabled?: boolean
 }
 
-export function SwitchRow({ onChange, ...props }: SwitchRowProps) {
-  return (
-    <Switch {...props} onValueChange={onChange}>
-      <Column gap="xxs" isFlexible>
-        <Text weight="medium">{props.label}</Text>
-        {!!props.description && (
-          <Text variant="small" color="muted">
-            {props.description}
-          </Text>
-        )}
-      </Column>
-    </Switch>
-  )
-}
-
-type SwitchProps = Omit<SwitchRowProps, "onChange"> & { onValueChange: (value: boolean) => void }
-
 const THUMB_TRAVEL = 18
 
-/** A switch whose touch target includes `children`. */
-function Switch({
-  label,
-  description,
-  value,
-  onValueChange,
-  isDisabled,
-  children,
-}: PropsWithChildren<SwitchProps>) {
+/** A switch whose touch target is its whole row. */
+export function SwitchRow({ label, description, value, onChange, isDisabled }: SwitchRowProps) {
   const styles = useStyles()
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -58,10 +33,17 @@ function Switch({
       aria-checked={value}
       accessibilityHint={description}
       disabled={isDisabled}
-      onPress={() => onValueChange(!value)}
+      onPress={() => onChange(!value)}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      {children}
+      <Column gap="xxs" isFlexible>
+        <Text weight="medium">{label}</Text>
+        {!!description && (
+          <Text variant="small" color="muted">
+            {description}
+          </Text>
+        )}
+      </Column>
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

@@ -4,6 +4,7 @@ import { skipToken } from "@reduxjs/toolkit/query"
 import { useTranslation } from "react-i18next"
 
 import { PointsPill, StackHeader } from "@/components"
+import { useAutoRefresh } from "@/hooks/useAutoRefresh"
 import { usePointsSummary } from "@/hooks/usePointsSummary"
 import { api, useGetConversationQuery } from "@/services/api"
 import { useAppDispatch } from "@/store/hooks"
@@ -18,8 +19,10 @@ export function ChatHeader({ conversationId, settledAnswerId }: ChatHeaderProps)
   const { t } = useTranslation()
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
-  const points = usePointsSummary().data
+  const pointsQuery = usePointsSummary()
+  const points = pointsQuery.data
   const title = useConversationTitle(conversationId)
+  useAutoRefresh(pointsQuery)
 
   useEffect(() => {
     if (settledAnswerId) dispatch(api.util.invalidateTags(["Points"]))
