@@ -54,6 +54,7 @@ describe("extractInsert", () => {
 
   it.each([
     ["before the stop codon", `${OPEN_GFP_DNA}CTCGAG TAA`],
+    ["inside a gene that follows an untranslated region", `CCCTAAC${OPEN_GFP_DNA}CTCGAG GGCGGCTAA`],
     ["between two genes", `${GFP_DNA}CTCGAG${GFP_DNA}`],
   ])("does not take a site %s as the 3′ flank", (_description, dna) => {
     expect(getInsert(dna, "BamHI", "XhoI")?.threePrimeFlank).toBeNull()

@@ -22,6 +22,8 @@ const MAX_LEADER_LENGTH = 15
 const MAX_SPACER_LENGTH = 12
 /** A site with a longer tail is a cut: digestion would discard sequence that was ordered. */
 export const MAX_TAIL_LENGTH = 30
+/** The bases added beyond a terminal site so that its enzyme can bind. */
+const MAX_CLAMP_LENGTH = 6
 
 export function suppliesStartCodon(enzymeName: string): boolean {
   return START_CODON_ENZYMES.includes(enzymeName)
@@ -92,7 +94,10 @@ function findThreePrimeFlank(dna: string, enzyme: Enzyme, stopCodons: SequenceRa
   const tailLength = dna.length - site.end
   // The site may overlap the stop codon, as in TAAGCTT (HindIII) and TCTAGA (XbaI).
   const isAfterStop = stopCodons !== null && site.end >= stopCodons.start + CODON_LENGTH - 1
-  return tailLength === 0 || (isAfterStop && tailLength <= MAX_TAIL_LENGTH) ? site : null
+  // An early stop belongs to a promoter or an untranslated region, and the gene can run to the end.
+  const isGeneEnd = stopCodons !== null && stopCodons.start > dna.length / 2
+  const maxTailLength = isGeneEnd ? MAX_TAIL_LENGTH : MAX_CLAMP_LENGTH
+  return tailLength === 0 || (isAfterStop && tailLength <= maxTailLength) ? site : null
 }
 
 function findStartIndex(dna: string, flank: SequenceRange, enzyme: Enzyme): number {

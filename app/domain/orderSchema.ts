@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { MAX_ATTACHMENT_COUNT } from "./attachments"
 import { isInRange, parseDecimal } from "./decimal"
 import { findHost, findVector, NONE_OPTION_ID, OTHER_OPTION_ID } from "./orderOptions"
 import { ORDER_SERVICES, type OrderStep } from "./orderSteps"
@@ -22,7 +23,6 @@ export type FieldErrorCode =
   | "tooManyFiles"
 
 export const MAX_TEXT_LENGTHS = { name: 120, buffer: 200, address: 500, notes: 2000 }
-export const MAX_ATTACHMENT_COUNT = 5
 
 /** The fields that must be valid before the form leaves each step. */
 export const STEP_FIELDS: Record<OrderStep, OrderField[]> = {

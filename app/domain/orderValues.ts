@@ -122,7 +122,7 @@ export function convertValuesToRequest(values: OrderValues, options: OrderOption
     host,
     vector,
     sites: fivePrimeSite ? [fivePrimeSite, threePrimeSite, ...getAvoidedSites(values)] : [],
-    optimizesCodons: values.optimizesCodons,
+    optimizesCodons: seqType === "dna" && values.optimizesCodons,
     keepsCTerminalTag:
       isExpressed && values.keepsCTerminalTag && Boolean(threePrimeVectorSite?.cTerminalPeptide),
     ...(isExpressed && {

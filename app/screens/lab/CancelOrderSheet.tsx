@@ -1,8 +1,9 @@
 import CircleX from "lucide-react-native/icons/circle-x"
 import { useTranslation } from "react-i18next"
 
-import { ConfirmationSheet, type SheetVisibilityProps, useToast } from "@/components"
-import { getErrorMessage, type Order } from "@/services/api"
+import { ConfirmationSheet, type SheetVisibilityProps } from "@/components"
+import { useSheetSubmit } from "@/hooks/useSheetSubmit"
+import type { Order } from "@/services/api"
 import { orderApi } from "@/services/api/orderApi"
 
 export function CancelOrderSheet({
@@ -11,19 +12,12 @@ export function CancelOrderSheet({
   onClose,
 }: SheetVisibilityProps & { order: Order }) {
   const { t } = useTranslation()
-  const showToast = useToast()
-  const [cancelOrder, { error, reset }] = orderApi.useCancelOrderMutation()
+  const [cancelOrder] = orderApi.useCancelOrderMutation()
+  const { error, closeSheet, submitSheet } = useSheetSubmit(onClose)
 
-  function closeSheet() {
-    reset()
-    onClose()
-  }
-
-  async function confirmCancellation() {
-    const result = await cancelOrder({ id: order.id })
-    if (result.error) return
-    closeSheet()
-    showToast(t("lab.detail.cancelled"))
+  async function sendCancellation() {
+    await cancelOrder({ id: order.id }).unwrap()
+    return t("lab.detail.cancelled")
   }
 
   return (
@@ -36,8 +30,8 @@ export function CancelOrderSheet({
       confirmLabel={t("lab.detail.confirmCancel")}
       cancelLabel={t("lab.detail.keep")}
       isConfirmDisabled={order.status !== "submitted"}
-      error={error && getErrorMessage(error)}
-      onConfirm={confirmCancellation}
+      error={error}
+      onConfirm={() => submitSheet(sendCancellation)}
     />
   )
 }

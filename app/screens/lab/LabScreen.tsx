@@ -9,7 +9,7 @@ import { PagedList } from "@/containers/PagedList"
 import { PROGRESS_STATUSES } from "@/domain/orderTimeline"
 import { useAutoRefresh } from "@/hooks/useAutoRefresh"
 import type { TabScreenProps } from "@/navigators/routes"
-import { type OrderStatus, useGetOrderOptionsQuery } from "@/services/api"
+import type { OrderStatus } from "@/services/api"
 import { orderApi } from "@/services/api/orderApi"
 
 import { DraftBanners } from "./home/DraftBanners"
@@ -22,8 +22,6 @@ export function LabScreen({ navigation }: TabScreenProps<"Lab">) {
   const [status, setStatus] = useState<OrderStatus>()
   const query = orderApi.useOrderPagesInfiniteQuery({ status })
   useAutoRefresh(query, { isPolling: true })
-  // Caches the option tables, which the order form needs offline.
-  useGetOrderOptionsQuery()
 
   const filters = [
     { value: undefined, label: t("lab.history.all") },

@@ -153,6 +153,15 @@ describe("pre-fills", () => {
     })
   })
 
+  it("detaches the file when its sequence is cleared", async () => {
+    const { store } = await renderFilePrefill([LYSOZYME])
+
+    await pressButton("Clear the sequence")
+    await fillField("Sequence", GFP_DNA)
+
+    expect(store.getState().orderDrafts.expression?.values.attachments).toEqual([])
+  })
+
   it("says when a file has no sequence", async () => {
     await renderFilePrefill([])
 

@@ -10,7 +10,7 @@ import { useIsOnline } from "@/hooks/useIsOnline"
 import type { Attachment, OrderOptions } from "@/services/api"
 import { useAppDispatch } from "@/store/hooks"
 import { type OrderDraft, orderDraftRemoved, orderDraftSaved } from "@/store/orderDrafts"
-import { spacing } from "@/theme"
+import { spacing, TRANSITION_DURATION_MS } from "@/theme"
 
 import { CloseFormButton } from "./CloseFormButton"
 import { DeliveryStep } from "./DeliveryStep"
@@ -32,7 +32,7 @@ interface OrderFormProps {
   options: OrderOptions
 }
 
-const STEP_TRANSITION = FadeIn.duration(200)
+const STEP_TRANSITION = FadeIn.duration(TRANSITION_DURATION_MS)
 
 export function OrderForm({ initialDraft, initialFile, options }: OrderFormProps) {
   const { t } = useTranslation()

@@ -51,6 +51,11 @@ export function useSequenceImport(
     )
   }
 
+  function clearSequence() {
+    const attachments = getValues().attachments.filter(({ id }) => id !== sourceFileIdRef.current)
+    replaceSequence({ sequenceText: "", attachments }, t("lab.sequence.cleared"))
+  }
+
   function importPreview(file: Attachment, preview: FilePreview) {
     if (preview.sequences.length === 0) {
       showToast(preview.problem ?? t("lab.sequence.noRecords", { name: file.name }), {
@@ -81,6 +86,6 @@ export function useSequenceImport(
     importFile,
     importRecord,
     dismissRecordChoice: () => setRecordChoice(undefined),
-    clearSequence: () => replaceSequence({ sequenceText: "" }, t("lab.sequence.cleared")),
+    clearSequence,
   }
 }
