@@ -88,7 +88,6 @@ function FilePicker({
       <FileBrowser
         path={path}
         onPathChange={setPath}
-
         getRowState={(file) => ({
           isChecked: isMultiple ? isSelected(file) : undefined,
           isDisabled: !isSelected(file) && isFull,

@@ -5,5 +5,5 @@ import { useTranslation } from "react-i18next"
 export function useRequestPoints(): () => void {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  return () => navigation.navigate("Feedback", { text: t("common.pointsRequest") })
+  return () => navigation.navigate("Feedback", { text: t("common.points.requestText") })
 }

@@ -3,7 +3,7 @@ import GraduationCap from "lucide-react-native/icons/graduation-cap"
 import User from "lucide-react-native/icons/user"
 import { useTranslation } from "react-i18next"
 
-import { Column, IconTile, MessageBubble, Row, Text } from "@/components"
+import { Column, IconTile, MessageBubble, Row, Text, useCopyText } from "@/components"
 import type { ConsultMessage } from "@/services/api"
 import { formatTime } from "@/utils/formatDate"
 
@@ -15,6 +15,7 @@ interface ConsultMessageRowProps {
 
 export function ConsultMessageRow({ message, isOwn, children }: ConsultMessageRowProps) {
   const { t } = useTranslation()
+  const copyText = useCopyText()
   const time = formatTime(message.createdAt)
 
   return (
@@ -27,8 +28,8 @@ export function ConsultMessageRow({ message, isOwn, children }: ConsultMessageRo
         />
       )}
       <Column gap="xs" isFlexible>
-        <MessageBubble side={isOwn ? "own" : "other"}>
-          <Text selectable>{message.text}</Text>
+        <MessageBubble side={isOwn ? "own" : "other"} onLongPress={() => copyText(message.text)}>
+          <Text>{message.text}</Text>
           {children}
         </MessageBubble>
         <Text variant="caption" color="muted" align={isOwn ? "right" : "left"}>

@@ -1,4 +1,5 @@
 import type { ComponentProps } from "react"
+import { StyleSheet, View } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import type { DriveFile } from "@/services/api"
@@ -8,7 +9,6 @@ import { formatBytes } from "@/utils/formatNumber"
 import { FileCategoryChip } from "./FileCategoryChip"
 import { FileCategoryIcon } from "./FileCategoryIcon"
 import { Text } from "../base/Text"
-import { Row } from "../layout/Flex"
 import { ListRow } from "../layout/ListRow"
 
 type FileRowProps = { file: DriveFile } & Omit<ComponentProps<typeof ListRow>, "title">
@@ -23,14 +23,18 @@ export function FileRow({ file, ...rowProps }: FileRowProps) {
       accessibilityLabel={`${file.name}, ${t(`drive.categories.${file.category}`)}, ${details}`}
       leading={<FileCategoryIcon category={file.category} />}
       subtitle={
-        <Row gap="xs" isWrapping>
+        <View style={styles.details}>
           <FileCategoryChip category={file.category} isCompact />
           <Text variant="small" color="muted">
             {details}
           </Text>
-        </Row>
+        </View>
       }
       {...rowProps}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+})

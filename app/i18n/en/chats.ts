@@ -4,8 +4,6 @@ export const chats = {
   search: "Search chats",
   answering: "Answering",
   queuedCount: "{{queuedCount}} queued",
-  cost_one: "{{count}} point a turn + {{toolCost}} for each tool",
-  cost_other: "{{count}} points a turn + {{toolCost}} for each tool",
   jumpToLatest: "Jump to the latest message",
   olderMessages: "Earlier messages",
   empty: {
@@ -51,7 +49,6 @@ export const chats = {
       "A message holds up to {{maxLength, number}} characters. Shorten it, or attach it as a file.",
     notEnoughPoints: "Not enough points",
     notSent: "Message not sent",
-    requestPoints: "Request points",
   },
   queue: {
     label: "Queued messages",

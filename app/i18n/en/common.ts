@@ -1,5 +1,4 @@
 export const common = {
-  back: "Back",
   cancel: "Cancel",
   close: "Close",
   continue: "Continue",
@@ -54,7 +53,12 @@ export const common = {
     message: "What you typed here has not been saved.",
     keepEditing: "Keep editing",
   },
-  pointsRequest: "I would like to request more points. I plan to use them for: ",
+  points: {
+    prices_one: "{{count}} point a turn + {{toolCost}} for each tool",
+    prices_other: "{{count}} points a turn + {{toolCost}} for each tool",
+    request: "Request points",
+    requestText: "I would like to request more points. I plan to use them for: ",
+  },
   notification: "Notification",
   dismissNotification: "Dismiss notification",
   notificationChannel: "Orders and consultations",

@@ -56,7 +56,6 @@ export const experts = {
       meeting: "Request meeting",
     },
     sent: "Sent to our experts",
-    requestPoints: "Request points",
     discard: "Discard draft",
     discardTitle: "Discard this draft?",
     discardMessage: "Your question will be removed. Attached files stay in your drive.",

@@ -21,10 +21,7 @@ export const me = {
     pointsBalance: "Points balance",
     balance: "Balance",
     seeUsage: "See usage",
-    prices_one: "{{count}} point a turn + {{toolCost}} for each tool",
-    prices_other: "{{count}} points a turn + {{toolCost}} for each tool",
     usage: "Usage",
-    request: "Request points",
     toolCount_one: "{{count}} tool",
     toolCount_other: "{{count}} tools",
     reasons: {

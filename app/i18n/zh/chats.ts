@@ -7,7 +7,6 @@ export const chats: Translation<typeof english> = {
   search: "搜索对话",
   answering: "回答中",
   queuedCount: "{{queuedCount}} 条排队中",
-  cost_other: "每轮 {{count}} 积分，每次工具调用 {{toolCost}} 积分",
   jumpToLatest: "跳到最新消息",
   olderMessages: "更早的消息",
   empty: {
@@ -51,7 +50,6 @@ export const chats: Translation<typeof english> = {
     tooLong: "一条消息最多 {{maxLength, number}} 个字符。请缩短内容，或作为文件添加。",
     notEnoughPoints: "积分不足",
     notSent: "消息未发送",
-    requestPoints: "申请积分",
   },
   queue: {
     label: "排队的消息",

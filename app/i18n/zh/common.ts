@@ -2,7 +2,6 @@ import type { common as english } from "../en/common"
 import type { Translation } from "../types"
 
 export const common: Translation<typeof english> = {
-  back: "返回",
   cancel: "取消",
   close: "关闭",
   continue: "继续",
@@ -56,7 +55,11 @@ export const common: Translation<typeof english> = {
     message: "你在这里输入的内容尚未保存。",
     keepEditing: "继续编辑",
   },
-  pointsRequest: "我想申请更多积分，计划用于：",
+  points: {
+    prices_other: "每轮 {{count}} 积分，每次工具调用 {{toolCost}} 积分",
+    request: "申请积分",
+    requestText: "我想申请更多积分，计划用于：",
+  },
   notification: "通知",
   dismissNotification: "关闭通知",
   notificationChannel: "订单与咨询",

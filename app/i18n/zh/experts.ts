@@ -58,7 +58,6 @@ export const experts: Translation<typeof english> = {
       meeting: "预约会议",
     },
     sent: "已发送给专家",
-    requestPoints: "申请积分",
     discard: "放弃草稿",
     discardTitle: "放弃这份草稿？",
     discardMessage: "问题内容将被清除，附件仍保留在云盘中。",

@@ -23,9 +23,7 @@ export const me: Translation<typeof english> = {
     pointsBalance: "积分余额",
     balance: "余额",
     seeUsage: "查看明细",
-    prices_other: "每轮对话 {{count}} 积分，每次工具调用另加 {{toolCost}}",
     usage: "积分明细",
-    request: "申请积分",
     toolCount_other: "{{count}} 次工具调用",
     reasons: {
       signup: "注册赠送",

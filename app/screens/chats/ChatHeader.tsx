@@ -32,7 +32,8 @@ export function ChatHeader({ conversationId, settledAnswerId }: ChatHeaderProps)
     <StackHeader
       title={title || t("chats.newChat")}
       subtitle={
-        points && t("chats.cost", { count: points.turnCostPoints, toolCost: points.toolCostPoints })
+        points &&
+        t("common.points.prices", { count: points.turnCostPoints, toolCost: points.toolCostPoints })
       }
       onBack={navigation.goBack}
       trailing={

@@ -89,7 +89,7 @@ export function ConsultFormScreen({ route, navigation }: ScreenProps<"ConsultFor
               title={getErrorMessage(error)}
               actions={
                 lacksPoints
-                  ? [{ label: t("experts.form.requestPoints"), onPress: requestPoints }]
+                  ? [{ label: t("common.points.request"), onPress: requestPoints }]
                   : undefined
               }
             />

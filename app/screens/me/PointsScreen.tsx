@@ -23,7 +23,7 @@ export function PointsScreen({ navigation }: ScreenProps<"Points">) {
   const summary = ledgerQuery.data?.pages[0] ?? summaryQuery.data
   const prices =
     summary &&
-    t("me.points.prices", { count: summary.turnCostPoints, toolCost: summary.toolCostPoints })
+    t("common.points.prices", { count: summary.turnCostPoints, toolCost: summary.toolCostPoints })
 
   return (
     <Screen
@@ -31,7 +31,7 @@ export function PointsScreen({ navigation }: ScreenProps<"Points">) {
         <StackHeader
           title={t("me.points.title")}
           onBack={navigation.goBack}
-          trailing={<LinkButton label={t("me.points.request")} onPress={requestPoints} />}
+          trailing={<LinkButton label={t("common.points.request")} onPress={requestPoints} />}
         />
       }
       banner={<ConnectionBanner query={ledgerQuery} />}

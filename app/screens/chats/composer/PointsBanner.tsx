@@ -23,7 +23,7 @@ export function PointsBanner({ isSendRefused, isAnswering }: PointsBannerProps) 
       icon={Coins}
       title={t("chats.composer.notEnoughPoints")}
       detail={isSendRefused ? t("chats.composer.notSent") : undefined}
-      action={{ label: t("chats.composer.requestPoints"), onPress: requestPoints }}
+      action={{ label: t("common.points.request"), onPress: requestPoints }}
     />
   )
 }
