@@ -25,6 +25,7 @@ func newStructurePredictionIntent() Intent {
 	return Intent{
 		Tool: "predict_structure",
 		Keywords: compileKeywords(`\b(predict|model) (\S+ ){0,2}(structure|fold)\b|structure prediction|(homology|3D) model|secondary structure|` +
+			`(run|use|用|跑) ?(alpha|esm)fold|` +
 			`\bfold (this|it|my)\b|as (a |the )?template|预测(.{0,60}的)?(其|蛋白质?|三维|3D|空间|\s)*结构([^的域]|$)|结构预测|建模|二级结构|三维模型|为模板`),
 		Capability:     Text{"Predict secondary structure, or build a model on an attached template", "预测二级结构，或根据所附模板构建模型"},
 		BuildArguments: buildStructurePredictionArguments,
@@ -72,7 +73,7 @@ func newBackboneIntent() Intent {
 	return Intent{
 		Tool: "generate_backbone",
 		Keywords: compileKeywords(`\b(generate|build|create|make|design) (\S+ ){0,5}(backbone|scaffold|coiled.coil|bundle)|backbone (generation|design)|` +
-			`(生成|设计|构建).{0,20}(骨架|主链|卷曲螺旋|螺旋束)|(骨架|主链)(生成|设计)`),
+			`de novo (\S+ ){0,3}(backbone|bundle|protein|design)|从头设计|(生成|设计|构建).{0,20}(骨架|主链|卷曲螺旋|螺旋束)|(骨架|主链)(生成|设计)`),
 		Capability: Text{"Generate a coiled-coil backbone", "生成卷曲螺旋骨架"},
 		BuildArguments: func(question Question) (any, bool) {
 			text, arguments := numberWordReplacer.Replace(strings.ToLower(question.Text)), toolArguments{}

@@ -14,12 +14,13 @@ var (
 func newProteinDockingIntent() Intent {
 	return Intent{
 		Tool:     "dock_proteins",
-		Keywords: dockingPattern,
+		Keywords: compileKeywords(dockingPattern.String() + `|(these|the two|both) .*(interact|bind)|两个.*(相互作用|互作|结合)`),
 		Applies: func(question Question) bool {
 			files, text := findStructureFiles(question)
 			_, smiles := findLigand(text)
 			hasTwoProteins := len(files) > 1 || len(findChainIDs(text)) > 1
-			return smiles == "" && (proteinPairPattern.MatchString(text) || hasTwoProteins && !smallMoleculePattern.MatchString(text))
+			asksToDockPair := dockingPattern.MatchString(text) && proteinPairPattern.MatchString(text)
+			return smiles == "" && (asksToDockPair || hasTwoProteins && !smallMoleculePattern.MatchString(text))
 		},
 		Capability:     Text{"Dock two attached protein structures", "对接所附的两个蛋白结构"},
 		BuildArguments: buildProteinDockingArguments,

@@ -29,7 +29,7 @@ func newStructureAnalysisIntent() Intent {
 	return Intent{
 		Tool: "analyze_structure",
 		Keywords: compileKeywords(pocketPattern.String() + `|` + interfacePattern.String() + `|structure|(binding|active) site|\bchains\b|` +
-			`disul(f|ph)ide|resolution|结构[^域]|结构$|结合位点|活性(位点|中心)|二硫键|分辨率`),
+			`\bbound\b|ligands? (\S+ ){0,3}(file|pdb)|文件.{0,8}配体|disul(f|ph)ide|resolution|结构[^域]|结构$|结合位点|活性(位点|中心)|二硫键|分辨率`),
 		Applies: func(question Question) bool {
 			files, text := findStructureFiles(question)
 			return (len(files) > 0 || pocketPattern.MatchString(text)) && !sequenceTaskPattern.MatchString(text)

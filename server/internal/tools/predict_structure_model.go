@@ -71,7 +71,7 @@ func (jobs longJobs) attemptHomologyModel(ctx context.Context, call *Call, seque
 	}
 	template, alignment, isHomolog := alignToChains(sequence.Residues, programs.PrepareTemplates(file.Chains))
 	alignedResidues := sequence.Residues[alignment.QueryStart:alignment.QueryEnd]
-	data["FileName"], data["Length"], data["Identity"] = file.name, len(alignedResidues), convertToPercent(alignment.Identity())
+	data["FileName"], data["Length"] = file.name, len(alignedResidues)
 	switch {
 	case len(template.Residues) == 0:
 		return refuseModel("no_backbone")
