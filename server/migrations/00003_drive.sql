@@ -62,7 +62,6 @@ CREATE TABLE file_links (
     topic text,
     PRIMARY KEY (file_id, record_id)
 );
-CREATE INDEX file_links_record ON file_links (record_id);
 
 -- Objects that a background job removes from storage.
 CREATE TABLE object_removals (

@@ -3,7 +3,6 @@ package chat
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -31,13 +30,8 @@ func (s *Service) SendMessage(ctx context.Context, ownerID, conversationID uuid.
 		OwnerID:           ownerID,
 		IdempotencyKey:    input.IdempotencyKey,
 		Question:          question,
-		AttachmentFileIDs: []uuid.UUID{},
+		AttachmentFileIDs: drive.DeduplicateFileIDs(input.AttachmentFileIDs),
 		Language:          prompt.DetectLanguage(prose, fallbackLanguage),
-	}
-	for _, fileID := range input.AttachmentFileIDs {
-		if !slices.Contains(turn.AttachmentFileIDs, fileID) {
-			turn.AttachmentFileIDs = append(turn.AttachmentFileIDs, fileID)
-		}
 	}
 	return s.queueTurn(ctx, turn, func(tx *gorm.DB) error {
 		return drive.CheckFilesOwned(tx, ownerID, turn.AttachmentFileIDs)

@@ -65,7 +65,7 @@ func buildConsultation(ownerID uuid.UUID, request api.NewConsultation, now time.
 		QuestionExcerpt:   database.TruncateText(strings.Join(strings.Fields(request.Question), " "), maxExcerptLength),
 		NeedsReply:        true,
 		PreferredSlots:    slotsInUTC,
-		AttachmentFileIDs: append([]uuid.UUID{}, request.AttachmentFileIDs...),
+		AttachmentFileIDs: drive.DeduplicateFileIDs(request.AttachmentFileIDs),
 	}, nil
 }
 

@@ -39,6 +39,17 @@ type linkRow struct {
 
 func (linkRow) TableName() string { return "file_links" }
 
+// DeduplicateFileIDs returns the first occurrence of each of fileIDs. The result is never nil.
+func DeduplicateFileIDs(fileIDs []uuid.UUID) []uuid.UUID {
+	distinctIDs := []uuid.UUID{}
+	for _, fileID := range fileIDs {
+		if !slices.Contains(distinctIDs, fileID) {
+			distinctIDs = append(distinctIDs, fileID)
+		}
+	}
+	return distinctIDs
+}
+
 // CheckFilesOwned returns ErrFileNotFound unless each of fileIDs is in the owner's drive.
 func CheckFilesOwned(tx *gorm.DB, ownerID uuid.UUID, fileIDs []uuid.UUID) error {
 	for _, fileID := range fileIDs {

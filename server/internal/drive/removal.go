@@ -22,7 +22,7 @@ func ScheduleOwnerFileRemoval(tx *gorm.DB, ownerID uuid.UUID) error {
 
 // ExpireUploads deletes the uploads that received nothing for a day, which releases their quota.
 func (s *Service) ExpireUploads(ctx context.Context) error {
-	db, now := s.db.WithContext(ctx), s.now()
+	db, now := s.db.WithContext(ctx), s.db.NowFunc()
 	if err := db.Where("expires_at <= ? AND received_bytes = size_bytes", now).Delete(&uploadRow{}).Error; err != nil {
 		return fmt.Errorf("delete complete uploads: %w", err)
 	}

@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -38,12 +37,11 @@ var (
 type Service struct {
 	db   *gorm.DB
 	disk *storage.Disk
-	now  func() time.Time
 }
 
 // NewService returns a Service that keeps file content on disk.
-func NewService(db *gorm.DB, disk *storage.Disk, now func() time.Time) *Service {
-	return &Service{db: db, disk: disk, now: now}
+func NewService(db *gorm.DB, disk *storage.Disk) *Service {
+	return &Service{db: db, disk: disk}
 }
 
 // updateDrive runs update in a transaction that holds the owner's lock.

@@ -147,7 +147,7 @@ func (s *Service) storeChunk(tx *gorm.DB, upload *uploadRow, chunk []byte) error
 	if err := s.disk.WriteChunk(upload.ID, upload.ReceivedBytes, chunk); err != nil {
 		return err
 	}
-	now := s.now()
+	now := tx.NowFunc()
 	upload.ReceivedBytes += int64(len(chunk))
 	upload.ExpiresAt = now.Add(uploadIdleTimeout)
 	if err := tx.Save(upload).Error; err != nil || upload.ReceivedBytes < upload.SizeBytes {

@@ -10,65 +10,60 @@ import (
 	"foldwell/server/internal/chat"
 )
 
-// ChatHandlers serves conversations and messages.
-type ChatHandlers struct {
-	Chat *chat.Service
-}
-
-func (h ChatHandlers) ListConversations(ctx context.Context, request api.ListConversationsRequestObject) (api.ListConversationsResponseObject, error) {
+func (h *Handlers) ListConversations(ctx context.Context, request api.ListConversationsRequestObject) (api.ListConversationsResponseObject, error) {
 	page, err := h.Chat.ListConversations(ctx, getUser(ctx).ID, request.Params)
 	return api.ListConversations200JSONResponse(page), err
 }
 
-func (h ChatHandlers) CreateConversation(ctx context.Context, request api.CreateConversationRequestObject) (api.CreateConversationResponseObject, error) {
+func (h *Handlers) CreateConversation(ctx context.Context, request api.CreateConversationRequestObject) (api.CreateConversationResponseObject, error) {
 	conversation, err := h.Chat.CreateConversation(ctx, getUser(ctx).ID, getLanguage(ctx), *request.Body)
 	return api.CreateConversation201JSONResponse(conversation), err
 }
 
-func (h ChatHandlers) GetConversation(ctx context.Context, request api.GetConversationRequestObject) (api.GetConversationResponseObject, error) {
+func (h *Handlers) GetConversation(ctx context.Context, request api.GetConversationRequestObject) (api.GetConversationResponseObject, error) {
 	conversation, err := h.Chat.GetConversation(ctx, getUser(ctx).ID, request.ID)
 	return api.GetConversation200JSONResponse(conversation), err
 }
 
-func (h ChatHandlers) RenameConversation(ctx context.Context, request api.RenameConversationRequestObject) (api.RenameConversationResponseObject, error) {
+func (h *Handlers) RenameConversation(ctx context.Context, request api.RenameConversationRequestObject) (api.RenameConversationResponseObject, error) {
 	conversation, err := h.Chat.RenameConversation(ctx, getUser(ctx).ID, request.ID, request.Body.Title)
 	return api.RenameConversation200JSONResponse(conversation), err
 }
 
-func (h ChatHandlers) DeleteConversation(ctx context.Context, request api.DeleteConversationRequestObject) (api.DeleteConversationResponseObject, error) {
+func (h *Handlers) DeleteConversation(ctx context.Context, request api.DeleteConversationRequestObject) (api.DeleteConversationResponseObject, error) {
 	return api.DeleteConversation204Response{}, h.Chat.DeleteConversation(ctx, getUser(ctx).ID, request.ID)
 }
 
-func (h ChatHandlers) ListMessages(ctx context.Context, request api.ListMessagesRequestObject) (api.ListMessagesResponseObject, error) {
+func (h *Handlers) ListMessages(ctx context.Context, request api.ListMessagesRequestObject) (api.ListMessagesResponseObject, error) {
 	page, err := h.Chat.ListMessages(ctx, getUser(ctx).ID, request.ID, request.Params)
 	return api.ListMessages200JSONResponse(page), err
 }
 
-func (h ChatHandlers) SendMessage(ctx context.Context, request api.SendMessageRequestObject) (api.SendMessageResponseObject, error) {
+func (h *Handlers) SendMessage(ctx context.Context, request api.SendMessageRequestObject) (api.SendMessageResponseObject, error) {
 	turn, err := h.Chat.SendMessage(ctx, getUser(ctx).ID, request.ID, getLanguage(ctx), *request.Body)
 	return api.SendMessage201JSONResponse(turn), err
 }
 
-func (h ChatHandlers) CancelMessage(ctx context.Context, request api.CancelMessageRequestObject) (api.CancelMessageResponseObject, error) {
+func (h *Handlers) CancelMessage(ctx context.Context, request api.CancelMessageRequestObject) (api.CancelMessageResponseObject, error) {
 	return api.CancelMessage204Response{}, h.Chat.CancelMessage(ctx, getUser(ctx).ID, request.ID)
 }
 
-func (h ChatHandlers) StopMessage(ctx context.Context, request api.StopMessageRequestObject) (api.StopMessageResponseObject, error) {
+func (h *Handlers) StopMessage(ctx context.Context, request api.StopMessageRequestObject) (api.StopMessageResponseObject, error) {
 	result, err := h.Chat.StopMessage(ctx, getUser(ctx).ID, request.ID)
 	return api.StopMessage200JSONResponse(result), err
 }
 
-func (h ChatHandlers) RetryMessage(ctx context.Context, request api.RetryMessageRequestObject) (api.RetryMessageResponseObject, error) {
+func (h *Handlers) RetryMessage(ctx context.Context, request api.RetryMessageRequestObject) (api.RetryMessageResponseObject, error) {
 	turn, err := h.Chat.RetryMessage(ctx, getUser(ctx).ID, request.ID)
 	return api.RetryMessage201JSONResponse(turn), err
 }
 
-func (h ChatHandlers) SaveMessage(ctx context.Context, request api.SaveMessageRequestObject) (api.SaveMessageResponseObject, error) {
+func (h *Handlers) SaveMessage(ctx context.Context, request api.SaveMessageRequestObject) (api.SaveMessageResponseObject, error) {
 	page, err := h.Chat.SaveMessage(ctx, getUser(ctx).ID, request.ID)
 	return api.SaveMessage201JSONResponse(page), err
 }
 
-func (h ChatHandlers) StreamMessage(ctx context.Context, request api.StreamMessageRequestObject) (api.StreamMessageResponseObject, error) {
+func (h *Handlers) StreamMessage(ctx context.Context, request api.StreamMessageRequestObject) (api.StreamMessageResponseObject, error) {
 	stream, err := h.Chat.OpenStream(ctx, getUser(ctx).ID, request.ID)
 	return eventStreamResponse{stream: stream}, err
 }

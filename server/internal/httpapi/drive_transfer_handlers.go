@@ -12,21 +12,21 @@ import (
 	"foldwell/server/internal/api"
 )
 
-func (h DriveHandlers) CreateUpload(ctx context.Context, request api.CreateUploadRequestObject) (api.CreateUploadResponseObject, error) {
+func (h *Handlers) CreateUpload(ctx context.Context, request api.CreateUploadRequestObject) (api.CreateUploadResponseObject, error) {
 	upload, err := h.Drive.CreateUpload(ctx, getUser(ctx).ID, *request.Body)
 	return api.CreateUpload201JSONResponse(upload), err
 }
 
-func (h DriveHandlers) GetUpload(ctx context.Context, request api.GetUploadRequestObject) (api.GetUploadResponseObject, error) {
+func (h *Handlers) GetUpload(ctx context.Context, request api.GetUploadRequestObject) (api.GetUploadResponseObject, error) {
 	upload, err := h.Drive.GetUpload(ctx, getUser(ctx).ID, request.ID)
 	return api.GetUpload200JSONResponse(upload), err
 }
 
-func (h DriveHandlers) CancelUpload(ctx context.Context, request api.CancelUploadRequestObject) (api.CancelUploadResponseObject, error) {
+func (h *Handlers) CancelUpload(ctx context.Context, request api.CancelUploadRequestObject) (api.CancelUploadResponseObject, error) {
 	return api.CancelUpload204Response{}, h.Drive.CancelUpload(ctx, getUser(ctx).ID, request.ID)
 }
 
-func (h DriveHandlers) AppendUploadChunk(ctx context.Context, request api.AppendUploadChunkRequestObject) (api.AppendUploadChunkResponseObject, error) {
+func (h *Handlers) AppendUploadChunk(ctx context.Context, request api.AppendUploadChunkRequestObject) (api.AppendUploadChunkResponseObject, error) {
 	var chunk bytes.Buffer
 	if _, err := io.Copy(&chunk, request.Body); err != nil {
 		return nil, fmt.Errorf("read chunk of upload %s: %w", request.ID, err)
@@ -35,7 +35,7 @@ func (h DriveHandlers) AppendUploadChunk(ctx context.Context, request api.Append
 	return api.AppendUploadChunk200JSONResponse(upload), err
 }
 
-func (h DriveHandlers) DownloadFile(ctx context.Context, request api.DownloadFileRequestObject) (api.DownloadFileResponseObject, error) {
+func (h *Handlers) DownloadFile(ctx context.Context, request api.DownloadFileRequestObject) (api.DownloadFileResponseObject, error) {
 	file, content, err := h.Drive.OpenDownload(ctx, getFileViewer(ctx), request.ID)
 	return downloadResponse{file: file, content: content}, err
 }

@@ -13,7 +13,16 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"foldwell/server"
+	"foldwell/server/internal/accounts"
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/chat"
+	"foldwell/server/internal/consults"
+	"foldwell/server/internal/drive"
+	"foldwell/server/internal/feedback"
+	"foldwell/server/internal/notifications"
+	"foldwell/server/internal/orders"
+	"foldwell/server/internal/points"
+	"foldwell/server/internal/staffqueue"
 )
 
 const (
@@ -23,13 +32,17 @@ const (
 	readTimeout    = 2 * time.Minute
 )
 
-// Handlers implements api.StrictServerInterface with one struct for each area.
+// Handlers implements api.StrictServerInterface.
 type Handlers struct {
-	AccountHandlers
-	ChatHandlers
-	ConsultHandlers
-	DriveHandlers
-	OrderHandlers
+	Accounts      *accounts.Service
+	Chat          *chat.Service
+	Consults      *consults.Service
+	Drive         *drive.Service
+	Feedback      feedback.Service
+	Ledger        points.Ledger
+	Notifications *notifications.Service
+	Orders        *orders.Service
+	StaffQueue    *staffqueue.Service
 }
 
 // LoadOperationRouter returns the router that finds a request's operation in openapi.yaml.

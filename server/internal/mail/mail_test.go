@@ -51,6 +51,9 @@ func (s *fakeSession) Mail(string, *smtp.MailOptions) error {
 }
 
 func (s *fakeSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient != message.To {
+		return &smtp.SMTPError{Code: 550, Message: "unknown user " + recipient}
+	}
 	s.recipient = recipient
 	return nil
 }
@@ -140,6 +143,16 @@ func TestWrongPasswordIsReported(t *testing.T) {
 	server.settings.Password = "wrong"
 
 	assert.ErrorContains(t, sendMessage(t, server.settings, server.trustOption), "535")
+}
+
+func TestRefusalOmitsTheRecipientAddress(t *testing.T) {
+	mailer, err := mail.NewSMTPMailer(startFakeServer(t, "none").settings)
+	require.NoError(t, err)
+
+	err = mailer.SendMessage(t.Context(), mail.Message{To: "grace@example.org"})
+
+	require.ErrorContains(t, err, "550")
+	assert.NotContains(t, err.Error(), "grace")
 }
 
 func TestInvalidSettingsNameTheirVariable(t *testing.T) {

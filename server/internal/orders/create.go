@@ -57,7 +57,7 @@ func (s *Service) buildOrder(ownerID uuid.UUID, request api.NewOrder) (orderRow,
 		ExpressionConditions: request.ExpressionConditions,
 		Purification:         request.Purification,
 		Delivery:             request.Delivery,
-		AttachmentFileIDs:    append([]uuid.UUID{}, request.AttachmentFileIDs...),
+		AttachmentFileIDs:    drive.DeduplicateFileIDs(request.AttachmentFileIDs),
 		Status:               api.OrderStatusSubmitted,
 	}, nil
 }

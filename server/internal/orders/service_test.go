@@ -95,6 +95,17 @@ func TestOrderRefusesAnotherUsersFile(t *testing.T) {
 	server.CreateResearcher(t).Send(t, http.MethodPost, "/orders", request).RequireError(t, 404, "file_not_found")
 }
 
+func TestRepeatedAttachmentIsListedOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.CreateResearcher(t)
+	fileID := client.UploadFile(t, "map.txt", []byte("map")).ID
+	request := server.BuildOrderRequest(api.OrderServiceSynthesis)
+	request.AttachmentFileIDs = []uuid.UUID{fileID, fileID}
+
+	assert.Len(t, client.CreateOrder(t, request).Attachments, 1)
+}
+
 func TestAttachmentOutlivesDeletionFromDrive(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -34,7 +34,7 @@ func (a *Application) createServices() error {
 	a.Accounts = accounts.NewService(a.DB, options.Mailer, settings.JWTSecret, options.PasswordHashCost)
 	a.Catalog = catalog.NewService(a.DB)
 	a.Consults = consults.NewService(a.DB, settings.ConsultCostPoints)
-	a.Drive = drive.NewService(a.DB, disk, options.Now)
+	a.Drive = drive.NewService(a.DB, disk)
 	a.Chat = chat.NewService(chat.Dependencies{
 		DB:                 a.DB,
 		Redis:              a.Redis,
@@ -50,16 +50,15 @@ func (a *Application) createServices() error {
 		Timing:             options.ChatTiming,
 	})
 	a.handlers = httpapi.Handlers{
-		AccountHandlers: httpapi.AccountHandlers{
-			Accounts:      a.Accounts,
-			Feedback:      feedback.Service{DB: a.DB},
-			Ledger:        points.Ledger{DB: a.DB, ConsultCostPoints: settings.ConsultCostPoints},
-			Notifications: notifications.NewService(a.DB, a.Jobs, options.PushSender),
-		},
-		ChatHandlers:    httpapi.ChatHandlers{Chat: a.Chat},
-		ConsultHandlers: httpapi.ConsultHandlers{Consults: a.Consults},
-		DriveHandlers:   httpapi.DriveHandlers{Drive: a.Drive},
-		OrderHandlers:   httpapi.OrderHandlers{Orders: a.Orders, StaffQueue: staffqueue.NewService(a.DB)},
+		Accounts:      a.Accounts,
+		Chat:          a.Chat,
+		Consults:      a.Consults,
+		Drive:         a.Drive,
+		Feedback:      feedback.Service{DB: a.DB},
+		Ledger:        points.Ledger{DB: a.DB, ConsultCostPoints: settings.ConsultCostPoints},
+		Notifications: notifications.NewService(a.DB, a.Jobs, options.PushSender),
+		Orders:        a.Orders,
+		StaffQueue:    staffqueue.NewService(a.DB),
 	}
 	return nil
 }
