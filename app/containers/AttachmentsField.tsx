@@ -14,15 +14,9 @@ interface AttachmentsFieldProps {
   value: Attachment[]
   onChange: (attachments: Attachment[]) => void
   label?: string
-  maxCount?: number
 }
 
-export function AttachmentsField({
-  value,
-  onChange,
-  label,
-  maxCount = MAX_ATTACHMENT_COUNT,
-}: AttachmentsFieldProps) {
+export function AttachmentsField({ value, onChange, label }: AttachmentsFieldProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -49,7 +43,7 @@ export function AttachmentsField({
       <DriveFilePickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        maxCount={maxCount}
+        maxCount={MAX_ATTACHMENT_COUNT}
         selectedFiles={value}
         onConfirm={onChange}
       />

@@ -61,6 +61,14 @@ function deriveSequenceFields(values: OrderValues, sequenceText: string): Partia
   if (isFirstPaste && values.service !== "synthesis") {
     fields.seqType = detectSequenceType(sequence) ?? values.seqType
   }
+  // An edit keeps the header or the letters. The file of a replaced record is detached, so that
+  // the lab does not receive two targets.
+  const isEdit =
+    (name !== "" && name === previousRecord?.name) || sequence === previousRecord?.sequence
+  if (values.sourceFileId && !isEdit) {
+    fields.attachments = values.attachments.filter(({ id }) => id !== values.sourceFileId)
+    fields.sourceFileId = ""
+  }
   return fields
 }
 

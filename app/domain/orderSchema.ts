@@ -63,6 +63,7 @@ const fieldsSchema = z.object({
   address: z.string().max(MAX_TEXT_LENGTHS.address, "tooLong"),
   notes: z.string().max(MAX_TEXT_LENGTHS.notes, "tooLong"),
   attachments: z.array(z.custom<Attachment>()).max(MAX_ATTACHMENT_COUNT, "tooManyFiles"),
+  sourceFileId: z.string(),
 })
 
 /** `getToday` is called on each validation, because a form can stay open past midnight. */

@@ -42,6 +42,8 @@ export interface OrderValues {
   address: string
   notes: string
   attachments: Attachment[]
+  /** The attachment from which `sequenceText` was imported. */
+  sourceFileId: string
 }
 
 export function formatCalendarDate(date: Date): string {
@@ -80,6 +82,7 @@ export function createDefaultValues(
     address: "",
     notes: "",
     attachments: [],
+    sourceFileId: "",
   }
 }
 

@@ -162,6 +162,24 @@ describe("pre-fills", () => {
     expect(store.getState().orderDrafts.expression?.values.attachments).toEqual([])
   })
 
+  it("detaches the file when another sequence is pasted over it", async () => {
+    const { store } = await renderFilePrefill([LYSOZYME])
+    await screen.findByRole("button", { name: "Clear the sequence" })
+
+    await fillField("Sequence", GFP_DNA)
+
+    expect(store.getState().orderDrafts.expression?.values.attachments).toEqual([])
+  })
+
+  it("keeps the file when its sequence is edited", async () => {
+    const { store } = await renderFilePrefill([LYSOZYME])
+    await screen.findByRole("button", { name: "Clear the sequence" })
+
+    await fillField("Sequence", `>${LYSOZYME.name}\nM${LYSOZYME.sequence}`)
+
+    expect(store.getState().orderDrafts.expression?.values.attachments).toHaveLength(1)
+  })
+
   it("says when a file has no sequence", async () => {
     await renderFilePrefill([])
 

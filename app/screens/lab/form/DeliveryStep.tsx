@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next"
 import { FieldError, FieldFrame, FormTextField, Select } from "@/components"
 import { AttachmentsField } from "@/containers/AttachmentsField"
 import { DateField } from "@/containers/DateField"
-import { MAX_ATTACHMENT_COUNT } from "@/domain/attachments"
 import { OTHER_OPTION_ID } from "@/domain/orderOptions"
 import { MAX_TEXT_LENGTHS } from "@/domain/orderSchema"
 import { formatCalendarDate } from "@/domain/orderValues"
@@ -71,11 +70,7 @@ export function DeliveryStep({ form }: StepProps) {
         error={form.getError("notes")}
         style={styles.textArea}
       />
-      <AttachmentsField
-        label={t("order.fields.attachments")}
-        maxCount={MAX_ATTACHMENT_COUNT}
-        {...form.bindField("attachments")}
-      />
+      <AttachmentsField label={t("order.fields.attachments")} {...form.bindField("attachments")} />
       <FieldError message={form.getError("attachments")} />
     </>
   )

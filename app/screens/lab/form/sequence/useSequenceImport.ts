@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useToast } from "@/components"
@@ -25,35 +25,29 @@ export function useSequenceImport(
   const showToast = useToast()
   const [fetchPreview, { isFetching }] = api.useLazyGetFilePreviewQuery()
   const [recordChoice, setRecordChoice] = useState<{ file: Attachment; records: NamedSequence[] }>()
-  const sourceFileIdRef = useRef<string>(undefined)
 
   /** Applies `changes`, and offers to undo them if they overwrite a sequence. */
   function replaceSequence(changes: Partial<OrderValues>, message: string) {
-    const { sequenceText, seqType, name, attachments } = getValues()
+    const { sequenceText, seqType, name, attachments, sourceFileId } = getValues()
     applyChanges(changes)
     if (sequenceText === "") return
-    const restoreSequence = () => applyChanges({ sequenceText, seqType, name, attachments })
+    const restoreSequence = () =>
+      applyChanges({ sequenceText, seqType, name, attachments, sourceFileId })
     showToast(message, { action: { label: t("lab.draft.undo"), onPress: restoreSequence } })
   }
 
   function importRecord(file: Attachment, record: NamedSequence) {
-    const { service, attachments } = getValues()
-    // The file of the replaced sequence is detached, so the lab does not receive two targets.
-    const replacedFileIds = [file.id, sourceFileIdRef.current]
-    sourceFileIdRef.current = file.id
+    const { service, attachments, sourceFileId } = getValues()
+    const replacedFileIds = [file.id, sourceFileId]
     setRecordChoice(undefined)
     replaceSequence(
       {
         ...getSequenceChanges(record, service),
         attachments: [file, ...attachments.filter(({ id }) => !replacedFileIds.includes(id))],
+        sourceFileId: file.id,
       },
       t("lab.sequence.replaced"),
     )
-  }
-
-  function clearSequence() {
-    const attachments = getValues().attachments.filter(({ id }) => id !== sourceFileIdRef.current)
-    replaceSequence({ sequenceText: "", attachments }, t("lab.sequence.cleared"))
   }
 
   function importPreview(file: Attachment, preview: FilePreview) {
@@ -86,6 +80,6 @@ export function useSequenceImport(
     importFile,
     importRecord,
     dismissRecordChoice: () => setRecordChoice(undefined),
-    clearSequence,
+    clearSequence: () => replaceSequence({ sequenceText: "" }, t("lab.sequence.cleared")),
   }
 }
