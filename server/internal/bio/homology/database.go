@@ -10,9 +10,8 @@ const shardResidueCount = 1 << 20
 // Database holds sequences at one byte a residue. The zero value is empty. Searches may run
 // concurrently once the last sequence is added.
 type Database struct {
-	shards        []*shard
-	sequenceCount int
-	residueCount  int
+	shards       []*shard
+	residueCount int
 }
 
 type shard struct {
@@ -31,11 +30,5 @@ func (d *Database) AddSequence(id, sequence string) {
 	lastShard.residues = append(lastShard.residues, protein.Encode(sequence)...)
 	lastShard.endOffsets = append(lastShard.endOffsets, int32(len(lastShard.residues)))
 	lastShard.ids = append(lastShard.ids, id)
-	d.sequenceCount++
 	d.residueCount += len(sequence)
-}
-
-// SequenceCount returns the number of sequences in the database.
-func (d *Database) SequenceCount() int {
-	return d.sequenceCount
 }
