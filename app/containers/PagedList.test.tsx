@@ -79,7 +79,7 @@ it("keeps its items and says so when a refetch fails", async () => {
   fakeApi.failRoute("GET /points")
   await act(async () => store.dispatch(api.util.invalidateTags(["Points"])))
 
-  expect(await screen.findByText("Couldn't refresh")).toBeOnTheScreen()
+  expect(await screen.findByText("Couldn’t refresh")).toBeOnTheScreen()
   expect(listDeltas()).toEqual([1])
 })
 

@@ -68,6 +68,7 @@ function deriveSequenceFields(values: OrderValues, sequenceText: string): Partia
   if (values.sourceFileId && !isEdit) {
     fields.attachments = values.attachments.filter(({ id }) => id !== values.sourceFileId)
     fields.sourceFileId = ""
+    fields.isStructureChain = false
   }
   return fields
 }

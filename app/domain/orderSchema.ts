@@ -64,6 +64,7 @@ const fieldsSchema = z.object({
   notes: z.string().max(MAX_TEXT_LENGTHS.notes, "tooLong"),
   attachments: z.array(z.custom<Attachment>()).max(MAX_ATTACHMENT_COUNT, "tooManyFiles"),
   sourceFileId: z.string(),
+  isStructureChain: z.boolean(),
 })
 
 /** `getToday` is called on each validation, because a form can stay open past midnight. */

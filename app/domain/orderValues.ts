@@ -44,6 +44,8 @@ export interface OrderValues {
   attachments: Attachment[]
   /** The attachment from which `sequenceText` was imported. */
   sourceFileId: string
+  /** The source file is a structure, whose chains omit residues without coordinates. */
+  isStructureChain: boolean
 }
 
 export function formatCalendarDate(date: Date): string {
@@ -83,6 +85,7 @@ export function createDefaultValues(
     notes: "",
     attachments: [],
     sourceFileId: "",
+    isStructureChain: false,
   }
 }
 

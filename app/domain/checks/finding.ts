@@ -20,6 +20,7 @@ const SEVERITY_BY_KIND = {
   unknownBases: "warning",
   unknownResidues: "warning",
   proteinLooksLikeDna: "warning",
+  structureChain: "warning",
   gcContent: "warning",
   gcWindow: "warning",
   homopolymer: "warning",

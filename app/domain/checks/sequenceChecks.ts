@@ -13,7 +13,7 @@ export function checkSequence(design: OrderDesign): Finding[] {
   const { parsed, values, insert } = design
   const error = describeSequenceError(design)
   if (error) return [error]
-  if (values.seqType === "protein") return checkResidues(parsed.sequence)
+  if (values.seqType === "protein") return checkResidues(design)
 
   const unknownRanges = findPatternRanges(parsed.sequence, /N+/g)
   return [
@@ -24,8 +24,8 @@ export function checkSequence(design: OrderDesign): Finding[] {
   ]
 }
 
-function checkResidues(protein: string): Finding[] {
-  const findings: Finding[] = []
+function checkResidues({ parsed: { sequence: protein }, values }: OrderDesign): Finding[] {
+  const findings = values.isStructureChain ? [createFinding("structureChain")] : []
   if (matchesAlphabet(protein, "dna")) {
     findings.push(
       createFinding("proteinLooksLikeDna", {

@@ -9,7 +9,7 @@ export const auth = {
   passwordHint: "At least 8 characters.",
   signIn: "Sign in",
   sendCode: "Send code",
-  codeHint: "We'll e-mail you a 6-digit code. If you are new, it also creates your account.",
+  codeHint: "We’ll e-mail you a 6-digit code. If you are new, it also creates your account.",
   forgotPassword: "Forgot password?",
   expiredTitle: "You were signed out",
   expiredMessage: "Sign in again to carry on.",
@@ -17,13 +17,13 @@ export const auth = {
     title: "Create an account",
     heading: "Welcome to Foldwell",
     message:
-      "Start with 100 points for research chat. We'll e-mail you a code to confirm your address.",
+      "Start with 100 points for research chat. We’ll e-mail you a code to confirm your address.",
     password: "Password",
   },
   resetPassword: {
     title: "Forgot password",
     heading: "Choose a new password",
-    message: "We'll e-mail you a code to confirm it. Your other devices will be signed out.",
+    message: "We’ll e-mail you a code to confirm it. Your other devices will be signed out.",
     password: "New password",
   },
   code: {

@@ -21,7 +21,7 @@ export const common = {
     dayAndTime: "{{day}}, {{time}}",
   },
   errors: {
-    unreachable: "Foldwell can't be reached. Check your connection and try again.",
+    unreachable: "Foldwell can’t be reached. Check your connection and try again.",
     timeout: "The server took too long to answer. Try again.",
     unexpected: "Something went wrong. Try again in a moment.",
   },
@@ -35,7 +35,7 @@ export const common = {
   list: {
     noResultsTitle: "No results",
     noResultsMessage: "Try another search or filter.",
-    refreshFailed: "Couldn't refresh",
+    refreshFailed: "Couldn’t refresh",
     loadMore: "Load more",
   },
   crash: {

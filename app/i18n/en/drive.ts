@@ -18,7 +18,7 @@ export const drive = {
   empty: {
     title: "Keep your research files here",
     message:
-      "Upload structures, sequences and lab data, then use them in chats, orders and consults.",
+      "Upload structures, sequences and lab data, then use them in chats, orders and consultations.",
     folderTitle: "This folder is empty",
     folderMessage: "Upload files here, or move them in from another folder.",
   },
@@ -110,7 +110,7 @@ export const drive = {
     views: { structure: "Structure", sequence: "Sequence", table: "Table", text: "Text" },
     noneTitle: "No preview for this type of file",
     noneMessage: "Share it to open it in another app.",
-    problemTitle: "This file can't be previewed",
+    problemTitle: "This file can’t be previewed",
     imageFailed: "The image could not be loaded.",
     partial: "The preview shows only the start of this large file.",
     partialSequences_one: "The preview shows only the first sequence of this file.",

@@ -99,7 +99,7 @@ export const chats: Translation<typeof english> = {
     saving: "正在保存到云盘…",
     saved_other: "已将 {{count}} 个文件保存到云盘",
     askExpert: "咨询专家",
-    expertQuestion: "请评审附件中的 AI 结果：是否可以据此开展实验？应当先验证什么？",
+    expertQuestion: "请复核附件中的 AI 结果：是否可以据此开展实验？应当先验证什么？",
     copy: "复制文本",
   },
 }

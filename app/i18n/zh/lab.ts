@@ -25,8 +25,8 @@ export const lab: Translation<typeof english> = {
     closeTitle: "离开此订单？",
     keep: "保留草稿",
     keepDescription: "稍后可在实验页继续",
-    discard: "丢弃草稿",
-    discarded: "草稿已丢弃",
+    discard: "放弃草稿",
+    discarded: "草稿已放弃",
     undo: "撤销",
   },
   serviceChoice: {

@@ -72,7 +72,7 @@ export const me: Translation<typeof english> = {
     deleteTitle: "注销账户？",
     deleteMessage: "你的个人资料、对话、文件、咨询和积分将被永久删除。",
     deleteOrders:
-      "实验室尚未接受的订单将被取消。所有订单在去除姓名、地址、备注和附件后保留 30 天，期满后删除。",
+      "实验室尚未受理的订单将被取消。所有订单在去除姓名、地址、备注和附件后保留 30 天，期满后删除。",
     activeOrders_other: "{{orderNumbers}} 正在进行中",
     ordersUnknown: "暂时无法查询你的订单",
     undeliverable: "地址删除后，实验室将无法交付进行中的订单。",

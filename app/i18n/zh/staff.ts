@@ -14,7 +14,7 @@ export const staff: Translation<typeof english> = {
   emptyMessage: "新请求会按提交先后显示在这里，下拉可立即刷新。",
   needsReply: "待回复",
   requester: {
-    deleted: "账号已注销",
+    deleted: "账户已注销",
     deletedDetail: "订单保留 30 天，联系方式已清除。",
     copyEmail: "复制邮箱地址",
   },

@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native"
 import { convertValuesToRequest } from "@/domain/orderValues"
 import { navigationRef } from "@/navigators/navigationRef"
 import type { OrderPrefill } from "@/navigators/routes"
-import type { Attachment, NamedSequence } from "@/services/api"
+import type { Attachment, FilePreview, NamedSequence } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
 import { createDriveFile, createPreview } from "@dev/fakeApi/routes/drive"
 import {
@@ -43,10 +43,10 @@ async function createDraftWithLostResponse() {
   return app
 }
 
-function renderFilePrefill(sequences: NamedSequence[]) {
+function renderFilePrefill(sequences: NamedSequence[], kind: FilePreview["kind"] = "sequence") {
   const fakeApi = createFakeApi()
   fakeApi.drive.files.push(createDriveFile(FILE))
-  fakeApi.drive.previews[FILE.id] = createPreview({ sequences })
+  fakeApi.drive.previews[FILE.id] = createPreview({ sequences, kind })
   return renderOrderForm({ service: "expression", prefill: { kind: "file", file: FILE } }, fakeApi)
 }
 
@@ -178,6 +178,12 @@ describe("pre-fills", () => {
     await fillField("Sequence", `>${LYSOZYME.name}\nM${LYSOZYME.sequence}`)
 
     expect(store.getState().orderDrafts.expression?.values.attachments).toHaveLength(1)
+  })
+
+  it("warns that a chain from a structure file may be incomplete", async () => {
+    await renderFilePrefill([LYSOZYME], "structure")
+
+    expect(await screen.findByText("This chain may be incomplete")).toBeOnTheScreen()
   })
 
   it("says when a file has no sequence", async () => {

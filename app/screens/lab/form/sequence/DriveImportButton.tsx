@@ -41,12 +41,12 @@ export function DriveImportButton({ sequenceImport }: { sequenceImport: Sequence
         subtitle={recordChoice?.file.name}
       >
         <ListGroup>
-          {recordChoice?.records.map((record, index) => (
+          {recordChoice?.preview.sequences.map((record, index) => (
             <ListRow
               key={index}
               title={record.name || recordChoice.file.name}
               subtitle={`${formatSequenceLength(record.sequence.length, record.seqType)} · ${record.sequence.slice(0, EXCERPT_LENGTH)}…`}
-              onPress={() => importRecord(recordChoice.file, record)}
+              onPress={() => importRecord(recordChoice, record)}
             />
           ))}
         </ListGroup>

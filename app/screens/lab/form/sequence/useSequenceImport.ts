@@ -16,6 +16,11 @@ import type { OrderFormState } from "../useOrderForm"
 
 export type SequenceImport = ReturnType<typeof useSequenceImport>
 
+interface SequenceSource {
+  file: Attachment
+  preview: FilePreview
+}
+
 /** Takes a sequence from a drive file into the form and attaches that file. */
 export function useSequenceImport(
   { getValues, applyChanges }: OrderFormState,
@@ -24,19 +29,19 @@ export function useSequenceImport(
   const { t } = useTranslation()
   const showToast = useToast()
   const [fetchPreview, { isFetching }] = api.useLazyGetFilePreviewQuery()
-  const [recordChoice, setRecordChoice] = useState<{ file: Attachment; records: NamedSequence[] }>()
+  const [recordChoice, setRecordChoice] = useState<SequenceSource>()
 
   /** Applies `changes`, and offers to undo them if they overwrite a sequence. */
   function replaceSequence(changes: Partial<OrderValues>, message: string) {
-    const { sequenceText, seqType, name, attachments, sourceFileId } = getValues()
+    const { sequenceText, seqType, name, attachments, sourceFileId, isStructureChain } = getValues()
     applyChanges(changes)
     if (sequenceText === "") return
     const restoreSequence = () =>
-      applyChanges({ sequenceText, seqType, name, attachments, sourceFileId })
+      applyChanges({ sequenceText, seqType, name, attachments, sourceFileId, isStructureChain })
     showToast(message, { action: { label: t("lab.draft.undo"), onPress: restoreSequence } })
   }
 
-  function importRecord(file: Attachment, record: NamedSequence) {
+  function importRecord({ file, preview }: SequenceSource, record: NamedSequence) {
     const { service, attachments, sourceFileId } = getValues()
     const replacedFileIds = [file.id, sourceFileId]
     setRecordChoice(undefined)
@@ -45,6 +50,7 @@ export function useSequenceImport(
         ...getSequenceChanges(record, service),
         attachments: [file, ...attachments.filter(({ id }) => !replacedFileIds.includes(id))],
         sourceFileId: file.id,
+        isStructureChain: preview.kind === "structure",
       },
       t("lab.sequence.replaced"),
     )
@@ -56,9 +62,9 @@ export function useSequenceImport(
         tone: "danger",
       })
     } else if (preview.sequences.length === 1 && !preview.isTruncated) {
-      importRecord(file, preview.sequences[0])
+      importRecord({ file, preview }, preview.sequences[0])
     } else {
-      setRecordChoice({ file, records: preview.sequences })
+      setRecordChoice({ file, preview })
     }
   }
 
