@@ -28,8 +28,12 @@ func newActivityIntent() Intent {
 		IsCombinable:   true,
 		Capability:     Text{"Predict the activity of variants, also from your own measurements", "预测突变体的活性，也可以使用你的实测数据"},
 		BuildArguments: buildActivityArguments,
-		MissingInput:   missingSequenceText,
-		WriteAnswer:    decodeOutput(writeActivityAnswer),
+		MissingInput: Text{
+			"## Which protein and variants?\n\nGive the protein and name its variants, such as **A12V**, or attach a table of measured variants. " +
+				"For the enzyme as it is, ask for its **function** or its **kcat**.",
+			"## 请提供蛋白和突变体\n\n请给出蛋白及其突变体（如 **A12V**），或添加突变体的实测数据表。如需了解酶本身，可以询问它的**功能**或 **kcat**。",
+		},
+		WriteAnswer: decodeOutput(writeActivityAnswer),
 	}
 }
 
@@ -42,20 +46,28 @@ func findAssayFileID(question Question) string {
 
 func buildActivityArguments(question Question) (any, bool) {
 	reference, isFound := findProteinReference(question)
+	variants, fileID := variantPattern.FindAllString(removeSequenceNames(question), -1), findAssayFileID(question)
 	arguments := map[string]any{
 		"sequence":        reference,
-		"variants":        variantPattern.FindAllString(removeSequenceNames(question), -1),
-		"dataFileId":      findAssayFileID(question),
+		"variants":        variants,
+		"dataFileId":      fileID,
 		"alignmentFileId": findAlignmentFileID(question),
 	}
 	if match := valueColumnPattern.FindStringSubmatch(question.Text); match != nil {
 		arguments["valueColumn"] = strings.Join(match[1:], "")
 	}
-	return arguments, isFound
+	return arguments, isFound && (len(variants) > 0 || fileID != "")
 }
 
 func writeActivityAnswer(question Question, prediction tools.ActivityPrediction) string {
 	best := prediction.Variants[0]
+	if prediction.Training == nil && best.Percentile == nil {
+		return question.Localize(Text{
+			"## Too little evidence to predict activity\n\nWith so few homologs, the score of **%s** mostly reflects amino acid similarity. " +
+				"Even a mild change of a catalytic residue can abolish activity.",
+			"## 证据不足，无法预测活性\n\n同源蛋白太少，**%s** 的得分主要反映氨基酸的相似性。催化残基即使只是温和替换，也可能完全失活。",
+		}, best.Variant)
+	}
 	if prediction.Training == nil {
 		return question.Localize(Text{
 			"## How well the family tolerates it\n\n**%s** scores higher than %d%% of all single substitutions. " +

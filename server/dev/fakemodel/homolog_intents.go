@@ -18,7 +18,7 @@ var (
 func newHomologIntent() Intent {
 	return Intent{
 		Tool:     "find_homologs",
-		Keywords: compileKeywords(homologPattern.String() + `|pathway|通路|function|identify|what (protein |enzyme )?is this|what does .* do\b|功能|是什么蛋白|鉴定`),
+		Keywords: compileKeywords(homologPattern.String() + `|pathway|通路|function|identify|annotate|encode|what (protein |enzyme )?is this|what does .* do\b|功能|是什么蛋白|鉴定`),
 		// The function of a named protein is looked up, not inferred.
 		Applies: func(question Question) bool {
 			name, _ := findProteinName(question)
@@ -36,7 +36,7 @@ func newHomologIntent() Intent {
 func newOptimumPHIntent() Intent {
 	return Intent{
 		Tool:           "predict_optimum_ph",
-		Keywords:       compileKeywords(`(optim\w+|best|what|which)[ -]pH|pH optim|(最适|最佳|最优)宜?的?\s*pH`),
+		Keywords:       compileKeywords(`(optim\w+|best|what|which)[ -]pH|pH optim|(最适|最佳|最优|什么|哪个)宜?的?\s*pH`),
 		IsCombinable:   true,
 		Capability:     Text{"Estimate an enzyme's optimum pH and kcat", "估计酶的最适 pH 和 kcat"},
 		BuildArguments: buildProteinArguments,
@@ -45,9 +45,9 @@ func newOptimumPHIntent() Intent {
 			"## Optimum near pH %s\n\nScreen buffers from **pH %s to %s**. The closest measured homolog is %s, %d%% identical, with an optimum of pH %s.",
 			"## 最适 pH 约为 %s\n\n建议在 **pH %s 至 %s** 之间筛选缓冲液。有实测值的最近同源蛋白是 %s，一致性 %d%%，最适 pH 为 %s。",
 		}, Text{
-			"## Measured optimum: pH %s\n\nThe catalogue has a measurement for this very sequence. " +
+			"## Measured optimum: pH %s\n\nThe catalogue has a measurement for this protein. " +
 				"The optimum shifts with substrate and buffer, so screen from **pH %s to %s**.",
-			"## 实测最适 pH 为 %s\n\n蛋白库中有这条序列本身的实测值。最适 pH 会随底物和缓冲液变化，建议在 **pH %s 至 %s** 之间筛选。",
+			"## 实测最适 pH 为 %s\n\n蛋白库中有该蛋白本身的实测值。最适 pH 会随底物和缓冲液变化，建议在 **pH %s 至 %s** 之间筛选。",
 		}),
 	}
 }
@@ -55,7 +55,7 @@ func newOptimumPHIntent() Intent {
 func newKcatIntent() Intent {
 	return Intent{
 		Tool:           "predict_kcat",
-		Keywords:       compileKeywords(`k_?cat|turnover|catalytic (rate|constant)|转换数|周转数|催化常数|催化速率`),
+		Keywords:       compileKeywords(`k_?cat|turnover|how fast|catalytic (rate|constant)|转换数|周转数|催化常数|催化速率`),
 		IsCombinable:   true,
 		BuildArguments: buildProteinArguments,
 		MissingInput:   missingSequenceText,
@@ -64,9 +64,9 @@ func newKcatIntent() Intent {
 				"The closest measured homolog is %s, %d%% identical, at %s s⁻¹.",
 			"## kcat 的量级约为 %s s⁻¹\n\n视底物而定，可能在 **%s 至 %s s⁻¹** 之间。有实测值的最近同源蛋白是 %s，一致性 %d%%，kcat 为 %s s⁻¹。",
 		}, Text{
-			"## Measured kcat: %s s⁻¹\n\nThe catalogue has this value for this very sequence, as a median over its substrates. " +
+			"## Measured kcat: %s s⁻¹\n\nThe catalogue has this value for this protein, as a median over its substrates. " +
 				"For an untested substrate, allow for %s to %s s⁻¹.",
-			"## 实测 kcat 为 %s s⁻¹\n\n这是蛋白库中该序列本身的实测值，取各底物的中位数。对于未测过的底物，可能在 %s 至 %s s⁻¹ 之间。",
+			"## 实测 kcat 为 %s s⁻¹\n\n这是蛋白库中该蛋白本身的实测值，取各底物的中位数。对于未测过的底物，可能在 %s 至 %s s⁻¹ 之间。",
 		}),
 	}
 }

@@ -4,17 +4,25 @@ import (
 	"cmp"
 	"encoding/json"
 	"regexp"
+	"slices"
 	"strings"
 
 	"foldwell/server/internal/bio/uniprot"
+	"foldwell/server/internal/prompt"
 	"foldwell/server/internal/tools"
 )
 
-const lookupToolName = "get_protein"
+const (
+	lookupToolName   = "get_protein"
+	maxNameWordCount = 3
+)
 
 var (
 	// proteinNamePattern matches a gene symbol, or a word with the ending of a protein's name.
-	proteinNamePattern   = regexp.MustCompile(`\w[A-Z\d]|(ase|in|zyme|receptor|factor|porter|hormone)s?\b|酶|蛋白`)
+	proteinNamePattern = regexp.MustCompile(`\w[A-Z\d]|(ase|in|zyme|receptor|factor|porter|hormone)s?\b|酶|蛋白`)
+	// distinctNamePattern is stricter, because a match overrides the protein of the conversation.
+	distinctNamePattern  = regexp.MustCompile(`\b([A-Z][A-Z\d]{2,}|\w{3,}([^e]ase|zyme|[^aeh]in))\b`)
+	pronounPattern       = compileKeywords(`\b(this|these|its?|my|our)\b|它|这|该|其|我的`)
 	lookupRequestPattern = compileKeywords(`look ?up|查询`)
 )
 
@@ -26,7 +34,7 @@ var missingProteinNameText = Text{
 func newLookupIntent() Intent {
 	return Intent{
 		Tool:     lookupToolName,
-		Keywords: compileKeywords(`look ?up|tell me about|what('s| is| does)|\binfo|function of|查询|查一下|介绍|是什么|信息|功能|` + accessionPattern.String()),
+		Keywords: compileKeywords(`look ?up|(tell me|know) about|entry|where is|what('s| is| does)|\binfo|function of|查询|查一下|介绍|是[干做]?什么|信息|功能|` + accessionPattern.String()),
 		Applies: func(question Question) bool {
 			name, _ := findProteinName(question)
 			return proteinNamePattern.MatchString(name) || name != "" && lookupRequestPattern.MatchString(question.Text)
@@ -44,7 +52,7 @@ func newPrerequisiteLookupIntent(sequenceIntents []Intent) Intent {
 	intent.Keywords, intent.IsCombinable, intent.Capability = compileKeywords(""), true, Text{}
 	intent.Applies = func(question Question) bool {
 		_, hasSequence := question.FindSequenceReference()
-		return !hasSequence && namesProtein(question) && len(selectIntents(sequenceIntents, question)) > 0
+		return (!hasSequence || namesAnotherProtein(question)) && namesProtein(question) && len(selectIntents(sequenceIntents, question)) > 0
 	}
 	return intent
 }
@@ -92,7 +100,24 @@ func findProteinReference(question Question) (string, bool) {
 			return record.Accession, true
 		}
 	}
-	return question.FindSequenceReference()
+	reference, isFound := question.FindSequenceReference()
+	return reference, isFound && !namesAnotherProtein(question)
+}
+
+// namesAnotherProtein reports a question that names a protein other than its default sequence.
+func namesAnotherProtein(question Question) bool {
+	_, hasOwnSequence := question.findNamedSequence()
+	hasNewAttachment := len(question.Results) > 0 && question.Results[0].Tool == tools.AnalyzeSequenceToolName
+	if hasOwnSequence || hasNewAttachment || question.FindAccession() != "" || pronounPattern.MatchString(question.Text) {
+		return false
+	}
+	reference, _ := question.FindSequenceReference()
+	_, question.Text = findStructureFiles(question)
+	name, _ := findProteinName(question)
+	word := strings.ToLower(distinctNamePattern.FindString(name))
+	return word != "" && len(strings.Fields(name)) <= maxNameWordCount && !slices.ContainsFunc(question.Sequences, func(sequence prompt.Sequence) bool {
+		return sequence.Label == reference && strings.Contains(strings.ToLower(sequence.Name), word)
+	})
 }
 
 func buildProteinArguments(question Question) (any, bool) {

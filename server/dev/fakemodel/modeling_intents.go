@@ -47,7 +47,7 @@ func buildStructurePredictionArguments(question Question) (any, bool) {
 			return isChainOfFile(sequence, files[0])
 		})
 	}
-	reference, isFound := question.FindSequenceReference()
+	reference, isFound := findProteinReference(question)
 	arguments["sequence"] = reference
 	return arguments, isFound
 }
@@ -108,12 +108,11 @@ func newSequenceDesignIntent() Intent {
 }
 
 func buildSequenceDesignArguments(question Question) (any, bool) {
-	reference, isFound := question.FindSequenceReference()
-	arguments := toolArguments{"sequence": reference, "goal": findGoal(question), "alignmentFileId": findAlignmentFileID(question)}
+	arguments, isFound := buildDesignArguments(question)
 	files, text := findStructureFiles(question)
 	for _, file := range files {
 		isSource := slices.ContainsFunc(question.Sequences, func(sequence prompt.Sequence) bool {
-			return sequence.Label == reference && isChainOfFile(sequence, file)
+			return sequence.Label == arguments["sequence"] && isChainOfFile(sequence, file)
 		})
 		// A structure from an earlier turn may belong to another protein.
 		if isSource || file == files[0] && (len(question.EarlierResults) == 0 || structureMentionPattern.MatchString(text)) {

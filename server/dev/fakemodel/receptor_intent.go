@@ -56,8 +56,8 @@ func writeReceptorAnswer(question Question, matches tools.ReceptorMatches) strin
 		}
 	} else if best.IsBindingOnly {
 		text = Text{
-			"## Proteins that bind %[1]s\n\nNone is annotated as its receptor, but some are annotated to bind it, such as %[2]s.",
-			"## 可结合 %[1]s 的蛋白\n\n没有蛋白被注释为它的受体，但有蛋白被注释为可与它结合，如 %[2]s。",
+			"## Proteins that bind %[1]s\n\nOne is %[2]s. The matching annotations show binding, and do not say whether it is the receptor.",
+			"## 可结合 %[1]s 的蛋白\n\n其中之一是 %[2]s。匹配的注释只表明两者结合，未说明它是否为受体。",
 		}
 	}
 	return question.Localize(text, findTypedTerm(question, best.Ligand), describeProtein(question, best.Receptor)) + "\n\n" + question.Localize(Text{

@@ -33,8 +33,9 @@ var (
 func newSearchIntent() Intent {
 	return Intent{
 		Tool: "search_proteins",
-		Keywords: compileKeywords(`\b(find|search|list|screen|looking for|need an? \w+ase|candidates?|sources?)\b|` +
-			`\b(which|what|show me) (\S+ ){0,3}(\w+ases|enzymes|proteins|organisms|species)\b|找|搜索|检索|筛选|列出|来源|哪些.*(酶|蛋白|物种)`),
+		Keywords: compileKeywords(`\b(find|search|list|screen|looking for|need an? (\S+ )?\w+ase|candidates?|sources?)\b|` +
+			`\b(which|what|(show|give) me) (\S+ ){0,3}(\w+ases|enzymes|proteins|transporters|channels|GPCRs|organisms|species)\b|` +
+			`找|搜索|检索|筛选|列出|来源|(哪些|有没有|推荐).*(酶|蛋白|物种)`),
 		Applies: func(question Question) bool {
 			isAboutOneProtein := question.Text != question.RawText || question.FindAccession() != "" || singleProteinPattern.MatchString(question.Text)
 			return !isAboutOneProtein

@@ -25,19 +25,20 @@ var (
 	// wordPattern keeps an untranslated Chinese protein name, so that a search does not ignore it.
 	wordPattern            = regexp.MustCompile(`[\p{Latin}\p{Greek}\d][\p{Latin}\p{Greek}\d_'-]*|\p{Han}{2,}(?:酶|蛋白|素)`)
 	chineseStopWordPattern = regexp.MustCompile(`的|请|帮我|查找|查询|搜索|检索|寻找|筛选|列出|推荐|介绍|哪些|什么|这[个条种段]|该|候选|来源|来自|` +
-		`预测|分析|提高|跨?膜|同源|互作|耐热|嗜热|碱性|酸性|通路|[找有中是与]`)
+		`有没有|几个|一些|预测|分析|提高|跨?膜|同源|互作|耐热|嗜热|碱性|酸性|通路|[找有中是与]`)
 	organismPattern = regexp.MustCompile(`\b(?:from|in) ([A-Z][a-z]+(?: [a-z]+(?:us|is|a|ae|ens|um|i|er))?)\b|` +
 		`(?i:\b(humans?|mouse|rat|yeast|plants?|animals?|mammals?|mammalian|fish|insects?|bacterial?|fungi|fungal|archaeal?|` +
 		`E\. ?coli|Arabidopsis|Bacillus|Drosophila|Gallus)\b)`)
 
 	stopWords = strings.Fields(`a about active activity all an analyse analyze and any are associated at be belong best better bind binding
-		binds boost can candidate candidates catalog catalogue could degrade degrading design details do does enhance entry enzyme enzymes estimate find for
+		binds boost can candidate candidates catalog catalogue could database degrade degrading design details do does enhance entry enzyme enzymes estimate find for
 		from function functions gene give good has have help higher homolog homologs homologue homologues how i identify improve in increase
-		info information interact interacts involved is it its kcat know known ligand ligands likely list look looking lookup make
-		match me melting members membrane might mine mining more mutation mutations my need of on optimal optimise optimize optimum organism
+		info information interact interacts involved is it its kcat know known ligand ligands likely list localised localized look looking lookup make
+		match me melting members membrane might mine mining more mutation mutations my need now of on optimal optimise optimize optimum organism
 		organisms part participate partners pathway pathways ph please point possible predict produce properties protein proteins purify
-		raise related screen search sequence sequences should show similar solubility soluble some source sources species stabilise
-		stabilize stability stable suggest take tell that the them there thermostability this to unknown up want what what's which with work works would you`)
+		raise related screen search sequence sequences should show signaling signalling similar site solubility soluble some source sources species stabilise
+		stabilize stability stable suggest take tell that the them there thermostability this to uniprot unknown up want
+		we what what's where which who will with work works would you`)
 )
 
 func parseGlossary(text string) []string {

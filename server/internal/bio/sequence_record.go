@@ -28,6 +28,8 @@ type SequenceRecord struct {
 	Description string
 	Sequence    string
 	Type        SequenceType
+	// ResidueIDs holds, for a chain of a structure, the file's number of each residue, or "" if unresolved.
+	ResidueIDs []string
 }
 
 var firstRecordPattern = regexp.MustCompile(`(?i)(?:^|[\r\n])\s*(>|LOCUS\b)`)

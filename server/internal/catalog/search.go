@@ -25,6 +25,8 @@ const rankingOrder = `lower(accession) <> lower(?),
 type Matches struct {
 	Entries    []*uniprot.Entry
 	TotalCount int
+	// IsPartialName reports a lookup that found the name only as part of longer names.
+	IsPartialName bool
 }
 
 // SearchEntries returns at most limit entries that match filter. Entries with filter.Text in their
@@ -60,7 +62,9 @@ func (s *Service) LookUpEntries(ctx context.Context, name, taxon string, limit i
 	if err != nil || matches.TotalCount > 0 {
 		return matches, err
 	}
-	return s.SearchEntries(ctx, Filter{Text: name, Taxon: taxon, IsNameOnly: true}, limit)
+	matches, err = s.SearchEntries(ctx, Filter{Text: name, Taxon: taxon, IsNameOnly: true}, limit)
+	matches.IsPartialName = true
+	return matches, err
 }
 
 func findAccessions(tx *gorm.DB, filter Filter, textColumn string) ([]string, error) {

@@ -14,7 +14,7 @@ import (
 const maxSequenceAtomCount = 2_000_000
 
 // ReadSequences returns the first maxCount records of a FASTA or GenBank file, or protein chains
-// of a structure. Other files have none.
+// of a structure with their unresolved residues. Other files have none.
 func (c *Content) ReadSequences(maxCount int) ([]bio.SequenceRecord, error) {
 	kind, err := c.detectKind()
 	if kind == api.PreviewKindSequence {
@@ -29,7 +29,12 @@ func (c *Content) ReadSequences(maxCount int) ([]bio.SequenceRecord, error) {
 		return nil, err
 	}
 	records := c.listWholeChains(model)
-	return records[:min(len(records), maxCount)], nil
+	records = records[:min(len(records), maxCount)]
+	for index := range records {
+		full := model.BuildFullSequence(model.Chains[index])
+		records[index].Sequence, records[index].ResidueIDs = full.Residues, full.ResidueIDs
+	}
+	return records, nil
 }
 
 // readSequenceRecords returns the whole records within both limits. A record without a header

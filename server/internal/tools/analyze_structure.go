@@ -24,6 +24,10 @@ const (
 	occupancyDistance = 1.5
 )
 
+var methodLabelNames = map[string]string{
+	"X-RAY DIFFRACTION": "x_ray_diffraction", "SOLUTION NMR": "solution_nmr", "ELECTRON MICROSCOPY": "electron_microscopy",
+}
+
 type analyzeStructureInput struct {
 	FileID        string   `json:"fileId" jsonschema:"PDB or mmCIF file"`
 	Chains        []string `json:"chains,omitempty" jsonschema:"Chain IDs to analyze. Default: all"`
@@ -145,7 +149,8 @@ func buildChainBlocks(file structureFile) []api.Block {
 	var sequenceBlocks []api.Block
 	isShown := map[string]bool{}
 	for _, chain := range file.Chains {
-		sequence := api.NamedSequence{Name: strings.TrimSuffix(file.getBaseName()+"_"+chain.ID, "_ "), Sequence: chain.Sequence(), SeqType: api.SeqTypeProtein}
+		name := strings.TrimSuffix(file.getBaseName()+"_"+chain.ID, "_ ")
+		sequence := api.NamedSequence{Name: name, Sequence: file.BuildFullSequence(chain).Residues, SeqType: api.SeqTypeProtein}
 		if len(sequenceBlocks) < maxShownSequenceCount && !isShown[sequence.Sequence] {
 			sequenceBlocks, isShown[sequence.Sequence] = append(sequenceBlocks, blocks.NewSequence(sequence)), true
 		}
@@ -154,7 +159,11 @@ func buildChainBlocks(file structureFile) []api.Block {
 }
 
 func (c *Call) buildStructureTables(analysis StructureAnalysis) []api.Block {
-	properties := []propertyRow{{"experimental_method", strings.ReplaceAll(convertToSentenceCase(analysis.Method), " nmr", " NMR")}}
+	method := strings.ReplaceAll(convertToSentenceCase(analysis.Method), " nmr", " NMR")
+	if labelName, isKnown := methodLabelNames[analysis.Method]; isKnown {
+		method = c.translateLabel(labelName)
+	}
+	properties := []propertyRow{{"experimental_method", method}}
 	if analysis.Resolution > 0 {
 		properties = append(properties, propertyRow{"resolution", formatDecimal(analysis.Resolution, 2) + " Å"})
 	}

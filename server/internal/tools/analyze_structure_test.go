@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"foldwell/server/dev/samplestructures"
+	"foldwell/server/internal/api"
 	"foldwell/server/internal/bio/structure"
 	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/tools"
@@ -81,4 +82,13 @@ func TestAnalyzeStructureRefusesPartnersThatDoNotTouch(t *testing.T) {
 	outcome := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": fileID, "partnerChains": []string{"I"}})
 
 	assert.ErrorIs(t, outcome.Err, tools.ErrNoInterface)
+}
+
+func TestAnalyzeStructureTranslatesExperimentalMethod(t *testing.T) {
+	workspace := toolstest.NewWorkspace()
+	workspace.Language = api.LanguageZh
+
+	outcome := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": addSampleStructure(t, workspace, samplestructures.Trypsin)})
+
+	assert.Contains(t, blocks.FormatMarkdown(outcome.Blocks), "X 射线衍射")
 }

@@ -39,8 +39,8 @@ type designSequenceInput struct {
 type SequenceDesign struct {
 	Variants     []DesignedVariant `json:"variantsFromCautiousToBold"`
 	HomologCount int               `json:"homologCount"`
-	// HasGaps means that the parent is a chain with unresolved residues, which the variants lack too.
-	HasGaps    bool           `json:"lacksUnresolvedResidues,omitempty"`
+	// HasGaps means that the parent is a chain with unidentified residues, which the variants have as X.
+	HasGaps    bool           `json:"hasUnidentifiedResidues,omitempty"`
 	Confidence api.Confidence `json:"confidence"`
 }
 
@@ -55,7 +55,7 @@ type DesignedVariant struct {
 type designStructure struct {
 	design.Constraints
 	fileName string
-	// isParent means that the sequence to design is a chain as the file resolves it.
+	// isParent means that the sequence to design is a chain of the file.
 	isParent, hasGaps bool
 }
 
@@ -98,10 +98,11 @@ func designSequence(ctx context.Context, call *Call, input designSequenceInput) 
 	var sequences []Sequence
 	var sequenceBlocks []api.Block
 	var rows [][]string
-	for index, variant := range combineByLevel(selected, cautiousCount) {
+	variants := combineByLevel(selected, cautiousCount)
+	for index, variant := range variants {
 		level := call.translateLabel(designLevels[index])
 		name := fmt.Sprintf("%.*s (%s)", maxBaseNameLength, parent.Name, level)
-		sequence := call.LabelSequence(Sequence{Name: name, Residues: variant.Apply(parent.Residues), Origin: OriginDesign})
+		sequence := call.LabelSequence(parent.applyVariant(name, variant))
 		sequences = append(sequences, sequence)
 		sequenceBlocks = append(sequenceBlocks, blocks.NewSequence(sequence.ToNamedSequence(), blocks.HighlightPositions(variant.Positions())...))
 		rows = append(rows, []string{level, strings.ReplaceAll(variant.String(), "/", ", ")})
@@ -115,7 +116,7 @@ func designSequence(ctx context.Context, call *Call, input designSequenceInput) 
 		Confidence: output.Confidence,
 		Blocks: append([]api.Block{
 			blocks.NewTable("", call.translateLabels("design", "substitutions"), rows),
-			call.newProfileNote(parent, profile),
+			call.newProfileNote(parent, profile, variants),
 			blocks.NewParagraph(structureNote),
 		}, sequenceBlocks...),
 		NextSteps: call.listVariantSteps(sequences[0], output.Confidence),
@@ -135,12 +136,12 @@ func readDesignStructure(ctx context.Context, call *Call, parent Sequence, fileI
 	if !isHomolog {
 		return designStructure{}, ErrUnrelatedStructure.WithData(locale.Data{"FileName": file.name, "Name": parent.Name})
 	}
-	isParent := chain.Sequence() == parent.Residues
+	isParent := file.BuildFullSequence(chain).Residues == parent.Residues
 	return designStructure{
 		Constraints: design.DeriveConstraints(&file.Structure, chain, alignment.MapSubjectPositions()),
 		fileName:    file.name,
 		isParent:    isParent,
-		hasGaps:     isParent && chain.HasGaps(),
+		hasGaps:     isParent && strings.Contains(parent.Residues, "X"),
 	}, nil
 }
 

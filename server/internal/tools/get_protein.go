@@ -2,6 +2,7 @@ package tools
 
 import (
 	"context"
+	"slices"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/bio/uniprot"
@@ -40,6 +41,7 @@ type ProteinRecord struct {
 	Partners           []string         `json:"partners,omitempty"`
 	PartnerCount       int              `json:"partnerCount"`
 	OtherMatches       []ProteinSummary `json:"otherMatches,omitempty"`
+	IsPartialName      bool             `json:"mayBeAnotherProtein,omitempty"`
 }
 
 func newGetProteinTool() Tool {
@@ -63,15 +65,21 @@ func getProtein(ctx context.Context, call *Call, input getProteinInput) (Result,
 	entry := matches.Entries[0]
 	sequence := call.labelEntry(entry)
 	record := newProteinRecord(entry, sequence.Label, matches.Entries[1:])
+	record.IsPartialName = matches.IsPartialName
 	result := Result{Summary: record.formatCell(), NextSteps: listEntrySteps(call, entry, sequence), Data: record}
 	if input.Section != pathwaysSection {
-		result.Blocks = append(buildOverviewBlocks(call, entry), blocks.NewSequence(sequence.ToNamedSequence()))
+		result.Blocks = append(buildOverviewBlocks(call, entry), buildEntrySequenceBlocks(call, entry, sequence)...)
 	} else if result.Blocks = buildPathwayBlocks(call, entry, maxPathwayRowCount); len(result.Blocks) == 0 {
 		homologsStep := call.newFollowUpStep(followUpHomologs, entry.Accession)
 		return call.reportMissingEvidence(ctx, "tools.get_protein.no_pathway", locale.Data{"Name": sequence.Name}, homologsStep)
 	}
 	if result.Confidence = api.ConfidenceHigh; len(record.OtherMatches) > 0 {
 		result.Confidence = api.ConfidenceMedium
+	}
+	if record.IsPartialName {
+		warning := call.Translate("tools.get_protein.partial_name", locale.Data{"Name": input.Name})
+		result.Confidence, result.Blocks = api.ConfidenceLow, slices.Insert(result.Blocks, 0, blocks.NewParagraph(warning))
+		result.NextSteps = slices.DeleteFunc(result.NextSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder })
 	}
 	return result, nil
 }

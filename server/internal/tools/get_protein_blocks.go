@@ -90,6 +90,28 @@ func buildOverviewBlocks(call *Call, entry *uniprot.Entry) []api.Block {
 	return append(result, buildPathwayBlocks(call, entry, maxOverviewPathwayRowCount)...)
 }
 
+// buildEntrySequenceBlocks follows a precursor with what remains after cleavage, if that is one chain.
+func buildEntrySequenceBlocks(call *Call, entry *uniprot.Entry, sequence Sequence) []api.Block {
+	var cleavedRanges []string
+	remainder := []byte(entry.Sequence)
+	for _, peptide := range entry.FilterFeatures(cleavedPeptideKinds...) {
+		cleavedRanges = append(cleavedRanges, fmt.Sprintf("%d–%d", peptide.Start, peptide.End))
+		copy(remainder[peptide.Start-1:], strings.Repeat(" ", peptide.End-peptide.Start+1))
+	}
+	result := []api.Block{blocks.NewSequence(sequence.ToNamedSequence())}
+	if len(cleavedRanges) == 0 && entry.IsAnnotated {
+		return result
+	}
+	note := call.Translate("tools.get_protein.precursor", locale.Data{"Ranges": joinFirstItems(cleavedRanges, maxListedItemCount)})
+	result = append(result, blocks.NewParagraph(note))
+	if chains := strings.Fields(string(remainder)); len(chains) == 1 && len(cleavedRanges) > 0 {
+		offset := strings.Index(string(remainder), chains[0])
+		name := fmt.Sprintf("%s %d–%d", entry.Accession, offset+1, offset+len(chains[0]))
+		result = append(result, blocks.NewSequence(api.NamedSequence{Name: name, Sequence: chains[0], SeqType: api.SeqTypeProtein}))
+	}
+	return result
+}
+
 func buildPathwayBlocks(call *Call, entry *uniprot.Entry, maxRowCount int) []api.Block {
 	var result []api.Block
 	if rows := slices.Collect(slices.Chunk(takeFirstItems(entry.Pathways, maxRowCount), 1)); len(rows) > 0 {

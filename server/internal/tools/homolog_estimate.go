@@ -2,7 +2,6 @@ package tools
 
 import (
 	"context"
-	"slices"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/bio/homology"
@@ -11,6 +10,9 @@ import (
 	"foldwell/server/internal/catalog"
 	"foldwell/server/internal/locale"
 )
+
+// minSameProteinCoverage tolerates a tag or a removed signal peptide, but no fragment or fusion.
+const minSameProteinCoverage = 0.8
 
 // HomologEstimate is the output of predict_optimum_ph and predict_kcat. About 80% of true values lie
 // from Low to High.
@@ -88,6 +90,9 @@ func (q estimatedQuantity) buildResult(call *Call, estimate homology.Estimate, h
 			match := newHomologMatch(homolog)
 			output.Homologs = append(output.Homologs, MeasuredHomolog{match, roundSignificant(*value, 3)})
 			rows = append(rows, []string{match.formatCell(), formatPercent(match.IdentityPercent), q.formatValue(value)})
+			if output.OwnMeasurement == nil && isSameProtein(homolog) {
+				output.OwnMeasurement = new(roundSignificant(*value, 3))
+			}
 		}
 	}
 	summary := call.Translate("tools."+q.toolName+".summary", locale.Data{
@@ -95,11 +100,13 @@ func (q estimatedQuantity) buildResult(call *Call, estimate homology.Estimate, h
 		"Low":   q.formatValue(&output.Low),
 		"High":  q.formatValue(&output.High),
 	})
-	isIdentical := func(homolog MeasuredHomolog) bool { return homolog.IdentityPercent == 100 }
-	if index := slices.IndexFunc(output.Homologs, isIdentical); index >= 0 {
-		output.OwnMeasurement = &output.Homologs[index].MeasuredValue
+	if output.OwnMeasurement != nil {
 		summary = call.Translate("tools."+q.toolName+".measured_summary", locale.Data{"Value": q.formatValue(output.OwnMeasurement)})
 	}
 	table := blocks.NewTable(call.translateLabel("measured_homologs"), call.translateLabels("protein", "identity", q.labelName), rows)
 	return Result{Summary: summary, Confidence: q.getConfidence(estimate.BestIdentity), Blocks: []api.Block{table}, Data: output}
+}
+
+func isSameProtein(homolog catalog.Homolog) bool {
+	return homolog.Identity() == 1 && min(homolog.QueryCoverage, homolog.Coverage(len(homolog.Entry.Sequence))) >= minSameProteinCoverage
 }

@@ -20,7 +20,7 @@ type predictActivityInput struct {
 	Variants        []string `json:"variants,omitempty" jsonschema:"Variants to predict, such as A12V or A12V/G30S. With a data file the default is every untested single mutant"`
 	DataFileID      string   `json:"dataFileId,omitempty" jsonschema:"CSV or xlsx file of variants and their measured values"`
 	ValueColumn     string   `json:"valueColumn,omitempty" jsonschema:"Header of the measured column, if several are numeric"`
-	IsLowerBetter   bool     `json:"isLowerBetter,omitempty" jsonschema:"True for values such as Km"`
+	IsLowerBetter   *bool    `json:"isLowerBetter,omitempty" jsonschema:"Default: true for a column of Km, Kd, Ki, IC50 or EC50"`
 	AlignmentFileID string   `json:"alignmentFileId,omitempty" jsonschema:"As in rank_mutations"`
 }
 
@@ -30,13 +30,16 @@ type ActivityPrediction struct {
 	HomologCount int                `json:"homologCount"`
 	Training     *TrainingSummary   `json:"training,omitempty"`
 	Variants     []PredictedVariant `json:"variants"`
+	// FileNumbers lets the model notice a variant that the user numbered as in the structure file.
+	FileNumbers string `json:"positionsInStructureFile,omitempty"`
 }
 
 // PredictedVariant has a Value in the unit of the training data or, without any, a profile score.
 type PredictedVariant struct {
 	Variant string  `json:"variant"`
 	Value   float64 `json:"value"`
-	// Percentile is the share of all single substitutions with a lower profile score.
+	// Percentile is the share of all single substitutions with a lower profile score. It is nil for
+	// an unreliable profile, which would rank a mild change of a catalytic residue near the top.
 	Percentile        *int `json:"percentile,omitempty"`
 	IsAtAnnotatedSite bool `json:"isAtAnnotatedSite,omitempty"`
 }
@@ -94,27 +97,31 @@ func parseRequestedVariants(call *Call, sequence Sequence, texts []string) ([]mu
 }
 
 func scoreVariants(call *Call, sequence Sequence, profile sequenceProfile, variants []mutation.Variant) Result {
-	prediction := ActivityPrediction{Confidence: api.ConfidenceLow, HomologCount: profile.HomologCount()}
+	prediction := ActivityPrediction{Confidence: api.ConfidenceLow, HomologCount: profile.HomologCount(), FileNumbers: sequence.formatFileNumbers(variants)}
+	columns := call.translateLabels("variant", "tolerance")
 	if profile.IsReliable() {
-		prediction.Confidence = api.ConfidenceMedium
+		prediction.Confidence, columns = api.ConfidenceMedium, append(columns, call.translateLabel("percentile"))
 	}
 	singles := profile.RankSubstitutions(mutation.GoalActivity, nil)
 	scores := mutation.RankVariants(variants, profile.ScoreVariant)
 	rows := make([][]string, len(scores))
 	for index, score := range scores {
-		rank := sort.Search(len(singles), func(rank int) bool { return singles[rank].Score < score.Value })
 		predicted := profile.newPredictedVariant(score.Variant, scalar.Round(score.Value, 2))
-		predicted.Percentile = new(100 * (len(singles) - rank) / len(singles))
+		rows[index] = []string{predicted.formatCell(call), formatSignedDecimal(predicted.Value, 2)}
+		if profile.IsReliable() {
+			rank := sort.Search(len(singles), func(rank int) bool { return singles[rank].Score < score.Value })
+			predicted.Percentile = new(100 * (len(singles) - rank) / len(singles))
+			rows[index] = append(rows[index], formatCount(*predicted.Percentile))
+		}
 		prediction.Variants = append(prediction.Variants, predicted)
-		rows[index] = []string{predicted.formatCell(call), formatSignedDecimal(predicted.Value, 2), formatCount(*predicted.Percentile)}
 	}
 	bestSequence, bestBlock := call.labelVariant(sequence, scores[0].Variant)
-	table := blocks.NewTable("", call.translateLabels("variant", "tolerance", "percentile"), rows)
+	table := blocks.NewTable("", columns, rows)
 	return Result{
 		Summary:    call.Translate("tools.predict_activity.score_summary", locale.Data{"Count": len(scores)}),
 		Method:     call.Translate("tools.predict_activity.score_method", nil),
 		Confidence: prediction.Confidence,
-		Blocks:     []api.Block{table, call.newProfileNote(sequence, profile), bestBlock},
+		Blocks:     []api.Block{table, call.newProfileNote(sequence, profile, variants), bestBlock},
 		NextSteps: []api.NextStep{
 			call.newFollowUpStep(followUpActivityMutations, sequence.Name),
 			call.newFollowUpStep(followUpPlan, bestSequence.Name),

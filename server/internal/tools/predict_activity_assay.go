@@ -2,6 +2,7 @@ package tools
 
 import (
 	"context"
+	"regexp"
 	"slices"
 	"strconv"
 
@@ -21,6 +22,9 @@ const (
 	minStrongTrainingCount = 80
 	minStrongSpearman      = 0.7
 )
+
+// lowerIsBetterPattern matches the header of a concentration constant, but not kcat/Km or pIC50.
+var lowerIsBetterPattern = regexp.MustCompile(`(?i)^(K_?[mdi]|[IE]C_?50)([^a-z]|$)`)
 
 // TrainingSummary describes the measurements that a model learned from.
 type TrainingSummary struct {
@@ -68,7 +72,7 @@ func (p assayPrediction) predictVariants(ctx context.Context, variants []mutatio
 		return Result{}, ErrNoMutablePosition
 	}
 	predictions := mutation.RankVariants(variants, model.PredictValue)
-	if p.input.IsLowerBetter {
+	if p.isLowerBetter(assay) {
 		slices.Reverse(predictions)
 	}
 	result := p.buildResult(assay, model, takeFirstItems(predictions, rowCount))
@@ -82,6 +86,13 @@ func (p assayPrediction) predictVariants(ctx context.Context, variants []mutatio
 	fileBlock, err := p.call.saveRanking(ctx, p.sequence.Name+" "+p.call.translateLabel("predicted"), rows)
 	result.Blocks = append(result.Blocks, fileBlock)
 	return result, err
+}
+
+func (p assayPrediction) isLowerBetter(assay mutation.Assay) bool {
+	if p.input.IsLowerBetter != nil {
+		return *p.input.IsLowerBetter
+	}
+	return lowerIsBetterPattern.MatchString(assay.ValueColumn)
 }
 
 func (p assayPrediction) readAssay(ctx context.Context) (mutation.Assay, error) {
@@ -126,14 +137,15 @@ func (p assayPrediction) buildResult(assay mutation.Assay, model *mutation.Model
 		CrossValidatedSpearman: scalar.Round(model.CrossValidatedSpearman, 2),
 	}
 	output := ActivityPrediction{Confidence: training.getConfidence(), HomologCount: p.profile.HomologCount(), Training: &training}
-	rows := make([][]string, len(predictions))
+	rows, variants := make([][]string, len(predictions)), make([]mutation.Variant, len(predictions))
 	for index, prediction := range predictions {
 		predicted := p.profile.newPredictedVariant(prediction.Variant, roundSignificant(prediction.Value, 3))
-		output.Variants = append(output.Variants, predicted)
+		output.Variants, variants[index] = append(output.Variants, predicted), prediction.Variant
 		rows[index] = []string{predicted.formatCell(p.call), formatSignificant(predicted.Value, 3)}
 	}
+	output.FileNumbers = p.sequence.formatFileNumbers(variants)
 	title := p.call.Translate("tools.predict_activity.table_title",
-		locale.Data{"Column": assay.ValueColumn, "WildType": formatOptionalValue(assay.WildTypeValue, "")})
+		locale.Data{"Column": assay.ValueColumn, "WildType": formatOptionalValue(assay.WildTypeValue, ""), "IsLowerBetter": p.isLowerBetter(assay)})
 	resultBlocks := []api.Block{blocks.NewTable(title, p.call.translateLabels("variant", "predicted"), rows)}
 	if len(assay.SkippedLineNumbers) > 0 {
 		data := locale.Data{"Count": len(assay.SkippedLineNumbers), "Rows": joinNumbers(assay.SkippedLineNumbers)}
@@ -144,7 +156,7 @@ func (p assayPrediction) buildResult(assay mutation.Assay, model *mutation.Model
 		Summary: p.call.Translate("tools.predict_activity.model_summary",
 			locale.Data{"VariantCount": formatCount(training.VariantCount), "Spearman": formatDecimal(training.CrossValidatedSpearman, 2)}),
 		Confidence: output.Confidence,
-		Blocks:     append(resultBlocks, p.call.newProfileNote(p.sequence, p.profile), bestBlock),
+		Blocks:     append(resultBlocks, p.call.newProfileNote(p.sequence, p.profile, variants), bestBlock),
 		NextSteps:  p.call.listVariantSteps(bestSequence, output.Confidence),
 		Data:       output,
 	}

@@ -9,12 +9,13 @@ import (
 
 	"foldwell/server/dev/fakemodel/fakemodeltest"
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/tools"
 )
 
 // formatUbiquitinAssay writes 40 variants as a German spreadsheet does. Activity peaks at position 20.
-func formatUbiquitinAssay() []byte {
-	lines := []string{"Platte 1", "", "Variante;=Umsatz", "WT;3,5", "K27A;n.d."}
+func formatUbiquitinAssay(valueHeader string) []byte {
+	lines := []string{"Platte 1", "", "Variante;" + valueHeader, "WT;3,5", "K27A;n.d."}
 	for position := 11; position <= 20; position++ {
 		for _, mutant := range []string{"Ala", "Asn", "His", "Trp"} {
 			lines = append(lines, fmt.Sprintf("%c%d%s;%d,5", humanUbiquitin[position-1], position, mutant, position-11))
@@ -29,7 +30,7 @@ func TestActivityModelRanksUntestedVariantsFromSpreadsheet(t *testing.T) {
 
 	outcome := workspace.RunTool(t, "predict_activity", map[string]any{
 		"sequence":   workspace.AddProtein("=Ubiquitin", humanUbiquitin),
-		"dataFileId": workspace.AddFile(t, "plate.csv", formatUbiquitinAssay()),
+		"dataFileId": workspace.AddFile(t, "plate.csv", formatUbiquitinAssay("=Umsatz")),
 	})
 
 	prediction := requireToolData[tools.ActivityPrediction](t, outcome)
@@ -43,12 +44,34 @@ func TestQuestionAboutAttachedMeasurementsTrainsAModel(t *testing.T) {
 	t.Parallel()
 	workspace := newSampleWorkspace(t)
 	workspace.AddProtein("Ubiquitin", humanUbiquitin)
-	fileID := workspace.AddFile(t, "plate.csv", formatUbiquitinAssay())
+	fileID := workspace.AddFile(t, "plate.csv", formatUbiquitinAssay("Umsatz"))
 	for _, question := range []string{"Which variants should I test next?", "根据我的数据预测突变体活性"} {
 		answer := fakemodeltest.Ask(t, workspace, question, fileID)
 
 		assert.Regexp(t, `(?s)^## S20.* 40 .*Spearman`, answer.Text)
 	}
+}
+
+func TestColumnHeaderSelectsRankingDirection(t *testing.T) {
+	t.Parallel()
+	workspace := newSampleWorkspace(t)
+	for header, expectedPattern := range map[string]string{"Km (mM)": `(?s)lowest first.*Ubiquitin_K11`, "kcat/Km": `(?s)highest first.*Ubiquitin_S20`} {
+		outcome := workspace.RunTool(t, "predict_activity", map[string]any{
+			"sequence":   workspace.AddProtein("Ubiquitin", humanUbiquitin),
+			"dataFileId": workspace.AddFile(t, "plate.csv", formatUbiquitinAssay(header)),
+		})
+
+		assert.Regexp(t, expectedPattern, blocks.FormatMarkdown(outcome.Blocks))
+	}
+}
+
+func TestVariantWithoutHomologsGetsNoPercentile(t *testing.T) {
+	t.Parallel()
+
+	answer := fakemodeltest.Ask(t, newSampleWorkspace(t), "What would E35Q do to activity? "+henLysozyme)
+
+	assert.Contains(t, answer.Text, "Too little evidence")
+	assert.NotContains(t, blocks.FormatMarkdown(answer.Blocks), "Percentile")
 }
 
 func TestVariantAtActiveSiteIsFlagged(t *testing.T) {

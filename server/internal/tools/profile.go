@@ -27,6 +27,9 @@ var (
 	ErrUnrelatedAlignment = apperror.New(apperror.KindInvalid, "unrelated_alignment")
 )
 
+// cleavedPeptideKinds are the parts of a precursor that the mature protein lacks.
+var cleavedPeptideKinds = []uniprot.FeatureKind{uniprot.SignalPeptide, uniprot.TransitPeptide, uniprot.Propeptide}
+
 // constructPattern matches the start methionine and a His tag.
 var constructPattern = regexp.MustCompile(`^M|H{6,}`)
 
@@ -66,7 +69,7 @@ func buildProfile(ctx context.Context, call *Call, residues, alignmentFileID str
 	profile := sequenceProfile{Profile: mutation.NewProfile(residues, rows), catalogSize: catalogSize}
 	profile.sitePositions = transferFeatures(homologs, uniprot.ActiveSite, uniprot.BindingSite, uniprot.CrossLink)
 	profile.LockedPositions = slices.Concat(profile.sitePositions,
-		transferFeatures(homologs, uniprot.Disulfide, uniprot.SignalPeptide, uniprot.TransitPeptide, uniprot.Propeptide))
+		transferFeatures(homologs, uniprot.Disulfide), transferFeatures(homologs, cleavedPeptideKinds...))
 	for _, match := range constructPattern.FindAllStringIndex(residues, -1) {
 		profile.LockedPositions = append(profile.LockedPositions, uniprot.Feature{Start: match[0] + 1, End: match[1]}.Positions()...)
 	}

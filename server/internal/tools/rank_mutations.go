@@ -11,6 +11,7 @@ import (
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
+	"foldwell/server/internal/bio/design"
 	"foldwell/server/internal/bio/mutation"
 	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/locale"
@@ -19,8 +20,6 @@ import (
 const (
 	conservedPercent             = 80
 	maxCombinedSubstitutionCount = 3
-	// Residues up to four apart touch in a helix, so their effects may not add up.
-	minCombinedDistance = 5
 )
 
 // ErrNoMutablePosition reports a sequence whose positions are all locked.
@@ -93,14 +92,15 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 	if profile.IsReliable() && input.Goal != mutation.GoalSolubility {
 		ranking.Confidence = api.ConfidenceMedium
 	}
-	rows := make([][]string, len(suggestions))
+	rows, singleMutants := make([][]string, len(suggestions)), make([]mutation.Variant, len(suggestions))
 	for index, suggestion := range suggestions {
 		ranked := RankedMutation{suggestion.String(), convertToPercent(suggestion.HomologFrequency), scalar.Round(suggestion.Score, 2)}
+		singleMutants[index] = mutation.Variant{suggestion.Substitution}
 		ranking.Mutations = append(ranking.Mutations, ranked)
 		rows[index] = []string{ranked.Mutation, formatPercent(ranked.HomologPercent), formatSignedDecimal(ranked.Score, 2)}
 	}
 	table := blocks.NewTable("", call.translateLabels("mutation", "homologs", getScoreLabelName(input.Goal)), rows)
-	note := call.newProfileNote(sequence, profile)
+	note := call.newProfileNote(sequence, profile, singleMutants)
 	return Result{
 		Summary:    call.Translate("tools.rank_mutations.summary", locale.Data{"Best": suggestions[0].String(), "Count": ranking.HomologCount}),
 		Method:     call.Translate("tools.rank_mutations.method", nil) + call.Translate("tools.rank_mutations.limits."+string(input.Goal), nil),
@@ -113,12 +113,9 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 
 // combineSuggestions returns the best suggestion, with further ones that have a positive score.
 func combineSuggestions(suggestions []mutation.Candidate) mutation.Variant {
-	variant := mutation.Variant{suggestions[0].Substitution}
-	for _, suggestion := range suggestions[1:] {
-		isAdjacent := slices.ContainsFunc(variant.Positions(), func(position int) bool {
-			return max(position-suggestion.Position, suggestion.Position-position) < minCombinedDistance
-		})
-		if len(variant) < maxCombinedSubstitutionCount && suggestion.Score > 0 && !isAdjacent {
+	var variant mutation.Variant
+	for index, suggestion := range (design.Constraints{}).SelectSubstitutions(suggestions, maxCombinedSubstitutionCount) {
+		if index == 0 || suggestion.Score > 0 {
 			variant = append(variant, suggestion.Substitution)
 		}
 	}

@@ -49,10 +49,12 @@ type Sequence struct {
 	Residues string         `json:"residues"`
 	Type     api.SeqType    `json:"type"`
 	Origin   SequenceOrigin `json:"origin"`
+	// ResidueIDs is as in bio.SequenceRecord.
+	ResidueIDs []string `json:"residueIds,omitempty"`
 }
 
 func newUserSequence(record bio.SequenceRecord) Sequence {
-	return Sequence{Name: record.Name, Residues: record.Sequence, Type: api.SeqType(record.Type), Origin: OriginUser}
+	return Sequence{Name: record.Name, Residues: record.Sequence, Type: api.SeqType(record.Type), Origin: OriginUser, ResidueIDs: record.ResidueIDs}
 }
 
 // ToNamedSequence returns the form that sequence blocks and order steps take.

@@ -50,11 +50,14 @@ func (w *Workspace) findCatalogSequence(ctx context.Context, reference string) (
 }
 
 func (w *Workspace) labelEntry(entry *uniprot.Entry) Sequence {
-	name := entry.Name
-	if len(name) > maxEntryNameLength {
+	name, qualifier := entry.Name, ""
+	if len(entry.FilterFeatures(cleavedPeptideKinds...)) > 0 {
+		qualifier = " precursor"
+	}
+	if len(name+qualifier) > maxEntryNameLength {
 		name = cmp.Or(entry.PrimaryGene(), entry.EntryName)
 	}
-	name = strings.TrimSpace(strings.TrimSuffix(name, entry.Accession) + " " + entry.Accession)
+	name = strings.TrimSpace(strings.TrimSuffix(name, entry.Accession) + qualifier + " " + entry.Accession)
 	return w.LabelSequence(Sequence{Name: name, Residues: entry.Sequence, Origin: OriginCatalog})
 }
 

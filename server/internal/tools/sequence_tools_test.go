@@ -114,6 +114,30 @@ func TestAmbiguousLookupListsOtherMatches(t *testing.T) {
 	assert.Equal(t, api.ConfidenceMedium, outcome.Confidence)
 }
 
+func TestLookupByPartOfANameWarnsAndOffersNoOrder(t *testing.T) {
+	t.Parallel()
+
+	outcome := newSampleWorkspace(t).RunTool(t, "get_protein", map[string]any{"name": "insulin", "organism": "human"})
+
+	assert.Equal(t, api.ConfidenceLow, outcome.Confidence)
+	assert.Contains(t, blocks.FormatMarkdown(outcome.Blocks[:1]), "No entry is named exactly “insulin”")
+	for _, step := range outcome.NextSteps {
+		assert.NotEqual(t, api.NextStepKindOrder, step.Kind)
+	}
+}
+
+func TestLookupShowsPrecursorAndChainWithoutSignalPeptide(t *testing.T) {
+	t.Parallel()
+
+	outcome := newSampleWorkspace(t).RunTool(t, "get_protein", map[string]any{"name": "P00533"})
+
+	sequences := blocks.Filter[api.SequenceBlock](outcome.Blocks)
+	require.Len(t, sequences, 2)
+	precursor, mature := sequences[0].Content, sequences[1].Content
+	assert.Equal(t, []string{"EGFR precursor P00533", "P00533 25–1210"}, []string{precursor.Name, mature.Name})
+	assert.Equal(t, precursor.Sequence[24:], mature.Sequence)
+}
+
 func TestHomologsOfCatalogEntryExcludeItselfAndRespectMinIdentity(t *testing.T) {
 	t.Parallel()
 
@@ -139,7 +163,9 @@ func TestOnlyAnIdenticalSequenceHasItsOwnMeasurement(t *testing.T) {
 	t.Parallel()
 	workspace := newSampleWorkspace(t)
 	for residues, expected := range map[string]string{
-		henLysozyme: "pH 6.0 · measured for this protein",
+		henLysozyme:                  "pH 6.0 · measured for this protein",
+		henLysozyme[:30]:             "pH 6.1 · likely 5.1–7.1",
+		humanUbiquitin + henLysozyme: "pH 6.1 · likely 5.1–7.1",
 		strings.Replace(henLysozyme, "RHG", "RLG", 1): "pH 6.1 · likely 5.1–7.1",
 	} {
 		outcome := workspace.RunTool(t, "predict_optimum_ph", map[string]any{"sequence": workspace.AddProtein("Lysozyme", residues)})

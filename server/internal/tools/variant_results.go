@@ -22,14 +22,15 @@ const byteOrderMark = "\ufeff"
 
 var fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN]+`)
 
+func (s Sequence) applyVariant(name string, variant mutation.Variant) Sequence {
+	return Sequence{Name: name, Residues: variant.Apply(s.Residues), Origin: OriginDesign, ResidueIDs: s.ResidueIDs}
+}
+
 // labelVariant labels parent with the substitutions made, and returns it with its highlighted block.
 func (c *Call) labelVariant(parent Sequence, variant mutation.Variant) (Sequence, api.Block) {
 	parentNameLength := max(0, maxSequenceNameLength-len(variant.String())-1)
-	sequence := c.LabelSequence(Sequence{
-		Name:     strings.TrimSpace(fmt.Sprintf("%.*s %s", parentNameLength, parent.Name, variant)),
-		Residues: variant.Apply(parent.Residues),
-		Origin:   OriginDesign,
-	})
+	name := strings.TrimSpace(fmt.Sprintf("%.*s %s", parentNameLength, parent.Name, variant))
+	sequence := c.LabelSequence(parent.applyVariant(name, variant))
 	return sequence, blocks.NewSequence(sequence.ToNamedSequence(), blocks.HighlightPositions(variant.Positions())...)
 }
 
@@ -42,11 +43,12 @@ func (c *Call) listVariantSteps(variant Sequence, confidence api.Confidence) []a
 	return []api.NextStep{c.newExpressionOrderStep(variant), planStep, c.newFollowUpStep(followUpSolubility, variant.Name)}
 }
 
-// newProfileNote says how positions are numbered and what evidence the profile lacks.
-func (c *Call) newProfileNote(sequence Sequence, profile sequenceProfile) api.Block {
+// newProfileNote says how the positions of variants are numbered and what evidence the profile lacks.
+func (c *Call) newProfileNote(sequence Sequence, profile sequenceProfile, variants []mutation.Variant) api.Block {
 	return blocks.NewParagraph(c.Translate("tools.variants.note", locale.Data{
 		"Name":        sequence.Name,
 		"Start":       protein.GetResidueName(sequence.Residues[0]) + "1",
+		"FileNumbers": sequence.formatFileNumbers(variants),
 		"IsReliable":  profile.IsReliable(),
 		"Count":       profile.HomologCount(),
 		"CatalogSize": profile.catalogSize,

@@ -15,6 +15,8 @@ const blankChainID = " "
 // maxResidueAtomCount is above the size of any chemical component in the Protein Data Bank.
 const maxResidueAtomCount = 500
 
+const maxDeclaredResidueCount = 500_000
+
 // atomRecord holds the unparsed fields of one atom, from either format.
 type atomRecord struct {
 	isHetero                                           bool
@@ -32,10 +34,11 @@ type parsedResidue struct {
 
 // structureBuilder groups atom records into residues, then classifies the residues.
 type structureBuilder struct {
-	structure          Structure
-	residues           []parsedResidue
-	firstModel         string
-	remainingAtomCount int
+	structure            Structure
+	residues             []parsedResidue
+	firstModel           string
+	remainingAtomCount   int
+	declaredResidueCount int
 }
 
 func (b *structureBuilder) isComplete() bool {
@@ -77,6 +80,17 @@ func (b *structureBuilder) addAtom(record atomRecord) error {
 	residue.Atoms = append(residue.Atoms, atom)
 	b.remainingAtomCount--
 	return nil
+}
+
+// declareResidue appends a residue to the declared sequence of a chain.
+func (b *structureBuilder) declareResidue(chainID, name string) {
+	if b.structure.declaredSequences == nil {
+		b.structure.declaredSequences = map[string][]byte{}
+	}
+	if b.declaredResidueCount++; b.declaredResidueCount <= maxDeclaredResidueCount {
+		sequences, id := b.structure.declaredSequences, cmp.Or(chainID, blankChainID)
+		sequences[id] = append(sequences[id], cmp.Or(aminoAcidCodes[strings.ToUpper(name)], 'X'))
+	}
 }
 
 func parseAtom(record atomRecord) (Atom, error) {

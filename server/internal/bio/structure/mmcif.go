@@ -18,6 +18,8 @@ type cifParser struct {
 	isInLoopHeader bool
 	isInTextField  bool
 	textField      string
+	// lastDeclaredPosition is the chain ID and seq_id of the last _pdbx_poly_seq_scheme row.
+	lastDeclaredPosition [2]string
 }
 
 func (p *cifParser) hasPartialRecord() bool {
@@ -121,6 +123,14 @@ func (p *cifParser) addValue(value string) error {
 	defer func() { p.row = p.row[:0] }()
 	if p.isInAtomLoop() {
 		return p.builder.addAtom(p.buildAtomRecord())
+	}
+	if name := p.getValue("_pdbx_poly_seq_scheme.mon_id"); name != "" {
+		// Alternative residues of one position have a row each.
+		position := [2]string{p.getValue("_pdbx_poly_seq_scheme.pdb_strand_id"), p.getValue("_pdbx_poly_seq_scheme.seq_id")}
+		if position != p.lastDeclaredPosition {
+			p.builder.declareResidue(position[0], name)
+		}
+		p.lastDeclaredPosition = position
 	}
 	header := &p.builder.structure
 	if title := p.getValue("_struct.title"); title != "" {

@@ -27,6 +27,10 @@ func (p *pdbParser) parseLine(line string) error {
 		return p.builder.addAtom(p.splitAtomRecord(line))
 	case strings.HasPrefix(line, "MODEL") || strings.HasPrefix(line, "ENDMDL"):
 		p.modelIndex++
+	case strings.HasPrefix(line, "SEQRES"):
+		for name := range strings.FieldsSeq(getColumns(line, 20, 70)) {
+			p.builder.declareResidue(getColumns(line, 12, 12), name)
+		}
 	case strings.HasPrefix(line, "TITLE"):
 		header.Title = appendText(header.Title, getColumns(line, 11, 80))
 	case strings.HasPrefix(line, "EXPDTA"):

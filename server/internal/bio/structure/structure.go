@@ -32,6 +32,9 @@ type Structure struct {
 	HasMoreModels bool
 	// IsTruncated reports that reading stopped at maxAtomCount.
 	IsTruncated bool
+
+	// declaredSequences holds the one-letter codes of SEQRES or _pdbx_poly_seq_scheme by chain ID.
+	declaredSequences map[string][]byte
 }
 
 // Chain is a protein chain. A blank ID is a single space.
