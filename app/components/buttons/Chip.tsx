@@ -66,6 +66,7 @@ export function Chip({
           weight="medium"
           color={isDisabled ? "muted" : enabledColor}
           numberOfLines={maxLineCount}
+          ellipsizeMode={maxLineCount === 1 ? "middle" : "tail"}
           style={styles.label}
         >
           {label}

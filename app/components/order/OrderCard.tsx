@@ -16,13 +16,17 @@ interface OrderCardProps {
   showsDeadline?: boolean
 }
 
+const NO_BREAK_SPACE = "\u00A0"
+
 export function OrderCard({ order, onPress, showsDeadline }: OrderCardProps) {
   const { t } = useTranslation()
   const title = getOrderTitle(order)
   const details = showsDeadline
     ? [t("order.due", { date: formatShortDate(order.deadline) })]
     : [formatSequenceLength(order.sequenceLength, order.seqType), formatDay(order.createdAt)]
-  const subtitle = [order.orderNumber, ...details].join(" · ")
+  const subtitle = [order.orderNumber, ...details]
+    .map((part) => part.replaceAll(" ", NO_BREAK_SPACE))
+    .join(" · ")
 
   return (
     <Card

@@ -32,10 +32,12 @@ export function OrderDetails({ order, options, onOpenAttachment, isForStaff }: O
       {isForStaff && <ChecksCard design={design} />}
       <OrderSequenceCard sequence={order.sequence} seqType={order.seqType} />
       <OrderAttachments attachments={order.attachments} onOpen={onOpenAttachment} />
-      <ConstructCard
-        design={design}
-        title={isForStaff ? t("order.construct.staffTitle") : undefined}
-      />
+      {order.sites.length > 0 && (
+        <ConstructCard
+          design={design}
+          title={isForStaff ? t("order.construct.staffTitle") : undefined}
+        />
+      )}
       <OrderSections order={order} options={options} />
       {!isForStaff && <ChecksCard design={design} />}
     </>

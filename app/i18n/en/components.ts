@@ -1,7 +1,7 @@
 export const components = {
   attach: "Attach from drive",
   back: "Back",
-  chartRange: "From {{min}} to {{max}}",
+  chartRange: "Min {{min}} · max {{max}}",
   choose: "Choose",
   clearSearch: "Clear search",
   copied: "Copied",

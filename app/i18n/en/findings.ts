@@ -152,6 +152,7 @@ export const findings = {
     insertTrimmed:
       "The flanking bases outside this range are left out of the frame check and the preview.",
     labChoosesSites: "Choose both ends if your construct needs particular ones.",
+    labChoosesSites_submitted: "The order names no sites.",
     labAvoidsSites:
       "A protein has no DNA to search yet, so the lab picks codons that avoid these sites.",
     labAddsTag:

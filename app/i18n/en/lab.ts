@@ -165,6 +165,7 @@ export const lab = {
     },
     usualTime: "This service usually takes {{dayCount}} days",
     address: "Delivery address (optional)",
+    addressPlaceholder: "Recipient, lab, street, city and postcode",
     notes: "Notes (optional)",
     notesPlaceholder: "Anything that the lab should know",
     otherPlaceholder: "Describe your host or vector",

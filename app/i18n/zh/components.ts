@@ -3,7 +3,7 @@ import type { components as en } from "../en/components"
 export const components: typeof en = {
   attach: "从云盘添加",
   back: "返回",
-  chartRange: "范围 {{min}} 至 {{max}}",
+  chartRange: "最小 {{min}} · 最大 {{max}}",
   choose: "请选择",
   clearSearch: "清除搜索",
   copied: "已复制",

@@ -140,6 +140,7 @@ export const findings: Translation<typeof english> = {
     flankPresent: `${POSITIONS}实验室会直接使用该位点，其外侧的碱基不会被克隆。`,
     insertTrimmed: "该范围之外的侧翼碱基不计入阅读框检查和预览。",
     labChoosesSites: "如果构建需要特定位点，请同时选择两端。",
+    labChoosesSites_submitted: "订单未指定酶切位点。",
     labAvoidsSites: "蛋白还没有可供搜索的 DNA，实验室会选用避开这些位点的密码子。",
     labAddsTag: "{{vector}} 不带该标签，因此预览中没有显示。可在备注中说明希望加在哪一端。",
   },

@@ -161,6 +161,7 @@ export const lab: Translation<typeof english> = {
     amounts: { synthesis: "质粒量", expression: "培养体积", purification: "蛋白量" },
     usualTime: "该服务通常需要 {{dayCount}} 天",
     address: "收货地址（选填）",
+    addressPlaceholder: "收件人、实验室、详细地址和邮编",
     notes: "备注（选填）",
     notesPlaceholder: "需要实验室了解的其他信息",
     otherPlaceholder: "请说明你的宿主或载体",

@@ -53,7 +53,7 @@ export function StructureViewer({ structure }: { structure: StructurePreview }) 
           <Svg
             width="100%"
             height="100%"
-            viewBox={`${-extent} ${-0.9 * extent} ${2 * extent} ${1.8 * extent}`}
+            viewBox={`${-extent} ${-extent} ${2 * extent} ${2 * extent}`}
             style={styles.drawing}
           >
             <G fill="none" strokeLinecap="round">

@@ -46,7 +46,7 @@ const createAtomStyle = (hue: number, saturation: number, lightness: number): St
 const OTHER_ATOM_STYLE = createAtomStyle(285, 80, 72)
 const ION_STYLE = { ...OTHER_ATOM_STYLE, widthAngstrom: 1.8 }
 const ATOM_STYLES = new Map([
-  ["C", createAtomStyle(220, 20, 86)],
+  ["C", createAtomStyle(318, 95, 70)],
   ["N", createAtomStyle(235, 100, 76)],
   ["O", createAtomStyle(355, 95, 62)],
   ["S", createAtomStyle(50, 95, 58)],

@@ -53,6 +53,7 @@ export function DeliveryStep({ form }: StepProps) {
         control={control}
         name="address"
         label={t("lab.delivery.address")}
+        placeholder={t("lab.delivery.addressPlaceholder")}
         multiline
         autoComplete="street-address"
         error={form.getError("address")}

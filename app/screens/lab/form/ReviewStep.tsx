@@ -13,6 +13,7 @@ import type { StepProps } from "./useOrderForm"
 export function ReviewStep({ form, onEdit }: StepProps & { onEdit: (step: OrderStep) => void }) {
   const { t } = useTranslation()
   const { values, options, design } = form
+  const hasSites = values.fivePrimeSite !== ""
 
   function getActions(finding: StepFinding): ButtonAction[] {
     const corrections = getCorrectionActions(finding, form.applyChanges)
@@ -23,8 +24,10 @@ export function ReviewStep({ form, onEdit }: StepProps & { onEdit: (step: OrderS
   return (
     <>
       <StepTitle step="review" />
-      <ConstructCard design={design} />
+      {hasSites && <ConstructCard design={design} />}
       <ChecksCard design={design} getActions={getActions} />
+      {/* Without sites the card only says why there is no preview. */}
+      {!hasSites && <ConstructCard design={design} />}
       <OrderSections
         order={convertValuesToRequest(values, options)}
         options={options}
