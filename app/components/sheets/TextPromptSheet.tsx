@@ -51,7 +51,6 @@ function TextPromptForm({
     <>
       <TextField
         autoFocus
-        selectTextOnFocus
         autoCorrect={false}
         enterKeyHint="done"
         label={label}
