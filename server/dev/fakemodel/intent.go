@@ -61,12 +61,6 @@ var missingSequenceText = Text{
 	Chinese: "## 请提供蛋白序列\n\n请粘贴氨基酸序列，或从云盘添加 FASTA 或 PDB 文件。",
 }
 
-// buildSequenceArguments is the BuildArguments of a tool whose only argument is "sequence".
-func buildSequenceArguments(question Question) (any, bool) {
-	reference, isFound := question.FindSequenceReference()
-	return map[string]string{"sequence": reference}, isFound
-}
-
 func selectIntents(intents []Intent, question Question) []Intent {
 	var selected []Intent
 	for _, intent := range intents {

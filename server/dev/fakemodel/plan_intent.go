@@ -24,7 +24,7 @@ func newPlanIntent() Intent {
 		Keywords:            compileKeywords(`\bplan\b|protocol|design an experiment|实验(方案|计划|设计|流程|步骤)|(表达|纯化)方案|设计.{0,4}实验`),
 		ReusesEarlierResult: true,
 		Capability:          Text{"Draft an experiment plan for a sequence", "为序列起草实验方案"},
-		BuildArguments:      buildSequenceArguments,
+		BuildArguments:      buildProteinArguments,
 		MissingInput:        missingSequenceText,
 		WriteAnswer:         decodeOutput(writePlanAnswer),
 	}

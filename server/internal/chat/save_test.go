@@ -68,3 +68,11 @@ func TestFileBlockShowsThatItsFileWasDeleted(t *testing.T) {
 
 	assert.True(t, blocks.Filter[api.FileBlock](f.listMessages(t)[1].Blocks)[0].Content.IsDeleted)
 }
+
+func TestTableSavedByAToolIsNotFiledAsWetLabData(t *testing.T) {
+	t.Parallel()
+
+	_, answer := createDesignAnswer(t)
+
+	assert.Equal(t, api.FileCategoryDocument, blocks.Filter[api.FileBlock](answer.Blocks)[0].Content.Category)
+}

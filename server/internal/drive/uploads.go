@@ -124,7 +124,12 @@ func (s *Service) CancelUpload(ctx context.Context, ownerID, uploadID uuid.UUID)
 
 // SaveFile stores generated content in the root of the drive, under the rules of an upload.
 func (s *Service) SaveFile(ctx context.Context, ownerID uuid.UUID, name string, content []byte) (api.DriveFile, error) {
-	upload, err := s.CreateUpload(ctx, ownerID, api.NewUpload{Name: name, SizeBytes: int64(len(content))})
+	request := api.NewUpload{Name: name, SizeBytes: int64(len(content))}
+	// A generated table holds predictions, which must not be filed as measurements.
+	if getFileType(name).category == api.FileCategoryWetlab {
+		request.Category = new(api.FileCategoryDocument)
+	}
+	upload, err := s.CreateUpload(ctx, ownerID, request)
 	if err != nil {
 		return api.DriveFile{}, err
 	}
