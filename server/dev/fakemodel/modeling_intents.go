@@ -1,7 +1,6 @@
 package fakemodel
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 
@@ -13,6 +12,7 @@ import (
 var (
 	helixCountPattern       = compileKeywords(`(\d+)[ -]?(?:parallel )?(?:α-|alpha[ -])?(?:heli|strand|chain|[条股个根]? ?α? ?螺旋|聚体)`)
 	helixLengthPattern      = compileKeywords(`(\d+)[ -]?(?:residue|amino|aa\b|mer\b|个?残基|个?氨基酸)`)
+	totalLengthPattern      = compileKeywords(`total|in all|共|总`)
 	pointMutationPattern    = compileKeywords(`mutation|突变`)
 	structureMentionPattern = compileKeywords(`structure|backbone|结构|骨架`)
 	numberWordReplacer      = strings.NewReplacer(
@@ -77,8 +77,12 @@ func newBackboneIntent() Intent {
 		Capability: Text{"Generate a coiled-coil backbone", "生成卷曲螺旋骨架"},
 		BuildArguments: func(question Question) (any, bool) {
 			text, arguments := numberWordReplacer.Replace(strings.ToLower(question.Text)), toolArguments{}
-			for name, pattern := range map[string]*regexp.Regexp{"helixCount": helixCountPattern, "helixLength": helixLengthPattern} {
-				if number := findInteger(pattern, text); number > 0 {
+			helixCount, helixLength := findInteger(helixCountPattern, text), findInteger(helixLengthPattern, text)
+			if helixCount > 0 && totalLengthPattern.MatchString(text) {
+				helixLength /= helixCount
+			}
+			for name, number := range map[string]int{"helixCount": helixCount, "helixLength": helixLength} {
+				if number > 0 {
 					arguments[name] = number
 				}
 			}

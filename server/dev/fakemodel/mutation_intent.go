@@ -21,8 +21,8 @@ func newMutationIntent() Intent {
 	return Intent{
 		Tool: "rank_mutations",
 		Keywords: compileKeywords(`mutat|stabili[sz]|(improve|increase|enhance|raise|boost|engineer|optimi[sz]e).*(stab|activ|solub|melting|kcat|\bTm\b)|` +
-			`(mak(e|ing)|design|need|want|get) .*(more (thermo)?(stable|soluble|active)|faster)|突变|改造|(提高|提升|增强|增加|改善|优化).*(稳定|耐热|活性|活力|酶活|溶解|可溶)|` +
-			`(稳定性|活性|溶解[性度]).?(优化|提升|增强|改善)|[让使变].*更(稳定|可溶|耐热|快)`),
+			`(mak(e|ing)|design|suggest|need|want|get) .*(more (thermo)?(stable|soluble|active)|faster)|突变|改造|(提高|提升|增强|增加|改善|优化).*(稳定|耐热|活性|活力|酶活|溶解|可溶)|` +
+			`(稳定性|活性|溶解[性度]).?(优化|提升|增强|改善)|(^|[让使变想要得].*)更(稳定|可溶|耐热|快)`),
 		IsCombinable:   true,
 		Capability:     Text{"Suggest mutations for stability, activity or solubility", "推荐提高稳定性、活性或溶解性的突变"},
 		BuildArguments: func(question Question) (any, bool) { return buildDesignArguments(question) },

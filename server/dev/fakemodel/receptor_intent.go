@@ -46,8 +46,8 @@ func buildReceptorArguments(question Question) (any, bool) {
 func writeReceptorAnswer(question Question, matches tools.ReceptorMatches) string {
 	best := matches.Pairings[0]
 	text := Text{
-		"## Receptors of %[1]s\n\nThe best supported one is %[2]s. Each row quotes the annotation behind it.",
-		"## %[1]s的受体\n\n证据最充分的是 %[2]s。表中每一行都列出了所依据的注释。",
+		"## Receptors of %[1]s\n\nThe catalogue annotates these as binding it, such as %[2]s. Each row quotes the annotation behind it.",
+		"## %[1]s的受体\n\n以下蛋白被注释为可与它结合，如 %[2]s。表中每一行都列出了所依据的注释。",
 	}
 	if matches.ListsLigands {
 		text = Text{

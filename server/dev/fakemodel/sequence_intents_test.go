@@ -59,6 +59,9 @@ func TestFollowUpUsesEarlierSequenceUnlessItNamesAnotherProtein(t *testing.T) {
 		"预测溶菌酶的溶解性":                          "get_protein map[name:lysozyme]; predict_solubility map[sequence:P00698]",
 		"Will luciferase be soluble?":        "get_protein map[name:luciferase]",
 		"Will it be soluble in PBS?":         "predict_solubility map[sequence:seq1]",
+		"Solubility in BL21?":                "predict_solubility map[sequence:seq1]",
+		"Suggest more stable variants":       "rank_mutations map[goal:stability sequence:seq1]",
+		"更稳定一点":                              "rank_mutations map[goal:stability sequence:seq1]",
 		"Predict the solubility again":       "predict_solubility map[sequence:seq1]",
 	} {
 		workspace := toolstest.NewWorkspace()

@@ -88,8 +88,8 @@ func describeLargestPocket(question Question, pockets []tools.PocketSummary) str
 	}
 	if ligands := pockets[0].Ligands; len(ligands) > 0 {
 		return question.Localize(Text{
-			"The largest pocket holds the ligand **%s**, which makes it the first site to dock into.",
-			"最大的口袋中结合着配体 **%s**，是对接的首选位点。",
+			"The largest pocket holds a bound ligand (PDB code **%s**), which makes it the first site to dock into.",
+			"最大的口袋中结合着配体（PDB 代码 **%s**），是对接的首选位点。",
 		}, strings.Join(ligands, ", "))
 	}
 	return question.Localize(Text{

@@ -51,6 +51,7 @@ func TestStructureQuestionSelectsToolAndArguments(t *testing.T) {
 		{"Run AlphaFold on it", 0, "predict_structure", `{"sequence":"seq1"}`},
 		{"I need a de novo four-helix bundle", 0, "generate_backbone", `{"helixCount":4}`},
 		{"从头设计一个蛋白", 0, "generate_backbone", `{}`},
+		{"Build a four-helix bundle, 120 residues in total", 0, "generate_backbone", `{"helixCount":4,"helixLength":30}`},
 		{"Design a dimeric coiled coil", 0, "generate_backbone", `{"helixCount":2}`},
 		{"生成一个蛋白骨架", 0, "generate_backbone", `{}`},
 		{"Design sequence variants for trypsin.pdb", 1, "design_sequence", `"structureFileId"`},

@@ -31,8 +31,8 @@ var (
 		`E\. ?coli|Arabidopsis|Bacillus|Drosophila|Gallus)\b)`)
 
 	stopWords = strings.Fields(`a about active activity all an analyse analyze and any are associated at be belong best better bind binding
-		binds boost can candidate candidates catalog catalogue could database degrade degrading design details do does enhance entry enzyme enzymes estimate find for
-		from function functions gene give good has have help higher homolog homologs homologue homologues how i identify improve in increase
+		binds bl21 blast boost can candidate candidates catalog catalogue could database degrade degrading design details do does enhance entry enzyme enzymes estimate find for
+		from function functions gene give good gravy has have help higher homolog homologs homologue homologues how i identify improve in increase
 		info information interact interacts involved is it its kcat know known ligand ligands likely list localised localized look looking lookup make
 		match me melting members membrane might mine mining more mutation mutations my need now of on optimal optimise optimize optimum organism
 		organisms part participate partners pathway pathways ph please point possible predict produce properties protein proteins purify

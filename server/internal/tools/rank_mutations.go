@@ -11,16 +11,12 @@ import (
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
-	"foldwell/server/internal/bio/design"
 	"foldwell/server/internal/bio/mutation"
 	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/locale"
 )
 
-const (
-	conservedPercent             = 80
-	maxCombinedSubstitutionCount = 3
-)
+const conservedPercent = 80
 
 // ErrNoMutablePosition reports a sequence whose positions are all locked.
 var ErrNoMutablePosition = apperror.New(apperror.KindInvalid, "no_mutable_position")
@@ -39,8 +35,7 @@ type MutationRanking struct {
 	Confidence   api.Confidence   `json:"confidence"`
 	HomologCount int              `json:"homologCount"`
 	Mutations    []RankedMutation `json:"mutations"`
-	// Variant combines the best mutations, and VariantLabel refers to its sequence.
-	Variant      string `json:"variant"`
+	// VariantLabel refers to the sequence with the best mutation.
 	VariantLabel string `json:"variantSequence"`
 }
 
@@ -80,13 +75,11 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 	if err != nil {
 		return Result{}, err
 	}
-	variant := combineSuggestions(suggestions)
-	variantSequence, variantBlock := call.labelVariant(sequence, variant)
+	variantSequence, variantBlock := call.labelVariant(sequence, mutation.Variant{suggestions[0].Substitution})
 	ranking := MutationRanking{
 		Goal:         input.Goal,
 		Confidence:   api.ConfidenceLow,
 		HomologCount: profile.HomologCount(),
-		Variant:      variant.String(),
 		VariantLabel: variantSequence.Label,
 	}
 	if profile.IsReliable() && input.Goal != mutation.GoalSolubility {
@@ -109,18 +102,6 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 		NextSteps:  call.listVariantSteps(variantSequence, ranking.Confidence),
 		Data:       ranking,
 	}, nil
-}
-
-// combineSuggestions returns the best suggestion, with further ones that have a positive score.
-func combineSuggestions(suggestions []mutation.Candidate) mutation.Variant {
-	var variant mutation.Variant
-	for index, suggestion := range (design.Constraints{}).SelectSubstitutions(suggestions, maxCombinedSubstitutionCount) {
-		if index == 0 || suggestion.Score > 0 {
-			variant = append(variant, suggestion.Substitution)
-		}
-	}
-	variant.SortByPosition()
-	return variant
 }
 
 // buildConservationChart returns no block for a profile with too few homologs to show conservation.

@@ -31,10 +31,10 @@ func TestSupportedDesignOffersItsHighlightedSequenceForOrder(t *testing.T) {
 
 	outcome := rankForStability(t, newSampleWorkspace(t), flavodoxinAccession, "")
 
-	assert.Equal(t, "Y9F/Y50F/Y120F", requireToolData[tools.MutationRanking](t, outcome).Variant)
+	assert.Equal(t, "Y120F", requireToolData[tools.MutationRanking](t, outcome).Mutations[0].Mutation)
 	variant := blocks.Filter[api.SequenceBlock](outcome.Blocks)[0].Content
-	assert.Equal(t, "MSKKIGLFFG", variant.Sequence[:10])
-	assert.Equal(t, blocks.HighlightPositions([]int{9, 50, 120}), variant.Highlights)
+	assert.Equal(t, "KTVGFWST", variant.Sequence[115:123])
+	assert.Equal(t, blocks.HighlightPositions([]int{120}), variant.Highlights)
 	require.Equal(t, api.NextStepKindOrder, outcome.NextSteps[0].Kind)
 	assert.Equal(t, variant.Sequence, outcome.NextSteps[0].Sequence.Sequence)
 }

@@ -22,7 +22,7 @@ var researchTasks = []struct{ name, english, chinese, expectedTool, expectedPatt
 	{"membrane search", "Find membrane proteins in E. coli", "查找大肠杆菌的膜蛋白", "search_proteins", `Lactose permease.* 12 `},
 	{"receptor matching", "Which receptors bind serotonin?", "血清素的受体有哪些？", "match_receptors", `P28223.*serotonin receptor activity`},
 	{"pathway association", "Which pathways is FLS1 involved in?", "FLS1 参与哪些通路？", "get_protein", `flavonoid biosynthesis`},
-	{"stability", "Which mutations would stabilise flavodoxin P0A3E0?", "哪些突变能提高黄素氧还蛋白 P0A3E0 的稳定性？", "rank_mutations", `Y9F/Y50F/Y120F`},
+	{"stability", "Which mutations would stabilise flavodoxin P0A3E0?", "哪些突变能提高黄素氧还蛋白 P0A3E0 的稳定性？", "rank_mutations", `P0A3E0_Y120F`},
 	{"activity enhancement", "How can I increase the activity of P0A3E0?", "如何提高 P0A3E0 的活性？", "rank_mutations", `(Activity|活性)\.csv`},
 	{"solubility improvement", "Make P0A3E0 more soluble", "如何改善 P0A3E0 的溶解性？", "rank_mutations", `(Solubility|溶解性)\.csv`},
 	{"function mining", "What does this protein do? " + henLysozyme, "这条序列有什么功能？" + henLysozyme, "find_homologs", `EC 3\.2\.1\.17`},

@@ -88,14 +88,15 @@ func computeHydropathyChange(substitution Substitution) float64 {
 	return protein.GetHydropathy(substitution.Mutant) - protein.GetHydropathy(substitution.WildType)
 }
 
-// SelectSuggestions returns the first count of candidates at distinct positions. It skips new
-// cysteines, which would form unintended disulfides, and dissimilar residues that no homolog has.
+// SelectSuggestions returns the first count of candidates at distinct positions. It skips a change
+// to or from cysteine, which may form or break a disulfide, and dissimilar residues that no homolog has.
 func SelectSuggestions(candidates []Candidate, count int) []Candidate {
 	var suggestions []Candidate
 	for _, candidate := range candidates {
 		isPositionUsed := slices.ContainsFunc(suggestions, func(other Candidate) bool { return other.Position == candidate.Position })
 		isPlausible := candidate.HomologFrequency > 0 || align.ScorePair(candidate.WildType, candidate.Mutant) > 0
-		if len(suggestions) < count && candidate.Mutant != 'C' && isPlausible && !isPositionUsed {
+		involvesCysteine := candidate.WildType == 'C' || candidate.Mutant == 'C'
+		if len(suggestions) < count && !involvesCysteine && isPlausible && !isPositionUsed {
 			suggestions = append(suggestions, candidate)
 		}
 	}

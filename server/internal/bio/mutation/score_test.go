@@ -87,6 +87,7 @@ func TestSuggestionsSkipRepeatedPositionsCysteinesAndUnsupportedChanges(t *testi
 		candidates = append(candidates, mutation.Candidate{Substitution: parseVariant(t, text)[0]})
 	}
 	candidates[2].HomologFrequency = 0.5
+	candidates = append(candidates, mutation.Candidate{Substitution: mutation.Substitution{WildType: 'C', Position: 77, Mutant: 'V'}, HomologFrequency: 0.5})
 
 	assert.Equal(t, []mutation.Candidate{candidates[0], candidates[4]}, mutation.SelectSuggestions(candidates, 5))
 }
