@@ -1,10 +1,11 @@
 package fakemodel
 
 import (
+	"strconv"
+
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/bio/mutation"
 	"foldwell/server/internal/tools"
-	"strconv"
 )
 
 var (
