@@ -59,6 +59,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: 9,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
+  selected: { backgroundColor: colors.raised, boxShadow: `0 1px 2px ${colors.shadow}` },
   label: { flexShrink: 1, fontSize: 14, textAlign: "center" },
 }))

@@ -32,6 +32,6 @@ export function KeyValueRow({ label, value, isMono }: KeyValueRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: "50%" },
-  value: { flex: 1, textAlign: "right" },
+  label: { flexShrink: 0, maxWidth: "50%" },
+  value: { flex: 1, minWidth: 0, textAlign: "right" },
 })

@@ -10,7 +10,7 @@ interface ConstructJunctionsProps {
 }
 
 const MAX_SEGMENT_LENGTH = 24
-const SEGMENT_END_LENGTH = 7
+const SEGMENT_END_LENGTH = 4
 /** A zero-width space, which lets the line wrap between segments. */
 const BREAK_OPPORTUNITY = "\u200B"
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
-import { type ListRenderItemInfo, StyleSheet } from "react-native"
+import type { ListRenderItemInfo } from "react-native"
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet"
 
 import { getRowPosition, type RowPosition, SkeletonList } from "@/components"
+import { createStyles } from "@/theme"
 
 import { NextPageFooter, type NextPageState } from "../NextPageFooter"
 import type { QueryState } from "../queryState"
@@ -24,6 +25,8 @@ export function SheetList<Item extends { id: string }>({
   header,
   empty,
 }: SheetListProps<Item>) {
+  const styles = useStyles()
+
   return (
     <BottomSheetFlatList
       data={items}
@@ -43,6 +46,6 @@ export function SheetList<Item extends { id: string }>({
   )
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-})
+const useStyles = createStyles(({ colors }) => ({
+  list: { flex: 1, borderBottomWidth: 1, borderBottomColor: colors.border },
+}))

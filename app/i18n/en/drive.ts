@@ -110,7 +110,7 @@ export const drive = {
     views: { structure: "Structure", sequence: "Sequence", table: "Table", text: "Text" },
     noneTitle: "No preview for this type of file",
     noneMessage: "Share it to open it in another app.",
-    problemTitle: "This file can’t be previewed",
+    problemTitle: "This file has a problem",
     imageFailed: "The image could not be loaded.",
     partial: "The preview shows only the start of this large file.",
     partialSequences_one: "The preview shows only the first sequence of this file.",
@@ -131,6 +131,6 @@ export const drive = {
     chains_other: "Chains",
     residues: "Residues",
     resolution: "Resolution",
-    ligands: "Ligands",
+    ligands: "Ligand codes",
   },
 }

@@ -106,7 +106,7 @@ export const drive: Translation<typeof english> = {
     views: { structure: "结构", sequence: "序列", table: "表格", text: "文本" },
     noneTitle: "此类文件无法预览",
     noneMessage: "可通过分享在其他应用中打开。",
-    problemTitle: "无法预览该文件",
+    problemTitle: "文件内容有误",
     imageFailed: "图片加载失败。",
     partial: "文件较大，预览仅显示开头部分。",
     partialSequences_other: "预览仅显示该文件的前 {{count, number}} 条序列。",
@@ -124,6 +124,6 @@ export const drive: Translation<typeof english> = {
     chains_other: "链",
     residues: "残基",
     resolution: "分辨率",
-    ligands: "配体",
+    ligands: "配体代码",
   },
 }

@@ -18,6 +18,7 @@ export function FileMetadata({ file, structure }: FileMetadataProps) {
 
   return (
     <Card>
+      <KeyValueRow label={t("drive.actions.name")} value={file.name} />
       <KeyValueRow
         label={t("drive.detail.category")}
         value={<FileCategoryChip category={file.category} />}

@@ -71,7 +71,7 @@ function ServiceCard({ service, onPress }: { service: OrderService; onPress: () 
   return (
     <Card onPress={onPress} style={styles.card}>
       <ServiceIcon service={service} />
-      <Column gap="xs">
+      <Column gap="xs" justify="space-between" style={styles.labels}>
         <Text variant="bodyStrong">{t(`order.services.${service}`)}</Text>
         <Text variant="caption" color="muted">
           {t(`lab.limits.${seqType}`, getLengthLimits(seqType, service))}
@@ -83,4 +83,5 @@ function ServiceCard({ service, onPress }: { service: OrderService; onPress: () 
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: spacing.md, paddingRight: spacing.xs },
+  labels: { flexGrow: 1 },
 })
