@@ -1297,25 +1297,16 @@ components:
         sequence: { type: string }
         seqType: { $ref: "#/components/schemas/SeqType" }
         highlights: { type: array, items: { $ref: "#/components/schemas/SequenceRange" } }
-    ChartKind:
-      type: string
-      enum: [line, bar]
-      x-enum-varnames: [ChartKindLine, ChartKindBar]
     ChartContent:
       type: object
-      required: [kind, title, xLabel, xStart, values]
+      required: [title, xLabel, xStart, values]
       properties:
-        kind: { $ref: "#/components/schemas/ChartKind" }
         title: { type: string }
         xLabel: { type: string }
         xStart:
           type: integer
           description: "The x of the first value of a line chart, where x increases by 1."
         values: { type: array, items: { type: number, format: double } }
-        labels:
-          type: array
-          items: { type: string }
-          description: "One for each value of a bar chart."
         threshold: { $ref: "#/components/schemas/ChartThreshold" }
     ChartThreshold:
       type: object
@@ -1520,6 +1511,9 @@ components:
         name: { type: string }
         sequence: { type: string }
         seqType: { $ref: "#/components/schemas/SeqType" }
+        fullSequence:
+          type: string
+          description: "On a structure chain with unresolved residues, the sequence including them."
     StructurePreview:
       type: object
       required: [chainCount, residueCount, traces, ligands]

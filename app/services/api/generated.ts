@@ -779,20 +779,16 @@ export type SequenceBlock = {
   type: "sequence"
   content: SequenceContent
 }
-export type ChartKind = "line" | "bar"
 export type ChartThreshold = {
   value: number
   label: string
 }
 export type ChartContent = {
-  kind: ChartKind
   title: string
   xLabel: string
   /** The x of the first value of a line chart, where x increases by 1. */
   xStart: number
   values: number[]
-  /** One for each value of a bar chart. */
-  labels?: string[]
   threshold?: ChartThreshold
 }
 export type ChartBlock = {
@@ -818,6 +814,8 @@ export type NamedSequence = {
   name: string
   sequence: string
   seqType: SeqType
+  /** On a structure chain with unresolved residues, the sequence including them. */
+  fullSequence?: string
 }
 export type ConsultTopic =
   "ai_review" | "protocol" | "md_analysis" | "design_eval" | "troubleshooting"

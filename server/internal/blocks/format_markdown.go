@@ -1,7 +1,6 @@
 package blocks
 
 import (
-	"fmt"
 	"slices"
 	"strconv"
 	"strings"
@@ -15,7 +14,7 @@ var markdownEscaper = strings.NewReplacer(
 	`\`, `\\`, "*", `\*`, "`", "\\`", "[", `\[`, "<", `\<`, "|", `\|`, " _", ` \_`,
 )
 
-// FormatMarkdown converts an answer to a Markdown document. Next steps and line charts are omitted.
+// FormatMarkdown converts an answer to a Markdown document. Next steps and charts are omitted.
 func FormatMarkdown(blocks []api.Block) string {
 	var sections []string
 	for _, block := range blocks {
@@ -51,8 +50,6 @@ func formatBlock(block api.Block) string {
 		return formatTable(variant.Content)
 	case api.SequenceBlock:
 		return "```\n" + FormatFASTA([]api.Block{block}) + "```"
-	case api.ChartBlock:
-		return formatBarChart(variant.Content)
 	case api.FileBlock:
 		return formatSpans([]api.TextSpan{{Text: variant.Content.Name, IsCode: true}})
 	default:
@@ -125,17 +122,6 @@ func formatTableRow(cells []string) string {
 		builder.WriteString("| " + formatLine(cell) + " ")
 	}
 	return builder.String() + "|"
-}
-
-func formatBarChart(chart api.ChartContent) string {
-	if len(chart.Labels) == 0 || len(chart.Labels) != len(chart.Values) {
-		return ""
-	}
-	table := api.TableContent{Columns: []string{chart.XLabel, chart.Title}}
-	for index, label := range chart.Labels {
-		table.Rows = append(table.Rows, []string{label, fmt.Sprint(chart.Values[index])})
-	}
-	return formatTable(table)
 }
 
 func formatLine(text string) string {

@@ -66,12 +66,6 @@ func TestFormatMarkdownRoundTrips(t *testing.T) {
 	assert.Equal(t, expected, blocks.ParseMarkdown(blocks.FormatMarkdown(expected)))
 }
 
-func TestFormatMarkdownWritesABarChartAsATable(t *testing.T) {
-	chart := blocks.NewChart(api.ChartContent{Kind: api.ChartKindBar, Title: "Score", XLabel: "Pose", Labels: []string{"1"}, Values: []float64{-6.12345}})
-
-	assert.Equal(t, "| Pose | Score |\n| --- | --- |\n| 1 | -6.123 |\n", blocks.FormatMarkdown([]api.Block{chart}))
-}
-
 func TestFormatFASTAWrapsAt60Letters(t *testing.T) {
 	sequence := blocks.NewSequence(api.NamedSequence{Name: "Variant\nH15L", Sequence: strings.Repeat("M", 61), SeqType: api.SeqTypeProtein})
 

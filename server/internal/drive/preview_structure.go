@@ -42,6 +42,11 @@ func (c *Content) addStructure(preview *api.FilePreview) error {
 	addNucleicAcids(&result, model.Nucleotides)
 	preview.Structure, preview.IsTruncated = &result, model.IsTruncated
 	preview.Sequences = convertSequenceRecords(c.listWholeChains(model))
+	for index, chain := range preview.Sequences {
+		if full := model.BuildFullSequence(model.Chains[index]); full.Residues != chain.Sequence {
+			preview.Sequences[index].FullSequence = &full.Residues
+		}
+	}
 	return nil
 }
 

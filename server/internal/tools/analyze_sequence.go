@@ -114,7 +114,6 @@ func buildAnalysisBlocks(call *Call, sequence Sequence, analysis SequenceAnalysi
 	})}
 	if analysis.Length >= protein.WindowLength && analysis.Length <= maxChartValueCount {
 		result = append(result, blocks.NewChart(api.ChartContent{
-			Kind:      api.ChartKindLine,
 			Title:     call.translateLabel("hydropathy"),
 			XLabel:    call.translateLabel("residue"),
 			XStart:    1,

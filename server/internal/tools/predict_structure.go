@@ -81,7 +81,6 @@ func (c *Call) buildSecondaryStructureBlocks(prediction StructurePrediction, sta
 			{c.translateLabel("beta_strand"), formatPercent(prediction.StrandPercent), cmp.Or(joinFirstItems(ranges[gor.Strand], maxListedItemCount), "–")},
 		}),
 		blocks.NewChart(api.ChartContent{
-			Kind:   api.ChartKindLine,
 			Title:  c.translateLabel("helix_probability"),
 			XLabel: c.translateLabel("residue"),
 			XStart: 1,

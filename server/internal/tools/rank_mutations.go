@@ -110,7 +110,6 @@ func buildConservationChart(call *Call, profile sequenceProfile) []api.Block {
 		return nil
 	}
 	return []api.Block{blocks.NewChart(api.ChartContent{
-		Kind:      api.ChartKindLine,
 		Title:     call.translateLabel("conservation"),
 		XLabel:    call.translateLabel("residue"),
 		XStart:    1,
