@@ -44,7 +44,7 @@ export interface OrderValues {
   attachments: Attachment[]
   /** The attachment from which `sequenceText` was imported. */
   sourceFileId: string
-  /** The source file is a structure, whose chains omit residues without coordinates. */
+  /** The source file is a structure, whose chains can be tagged, mutated or truncated. */
   isStructureChain: boolean
 }
 

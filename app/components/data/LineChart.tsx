@@ -9,7 +9,7 @@ import { ChartLegend, THRESHOLD_DASHES } from "./ChartLegend"
 import { Text } from "../base/Text"
 import { Column, Row } from "../layout/Flex"
 
-export interface LineChartProps {
+interface LineChartProps {
   values: readonly number[]
   /** The accessibility label. */
   label: string

@@ -122,6 +122,8 @@ export const drive = {
     showMore: "Show more",
     copySequence: "Copy {{name}}",
     length: { dna: "DNA · {{count, number}} bp", protein: "Protein · {{count, number}} aa" },
+    unresolved_one: "1 more residue has no coordinates and is not shown.",
+    unresolved_other: "{{count, number}} more residues have no coordinates and are not shown.",
     trace: "Backbone trace",
     dragToRotate: "Drag to rotate",
     resetView: "Reset view",

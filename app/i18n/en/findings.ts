@@ -42,7 +42,7 @@ export const findings = {
     unknownBases: "The sequence contains N",
     unknownResidues: "The sequence contains X",
     proteinLooksLikeDna: "This protein looks like DNA",
-    structureChain: "This chain may be incomplete",
+    structureChain: "This chain may differ from the natural protein",
     gcContent: "GC content is {{percent}}%",
     gcWindow: "A stretch has extreme GC content",
     homopolymer: "One base repeats in a long run",
@@ -108,7 +108,7 @@ export const findings = {
     proteinLooksLikeDna:
       "It has only A, C, G, T and N, which would be made as Ala, Cys, Gly, Thr and Asn.",
     structureChain:
-      "It comes from a structure file and has only the residues with coordinates, so loops and ends may be missing. Compare it with the full sequence before you order.",
+      "It is the construct in the structure file, which may carry tags or mutations or lack its ends. Check it before you order.",
     gcContent: `Outside {{min}}–{{max}}%, synthesis can be slow or fail. ${RECODE}`,
     gcWindow: `${POSITIONS} A {{length}} bp window outside {{min}}–{{max}}% assembles poorly. ${RECODE}`,
     homopolymer: `${POSITIONS} Polymerases slip on long runs and add or drop bases. ${RECODE}`,

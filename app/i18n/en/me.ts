@@ -6,7 +6,7 @@ export const me = {
     addName: "Add your name",
     addDetails: "So the lab and experts know who is asking",
     visibility:
-      "The lab and experts see your name and organisation on your orders and consultations.",
+      "The lab and experts see your name, organisation and e-mail address on your orders and consultations.",
     name: "Name",
     organization: "Organisation",
     organizationPlaceholder: "University, institute or company",

@@ -116,6 +116,7 @@ export const drive: Translation<typeof english> = {
     showMore: "显示更多",
     copySequence: "复制 {{name}}",
     length: { dna: "DNA · {{count, number}} bp", protein: "蛋白质 · {{count, number}} aa" },
+    unresolved_other: "另有 {{count, number}} 个残基没有坐标，未予显示。",
     trace: "主链走向图",
     dragToRotate: "拖动以旋转",
     resetView: "重置视角",

@@ -42,7 +42,7 @@ export const findings: Translation<typeof english> = {
     unknownBases: "序列含有 N",
     unknownResidues: "序列含有 X",
     proteinLooksLikeDna: "这条蛋白看起来像 DNA",
-    structureChain: "这条链可能不完整",
+    structureChain: "这条链可能与天然蛋白不同",
     gcContent: "GC 含量为 {{percent}}%",
     gcWindow: "局部 GC 含量过高或过低",
     homopolymer: "存在较长的单碱基重复",
@@ -103,8 +103,7 @@ export const findings: Translation<typeof english> = {
     unknownBases: `${POSITIONS}请替换每个 N，或在备注中说明需要混合碱基。`,
     unknownResidues: `${POSITIONS}X 没有对应的密码子。请替换，或在备注中说明使用哪种残基。`,
     proteinLooksLikeDna: "其中只有 A、C、G、T 和 N，会被当作 Ala、Cys、Gly、Thr 和 Asn 合成。",
-    structureChain:
-      "它来自结构文件，只包含有坐标的残基，环区和两端可能缺失。下单前请与完整序列核对。",
+    structureChain: "它是结构文件中的构建体，可能带有标签或突变，或缺少两端。下单前请核对。",
     gcContent: `超出 {{min}}–{{max}}% 时，合成可能变慢或失败。${RECODE}`,
     gcWindow: `${POSITIONS}{{length}} bp 窗口超出 {{min}}–{{max}}% 时难以组装。${RECODE}`,
     homopolymer: `${POSITIONS}聚合酶在此容易滑移，造成碱基插入或缺失。${RECODE}`,

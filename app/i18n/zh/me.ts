@@ -8,7 +8,7 @@ export const me: Translation<typeof english> = {
     open: "个人资料：{{name}}",
     addName: "填写姓名",
     addDetails: "方便实验室和专家了解你",
-    visibility: "实验室和专家会在你的订单和咨询中看到你的姓名与单位。",
+    visibility: "实验室和专家会在你的订单和咨询中看到你的姓名、单位和邮箱。",
     name: "姓名",
     organization: "单位",
     organizationPlaceholder: "高校、研究所或企业",

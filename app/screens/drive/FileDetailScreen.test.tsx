@@ -117,3 +117,10 @@ it("says that a deleted file is unavailable", async () => {
 
   expect(await screen.findByText("This file is no longer available")).toBeOnTheScreen()
 })
+
+it("counts the unresolved residues of a chain", async () => {
+  const chain = { name: "A", sequence: "KV", fullSequence: "KVFGR", seqType: "protein" } as const
+  await renderFileDetail({ preview: { kind: "structure", sequences: [chain] } })
+
+  expect(await screen.findByText(/^3 more residues have no coordinates/)).toBeOnTheScreen()
+})

@@ -180,10 +180,23 @@ describe("pre-fills", () => {
     expect(store.getState().orderDrafts.expression?.values.attachments).toHaveLength(1)
   })
 
-  it("warns that a chain from a structure file may be incomplete", async () => {
+  it("warns that a chain from a structure file is a construct", async () => {
     await renderFilePrefill([LYSOZYME], "structure")
 
-    expect(await screen.findByText("This chain may be incomplete")).toBeOnTheScreen()
+    expect(
+      await screen.findByText("This chain may differ from the natural protein"),
+    ).toBeOnTheScreen()
+  })
+
+  it("imports a chain with its unresolved residues", async () => {
+    const chain = {
+      ...LYSOZYME,
+      sequence: LYSOZYME.sequence.slice(10),
+      fullSequence: LYSOZYME.sequence,
+    }
+    await renderFilePrefill([chain], "structure")
+
+    expect(await screen.findByDisplayValue(new RegExp(LYSOZYME.sequence))).toBeOnTheScreen()
   })
 
   it("says when a file has no sequence", async () => {

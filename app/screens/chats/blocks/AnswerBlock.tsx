@@ -1,7 +1,7 @@
 import { memo } from "react"
 import { StyleSheet } from "react-native"
 
-import { Card, Chart, Text } from "@/components"
+import { Card, LineChart, Text } from "@/components"
 import type { Block } from "@/services/api"
 import { spacing } from "@/theme"
 
@@ -35,12 +35,7 @@ export const AnswerBlock = memo(function AnswerBlock({
       return (
         <Card>
           <Text variant="label">{content.title}</Text>
-          <Chart
-            {...content}
-            label={content.title}
-            startX={content.xStart}
-            categories={content.labels}
-          />
+          <LineChart {...content} label={content.title} startX={content.xStart} />
         </Card>
       )
     case "file":

@@ -16,9 +16,10 @@ export function SequenceList({ sequences }: { sequences: NamedSequence[] }) {
   )
 }
 
-function SequenceCard({ name, sequence, seqType }: NamedSequence) {
+function SequenceCard({ name, sequence, seqType, fullSequence = sequence }: NamedSequence) {
   const { t } = useTranslation()
   const copyText = useCopyText()
+  const unresolvedCount = fullSequence.length - sequence.length
 
   return (
     <Card>
@@ -41,6 +42,11 @@ function SequenceCard({ name, sequence, seqType }: NamedSequence) {
         />
       </Row>
       <SequenceView sequence={sequence} />
+      {unresolvedCount > 0 && (
+        <Text variant="small" color="muted">
+          {t("drive.preview.unresolved", { count: unresolvedCount })}
+        </Text>
+      )}
     </Card>
   )
 }

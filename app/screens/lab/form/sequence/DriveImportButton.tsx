@@ -41,7 +41,7 @@ export function DriveImportButton({ sequenceImport }: { sequenceImport: Sequence
         subtitle={recordChoice?.file.name}
       >
         <ListGroup>
-          {recordChoice?.preview.sequences.map((record, index) => (
+          {recordChoice?.records.map((record, index) => (
             <ListRow
               key={index}
               title={record.name || recordChoice.file.name}

@@ -18,7 +18,8 @@ export type SequenceImport = ReturnType<typeof useSequenceImport>
 
 interface SequenceSource {
   file: Attachment
-  preview: FilePreview
+  records: NamedSequence[]
+  isStructure: boolean
 }
 
 /** Takes a sequence from a drive file into the form and attaches that file. */
@@ -41,7 +42,7 @@ export function useSequenceImport(
     showToast(message, { action: { label: t("lab.draft.undo"), onPress: restoreSequence } })
   }
 
-  function importRecord({ file, preview }: SequenceSource, record: NamedSequence) {
+  function importRecord({ file, isStructure }: SequenceSource, record: NamedSequence) {
     const { service, attachments, sourceFileId } = getValues()
     const replacedFileIds = [file.id, sourceFileId]
     setRecordChoice(undefined)
@@ -50,21 +51,27 @@ export function useSequenceImport(
         ...getSequenceChanges(record, service),
         attachments: [file, ...attachments.filter(({ id }) => !replacedFileIds.includes(id))],
         sourceFileId: file.id,
-        isStructureChain: preview.kind === "structure",
+        isStructureChain: isStructure,
       },
       t("lab.sequence.replaced"),
     )
   }
 
   function importPreview(file: Attachment, preview: FilePreview) {
-    if (preview.sequences.length === 0) {
+    const records = preview.sequences.map(({ name, seqType, sequence, fullSequence }) => ({
+      name,
+      seqType,
+      sequence: fullSequence ?? sequence,
+    }))
+    const source = { file, records, isStructure: preview.kind === "structure" }
+    if (records.length === 0) {
       showToast(preview.problem ?? t("lab.sequence.noRecords", { name: file.name }), {
         tone: "danger",
       })
-    } else if (preview.sequences.length === 1 && !preview.isTruncated) {
-      importRecord({ file, preview }, preview.sequences[0])
+    } else if (records.length === 1 && !preview.isTruncated) {
+      importRecord(source, records[0])
     } else {
-      setRecordChoice({ file, preview })
+      setRecordChoice(source)
     }
   }
 

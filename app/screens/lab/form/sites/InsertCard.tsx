@@ -2,7 +2,7 @@ import { Fragment, memo } from "react"
 import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
-import { Card, Chart, Column, Divider, Row, SequenceView, Text } from "@/components"
+import { Card, Column, Divider, LineChart, Row, SequenceView, Text } from "@/components"
 import { checkSites } from "@/domain/checks/siteChecks"
 import { GC_WINDOW_LENGTH, WINDOW_GC_RANGE } from "@/domain/checks/synthesisChecks"
 import { getGcProfile } from "@/domain/dna"
@@ -26,8 +26,7 @@ export const InsertCard = memo(function InsertCard({ design }: { design: OrderDe
       <InsertMap design={design} cuts={cuts} />
       {design.values.seqType === "dna" && (
         <Column gap="none" style={styles.profile}>
-          <Chart
-            kind="line"
+          <LineChart
             label={gcLabel}
             values={getGcProfile(sequence, GC_WINDOW_LENGTH)}
             band={WINDOW_GC_RANGE}
