@@ -6,6 +6,7 @@ import type { Session } from "@/services/api"
 import { previewUrl } from "./environment"
 
 const SWIPE_STEP_COUNT = 10
+const TOUCH_BACKDATE_SECONDS = 0.2
 
 /** Loads the preview as a guest or, with `session`, as if that user had signed in earlier. */
 export async function openApp(page: Page, session?: Session): Promise<void> {
@@ -56,13 +57,20 @@ async function startTouch(target: Locator) {
   if (!box) throw new Error(`${target} has no bounding box`)
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 }
   const session = await target.page().context().newCDPSession(target.page())
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [point] })
+  // Backdated events end at zero velocity. After a fling, Chromium would suppress the next tap.
+  const timestamp = Date.now() / 1000 - TOUCH_BACKDATE_SECONDS
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [point],
+    timestamp,
+  })
 
   return {
     moveTouch: (offsetX: number) =>
       session.send("Input.dispatchTouchEvent", {
         type: "touchMove",
         touchPoints: [{ x: point.x + offsetX, y: point.y }],
+        timestamp,
       }),
     endTouch: () => session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
   }
