@@ -17,6 +17,10 @@
         height: 100%;
         overflow: clip;
       }
+      /* Focusing an input would scroll an overflow: hidden ancestor, such as an opening sheet. */
+      [style*="overflow: hidden"] {
+        overflow: clip !important;
+      }
       input,
       textarea {
         outline: none;
