@@ -13,7 +13,10 @@ async function fillMeetingRequest(page: Page, hourOffset: number) {
   await pickDate(page, "Preferred time 1", addHours(Date.now(), hourOffset))
 }
 
-test("8: a meeting slot 2 hours ahead shows the 24-hour rule", async ({ page, researcher }) => {
+test("acceptance 8: a meeting slot 2 hours ahead shows the 24-hour rule", async ({
+  page,
+  researcher,
+}) => {
   await openApp(page, researcher)
 
   await fillMeetingRequest(page, 2)

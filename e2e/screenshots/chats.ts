@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next"
+
 import { type Account, captureScreen, expect, setBalance, swipeLeft, tapButton } from "../support"
 import {
   ANALYSIS_QUESTION,
@@ -5,10 +7,12 @@ import {
   createChat,
   createControlledQuestion,
   getChatRow,
+  LYSOZYME_SEQUENCE,
   waitForAnswers,
 } from "../support/chats"
 
-async function seedAnswer({ researcher }: { researcher: Account }, question = ANALYSIS_QUESTION) {
+async function seedAnswer({ researcher, t }: { researcher: Account; t: TFunction }) {
+  const question = t("chats.starters.analyze.question", { sequence: LYSOZYME_SEQUENCE })
   await waitForAnswers(researcher, await createChat(researcher, CHAT_TITLE, [question]))
 }
 
@@ -51,6 +55,16 @@ captureScreen("chat-answer", {
   open: ({ page }) => getChatRow(page).tap(),
 })
 
+captureScreen("chat-attachment", {
+  async seed({ researcher }) {
+    const fasta = `>lysozyme\n${LYSOZYME_SEQUENCE}\n`
+    const { id } = await researcher.api.uploadFile("lysozyme.fasta", fasta)
+    const conversation = await createChat(researcher, CHAT_TITLE, ["Analyse this sequence"], [id])
+    await waitForAnswers(researcher, conversation)
+  },
+  open: ({ page }) => getChatRow(page).tap(),
+})
+
 captureScreen("chat-actions", {
   seed: seedAnswer,
   async open({ page, t }) {
@@ -85,12 +99,18 @@ captureScreen("chat-failure", {
   open: ({ page }) => getChatRow(page).tap(),
 })
 
-captureScreen("chat-mutations", {
-  seed: (accounts) => seedAnswer(accounts, "Which mutations would stabilise flavodoxin P0A3E0?"),
-  open: ({ page }) => getChatRow(page).tap(),
-})
-
-captureScreen("chat-receptors", {
-  seed: (accounts) => seedAnswer(accounts, "Which receptors bind serotonin?"),
-  open: ({ page }) => getChatRow(page).tap(),
-})
+for (const [name, starter] of [
+  ["chat-enzymes", "findEnzymes"],
+  ["chat-mutations", "designMutations"],
+  ["chat-receptors", "judgeBinding"],
+] as const) {
+  captureScreen(name, {
+    async seed({ researcher, t }) {
+      const title = t(`chats.starters.${starter}.title`)
+      const question = t(`chats.starters.${starter}.question`)
+      await waitForAnswers(researcher, await createChat(researcher, title, [question]))
+      return title
+    },
+    open: ({ page, data: title }) => page.getByRole("button", { name: title }).tap(),
+  })
+}

@@ -5,7 +5,7 @@ import type { TFunction } from "i18next"
 import type { Folder } from "@/services/api"
 
 import { type Account, captureScreen, expect, openTab, pickFiles, tapButton } from "../support"
-import { createHelixBundlePdb } from "../support/createHelixBundlePdb"
+import { readSampleStructure } from "../support/readSampleStructure"
 
 const GFP_FASTA = `>gfp
 MSKGEELFTGVVPILVELDGDVNGHKFSVSGEGEGDATYGKLTLKFICTTGKLPVPWPTLVTTFSYGVQCFSRYPDHMKQHDFFKSAMPEGYVQERTIFF
@@ -30,8 +30,11 @@ async function seedDrive({ researcher: { api } }: { researcher: Account }) {
   await api.uploadFile("plate.png", readFileSync("assets/images/icon.png"))
   await api.uploadFile("activity_round2.csv", ACTIVITY_CSV)
   const sequence = await api.uploadFile("gfp.fasta", GFP_FASTA)
-  const structure = await api.uploadFile("helix_bundle.pdb", createHelixBundlePdb())
-  await api.patch(`/files/${structure.id}`, { tags: ["design", "round 2"] })
+  const structure = await api.uploadFile(
+    "hiv-protease.pdb",
+    readSampleStructure("hiv-protease.pdb"),
+  )
+  await api.patch(`/files/${structure.id}`, { tags: ["docking", "wild type"] })
   await api.post("/consults", {
     topic: "design_eval",
     mode: "message",
@@ -69,9 +72,20 @@ captureScreen("drive", {
 
 captureFromDrive("drive-folder", (page) => page.getByText("GFP variants").tap())
 captureFromDrive("drive-menu", openMenu)
-captureFromDrive("drive-move", async (page, t) => {
-  await openMenu(page, t)
-  await tapButton(page, t("drive.actions.move"))
+for (const [name, labelKey] of [
+  ["drive-move", "drive.actions.move"],
+  ["drive-rename", "common.rename"],
+  ["drive-category", "drive.actions.changeCategory"],
+  ["drive-tags", "drive.actions.editTags"],
+] as const) {
+  captureFromDrive(name, async (page, t) => {
+    await openMenu(page, t)
+    await tapButton(page, t(labelKey))
+  })
+}
+captureFromDrive("drive-no-results", async (page, t) => {
+  await page.getByPlaceholder(t("drive.search")).fill("kinase")
+  await expect(page.getByText(t("common.list.noResultsTitle"))).toBeVisible()
 })
 captureFromDrive("drive-delete", async (page, t) => {
   await openMenu(page, t)
@@ -97,7 +111,7 @@ captureFromDrive("drive-picker", async (page, t) => {
   await tapButton(page, t("drive.picker.attachFromDrive"))
 })
 
-captureFromDrive("file-structure", (page) => page.getByText("helix_bundle.pdb").tap(), /\/preview$/)
+captureFromDrive("file-structure", (page) => page.getByText("hiv-protease.pdb").tap(), /\/preview$/)
 captureFromDrive("file-sequence", (page) => page.getByText("gfp.fasta").tap())
 captureFromDrive("file-table", (page) => page.getByText("activity_round2.csv").tap())
 captureFromDrive("file-image", (page) => page.getByText("plate.png").tap())

@@ -113,6 +113,14 @@ captureScreen("order-form-enzymes", {
   },
 })
 
+captureScreen("order-confirmation", {
+  async open({ page, t }) {
+    await openPurificationStep({ page, t }, "review")
+    await tapButton(page, t("lab.form.submit"))
+    await page.getByRole("list", { name: t("order.timeline.label") }).waitFor()
+  },
+})
+
 captureScreen("order-detail", {
   seed: seedOrders,
   open: (context) => openOrder(context, /^gfp, /),

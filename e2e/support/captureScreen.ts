@@ -1,8 +1,5 @@
 import { expect, type Page } from "@playwright/test"
-import { createInstance, type TFunction } from "i18next"
-
-import { en } from "@/i18n/en"
-import { zh } from "@/i18n/zh"
+import type { TFunction } from "i18next"
 
 import type { Account } from "./accounts"
 import { openApp } from "./actions"
@@ -11,7 +8,7 @@ import { test } from "./fixtures"
 
 const OUTPUT_DIRECTORY = "screenshots"
 const MAX_CAPTURE_COUNT = 8
-const NARROW_VIEWPORT = { width: 320, height: 640 }
+const VIEWPORTS = { narrow: { width: 320, height: 640 }, wide: { width: 430, height: 932 } }
 
 /** The states that need their own page load. The others are derived from `filled`. */
 type Variant = "filled" | "chinese" | "loading" | "empty" | "error"
@@ -21,7 +18,7 @@ type Context<Data> = Accounts & { page: Page; t: TFunction; data: Data }
 type Scenario<Data> = {
   role?: "researcher" | "staff" | "guest"
   /** Creates the screen's data through the API. Its result is `data`. */
-  seed?: (accounts: Accounts) => Promise<Data>
+  seed?: (context: Accounts & { t: TFunction }) => Promise<Data>
   /** Navigates to the screen. It must find controls by `t` and not wait for `dataPath`. */
   open?: (context: Context<Data>) => Promise<unknown>
   /** Matches the API path that fills the screen, and adds the loading, error and offline states. */
@@ -62,14 +59,16 @@ async function saveStableScreenshot(page: Page, name: string): Promise<void> {
   }
 }
 
-async function saveDarkAndNarrow(page: Page, name: string): Promise<void> {
+async function saveDarkAndResized(page: Page, name: string): Promise<void> {
   await page.emulateMedia({ colorScheme: "dark" })
   await saveStableScreenshot(page, `${name}-dark`)
   await page.emulateMedia({ colorScheme: "light" })
 
   const viewport = page.viewportSize()
-  await page.setViewportSize(NARROW_VIEWPORT)
-  await saveStableScreenshot(page, `${name}-narrow`)
+  for (const [viewportName, size] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(size)
+    await saveStableScreenshot(page, `${name}-${viewportName}`)
+  }
   if (viewport) await page.setViewportSize(viewport)
 }
 
@@ -87,14 +86,9 @@ export function captureScreen<Data = undefined>(name: string, scenario: Scenario
     test.describe(() => {
       if (variant === "chinese") test.use({ locale: "zh-CN" })
 
-      test(`${name}-${variant}`, async ({ page, researcher, staff }) => {
-        const t = await createInstance().init({
-          lng: variant === "chinese" ? "zh" : "en",
-          resources: { en: { translation: en }, zh: { translation: zh } },
-          interpolation: { escapeValue: false },
-        })
+      test(`${name}-${variant}`, async ({ page, researcher, staff, t }) => {
         const accounts = { researcher, staff }
-        const data = (variant === "empty" ? undefined : await seed?.(accounts)) as Data
+        const data = (variant === "empty" ? undefined : await seed?.({ ...accounts, t })) as Data
         if (dataPath && variant === "loading") await interceptData(page, dataPath)
         if (dataPath && variant === "error")
           await interceptData(page, dataPath, t("common.errors.unexpected"))
@@ -111,7 +105,7 @@ export function captureScreen<Data = undefined>(name: string, scenario: Scenario
         await saveStableScreenshot(page, `${name}-${variant}`)
 
         if (variant !== "filled") return
-        await saveDarkAndNarrow(page, name)
+        await saveDarkAndResized(page, name)
         if (dataPath || hasOfflineState) await saveOffline(page, name, t)
       })
     })

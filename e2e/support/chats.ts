@@ -30,15 +30,16 @@ export async function createControlledQuestion(
   }
 }
 
-/** Creates a conversation and queues `questions` in it. */
+/** Creates a conversation and queues `questions` in it, each with `attachmentFileIds`. */
 export async function createChat(
   { api }: Account,
   title: string,
   questions: string[],
+  attachmentFileIds: string[] = [],
 ): Promise<Conversation> {
   const conversation = await api.post<Conversation>("/conversations", { title })
   for (const text of questions)
-    await api.post(`/conversations/${conversation.id}/messages`, { text })
+    await api.post(`/conversations/${conversation.id}/messages`, { text, attachmentFileIds })
   return conversation
 }
 
