@@ -36,7 +36,7 @@ function watchEnvironment({ dispatch, getState }: AppStore, persistor: Persistor
       dispatch(isOnline ? onOnline() : onOffline())
     })
 
-    dispatch(
+    const removeFailureListener = dispatch(
       addListener({
         predicate: isServerFailure,
         effect: monitor.probeServer,
@@ -53,6 +53,7 @@ function watchEnvironment({ dispatch, getState }: AppStore, persistor: Persistor
     })
 
     return () => {
+      removeFailureListener()
       monitor.stop()
       appStateSubscription.remove()
     }
