@@ -27,7 +27,7 @@ var (
 
 var sampleOrders = []sampleOrder{
 	{
-		fileName: "gfp.fasta", ageDays: 28,
+		fileName: "gfp_gene.fasta", ageDays: 28,
 		request: api.NewOrder{
 			Name: new("GFP gene"), Service: api.OrderServiceSynthesis, SeqType: api.SeqTypeDNA,
 			Host: "dh5a", Vector: "puc57", Sites: []string{"EcoRI", "HindIII"},
@@ -36,7 +36,7 @@ var sampleOrders = []sampleOrder{
 		staffNotes: []string{"Quote agreed.", "", "Sequenced on both strands. No mutations.", ""},
 	},
 	{
-		fileName: "gfp.fasta", ageDays: 7,
+		fileName: "gfp_gene.fasta", ageDays: 7,
 		request: api.NewOrder{
 			Name: new("His-tagged GFP"), Service: api.OrderServicePurification, SeqType: api.SeqTypeDNA,
 			Host: "bl21-de3", Vector: "pet-28a", Sites: []string{"BamHI", "XhoI"}, ExpressionConditions: overnightInduction,

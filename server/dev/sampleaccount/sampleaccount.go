@@ -61,7 +61,7 @@ func (s seeder) seedFiles(ctx context.Context) error {
 			return err
 		}
 	}
-	for _, name := range []string{"example_expression_trial.csv", "gfp.fasta", "lysozyme.fasta"} {
+	for _, name := range []string{"example_expression_trial.csv", "gfp_gene.fasta", "lysozyme.fasta"} {
 		content, err := sampleFiles.ReadFile(name)
 		if err != nil {
 			return err
