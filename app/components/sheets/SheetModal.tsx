@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react"
+import { type ReactNode, use, useEffect, useEffectEvent, useRef, useState } from "react"
 import { Keyboard } from "react-native"
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
 } from "@gorhom/bottom-sheet"
+import { NavigationContext } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -36,7 +37,15 @@ export function SheetModal({
   const modalRef = useRef<BottomSheetModal>(null)
   const [isDismissed, setIsDismissed] = useState(false)
   const reportDismissed = useEffectEvent(onDismissed)
+  const requestClose = useEffectEvent(onRequestClose)
+  const screenNavigation = use(NavigationContext)
   useAndroidBackButton(onRequestClose, isOpen)
+
+  // A sheet is drawn above all screens, so it would cover one that a notification opens.
+  useEffect(() => {
+    if (!isOpen) return undefined
+    return screenNavigation?.addListener("blur", () => requestClose())
+  }, [isOpen, screenNavigation])
 
   useEffect(() => {
     Keyboard.dismiss()

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 
 import type { Order } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
@@ -10,8 +10,12 @@ import { renderApp } from "@dev/testing/renderApp"
 async function renderOrderDetail(order: Order) {
   const fakeApi = createFakeApi()
   fakeApi.orders.orders.push(order)
-  await renderApp({ fakeApi, initialRoute: { name: "OrderDetail", params: { orderId: order.id } } })
+  const app = await renderApp({
+    fakeApi,
+    initialRoute: { name: "OrderDetail", params: { orderId: order.id } },
+  })
   await screen.findByRole("heading", { name: "Checks" })
+  return app
 }
 
 describe("OrderDetailScreen", () => {
@@ -30,6 +34,20 @@ describe("OrderDetailScreen", () => {
     expect(screen.getByText("Cloning starts tomorrow.")).toBeOnTheScreen()
     expect(screen.getByLabelText("Shipped, still to come")).toBeOnTheScreen()
     expect(screen.queryByRole("button", { name: "Cancel order" })).not.toBeOnTheScreen()
+  })
+
+  it("closes its sheet when a notification opens another screen", async () => {
+    const { device } = await renderOrderDetail(buildOrder())
+    await pressButton("Cancel order")
+    const push = {
+      title: "Reply",
+      body: "An expert has replied.",
+      data: { consultationId: "consultation-1" },
+    }
+
+    await act(async () => device.notifications.tapPush(push))
+
+    expect(screen.queryByText("Yes, cancel it", { includeHiddenElements: true })).toBeNull()
   })
 
   it("cancels a submitted order after confirmation", async () => {
