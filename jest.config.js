@@ -28,4 +28,6 @@ module.exports = {
   ],
   // With a cold cache, the first test of a file also transpiles React Native's lazy modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which runs the suite serially on two cores.
+  maxWorkers: "100%",
 }
