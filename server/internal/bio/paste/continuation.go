@@ -5,15 +5,12 @@ import (
 	"strings"
 )
 
-const (
-	// maxWrappedLineWidth is the widest line that is taken for a part of a sequence without a header.
-	maxWrappedLineWidth = 120
-	// maxAcronymLength is the longest upper-case word that is taken for prose, as in "IMAC".
-	maxAcronymLength = 4
-)
+// maxAcronymLength is the longest upper-case word that is taken for prose, as in "IMAC".
+const maxAcronymLength = 4
 
 var (
-	blankLinePattern = regexp.MustCompile(`\n[ \t\r]*\n`)
+	// itemBreakPattern matches a blank line and the hyphen of a list item.
+	itemBreakPattern = regexp.MustCompile(`\n[ \t\r]*(?:\n|- )`)
 	// invisiblePattern matches the zero-width characters with which web pages wrap long words.
 	invisiblePattern = regexp.MustCompile(`^\p{Cf}+$`)
 )
@@ -22,39 +19,46 @@ var (
 type sequenceRun struct {
 	text        string
 	first, last word
+	words       []word
 	hasHeader   bool
+	// isIrregular means that a line was joined without the evidence of a standard width or grouping.
+	isIrregular bool
 }
 
-// readResidues joins first with the words that continue it, and returns the end of the last one.
-func readResidues(text string, first word, hasHeader bool) (string, int) {
-	run := sequenceRun{text: text, first: first, last: first, hasHeader: hasHeader}
-	var residues strings.Builder
+// readRun returns first with the words that continue it.
+func readRun(text string, first word, hasHeader bool) sequenceRun {
+	run := sequenceRun{text: text, first: first, last: first, words: []word{first}, hasHeader: hasHeader}
 	for {
-		residues.WriteString(run.last.getResidues())
 		next, isFound := findWord(text, run.last.end)
-		if !isFound || !run.isContinuedBy(next) {
-			return residues.String(), run.last.end
+		switch {
+		case isFound && run.isNextRegularPart(next):
+		case isFound && run.isNextIrregularLine(next):
+			run.isIrregular = true
+		default:
+			return run
 		}
-		run.last = next
+		run.words, run.last = append(run.words, next), next
 	}
 }
 
-// isContinuedBy tells the next group or line of a sequence from the next sequence and from prose.
-func (r sequenceRun) isContinuedBy(next word) bool {
-	separator := r.text[r.last.end:next.start]
-	switch {
+func (r sequenceRun) getSeparator(next word) string {
+	return r.text[r.last.end:next.start]
+}
+
+// canPrecede tells residues from a header, punctuation and words in another letter case.
+func (r sequenceRun) canPrecede(next word) bool {
+	isAdjacent := !next.isHeader() && len(r.last.text) >= groupLength && separatorPattern.MatchString(r.getSeparator(next))
+	return isAdjacent && next.isUpperCase() == r.first.isUpperCase() && !next.isCapitalized()
+}
+
+func (r sequenceRun) isNextRegularPart(next word) bool {
+	switch separator := r.getSeparator(next); {
 	case invisiblePattern.MatchString(separator):
 		return !next.isHeader()
-	case next.isHeader(), len(r.last.text) < groupLength, !separatorPattern.MatchString(separator):
-		return false
-	case next.isUpperCase() != r.first.isUpperCase(), next.isCapitalized():
-		return false
 	case len(r.first.text) == groupLength:
-		return r.isNextGroup(next, separator)
-	case r.hasStandardWidth():
-		return len(next.text) == len(r.first.text) || (len(next.text) < len(r.first.text) && r.isLastLine(next))
+		return r.canPrecede(next) && r.isNextGroup(next, separator)
 	default:
-		return r.isNextIrregularLine(next, separator)
+		return r.canPrecede(next) && r.isNextStandardLine(next)
 	}
 }
 
@@ -71,11 +75,12 @@ func (r sequenceRun) isNextGroup(next word, separator string) bool {
 	}
 }
 
-// hasStandardWidth reports full lines of 50, 60, 70 or 80 letters. They are joined across blank
-// lines and spaces too, which is what line breaks become in some editors and one-line fields.
-func (r sequenceRun) hasStandardWidth() bool {
+// isNextStandardLine joins lines of a standard width across blank lines and spaces too, which is what
+// line breaks become in some editors and one-line fields.
+func (r sequenceRun) isNextStandardLine(next word) bool {
 	width := len(r.first.text)
-	return width == len(r.last.text) && width%groupLength == 0 && width >= 50 && width <= 80
+	isWrapped := r.first.hasStandardWidth() && len(r.last.text) == width
+	return isWrapped && (len(next.text) == width || (len(next.text) < width && r.isLastLine(next)))
 }
 
 func (r sequenceRun) isLastLine(next word) bool {
@@ -83,13 +88,16 @@ func (r sequenceRun) isLastLine(next word) bool {
 	return r.endsLine(next) || len(next.text) >= minUpperCaseLength || (next.isUpperCase() && !isAcronym)
 }
 
-// isNextIrregularLine accepts the uneven lines of a sequence copied from a document.
-func (r sequenceRun) isNextIrregularLine(next word, separator string) bool {
-	if !strings.Contains(separator, "\n") || blankLinePattern.MatchString(separator) {
+// isNextIrregularLine accepts a line of any width directly below the last one.
+func (r sequenceRun) isNextIrregularLine(next word) bool {
+	separator := r.getSeparator(next)
+	isNextLine := strings.Contains(separator, "\n") && !itemBreakPattern.MatchString(separator)
+	if !isNextLine || len(r.first.text) == groupLength || !r.canPrecede(next) {
 		return false
 	}
-	isWrapped := r.hasHeader || (len(r.last.text) >= minUpperCaseLength && len(r.last.text) <= maxWrappedLineWidth)
 	isSecondLine := r.first == r.last
+	hasWholeLines := isSecondLine || strings.Contains(r.text[r.first.end:r.words[1].start], "\n")
+	isWrapped := r.hasHeader || (hasWholeLines && len(r.last.text) >= minUpperCaseLength)
 	isLowerCaseWord := isSecondLine && !next.isUpperCase() && len(next.text) < minUpperCaseLength
 	return isWrapped && !isLowerCaseWord && !r.isVariant(next) && r.isLastLine(next)
 }

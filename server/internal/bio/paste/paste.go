@@ -37,35 +37,52 @@ var (
 	englishPattern = regexp.MustCompile(`(?i)^(?:[a-z-]{0,45}ases?|(?:[a-z]{7,8}(?:ing|ed|es|ly|ity|ive|ent|ate|ase|al|ic|ts|rs)\b\s*){2,3}[a-z]{0,9})$`)
 )
 
+// Passage is a stretch of text that holds one sequence, or several on adjacent lines.
+type Passage struct {
+	Records []bio.SequenceRecord
+	// AmbiguousLineCount, unless 0, is the number of lines that could also be divided otherwise.
+	AmbiguousLineCount int
+	start, end         int
+}
+
 // ExtractSequences returns the sequences in text, and the text without them and their headers.
-// It reads FASTA records and bare sequences: wrapped, grouped, numbered, gapped or in lower case.
 func ExtractSequences(text string) ([]bio.SequenceRecord, string) {
 	var records []bio.SequenceRecord
 	var prose strings.Builder
-	maskedText := maskTerminalHyphens(text)
-	proseStart, rejectedEnd := 0, 0
-	for offset := 0; offset < len(text); {
-		first, isFound := findWord(maskedText, offset)
+	proseStart := 0
+	for _, passage := range FindPassages(text) {
+		records = append(records, passage.Records...)
+		prose.WriteString(leadingNumberPattern.ReplaceAllString(text[proseStart:passage.start], "") + " ")
+		proseStart = passage.end + len(trailingNumberPattern.FindString(text[passage.end:]))
+	}
+	prose.WriteString(text[proseStart:])
+	return records, strings.TrimSpace(prose.String())
+}
+
+// FindPassages reads FASTA records and bare sequences: wrapped, grouped, numbered, gapped or in
+// lower case.
+func FindPassages(text string) []Passage {
+	var passages []Passage
+	text = maskTerminalHyphens(text)
+	rejectedEnd := 0
+	for offset := 0; ; {
+		first, isFound := findWord(text, offset)
 		if !isFound {
-			break
+			return passages
 		}
 		// A line is tried as a header once, which keeps the scan linear.
 		if first.isHeader() && first.end == rejectedEnd {
 			offset = first.start + 1
 			continue
 		}
-		record, end, isSequence := readRecord(maskedText, first)
-		if !isSequence {
-			offset, rejectedEnd = end, max(rejectedEnd, first.end)
-			continue
+		passage := readPassage(text, first)
+		passage.start, offset = first.start, passage.end
+		if len(passage.Records) > 0 {
+			passages = append(passages, passage)
+		} else {
+			rejectedEnd = max(rejectedEnd, first.end)
 		}
-		records = append(records, record)
-		prose.WriteString(leadingNumberPattern.ReplaceAllString(text[proseStart:first.start], "") + " ")
-		offset = end + len(trailingNumberPattern.FindString(text[end:]))
-		proseStart = offset
 	}
-	prose.WriteString(text[proseStart:])
-	return records, strings.TrimSpace(prose.String())
 }
 
 // maskTerminalHyphens separates end groups from the residues without changing any byte offset.
@@ -80,39 +97,58 @@ func maskTerminalHyphens(text string) string {
 	return masked.String()
 }
 
-// readRecord reads the record that starts at first. It also returns the offset at which to continue.
-func readRecord(text string, first word) (bio.SequenceRecord, int, bool) {
+// readPassage reads the records that start at first. Without any, its end is where to continue.
+func readPassage(text string, first word) Passage {
 	if first.isHeader() {
-		return readHeaderedRecord(text, first)
+		return readHeaderedPassage(text, first)
 	}
 	if len(first.text) < groupLength || !first.canStartSequence() {
-		return bio.SequenceRecord{}, first.end, false
+		return Passage{end: first.end}
 	}
-	residues, end := readResidues(text, first, false)
-	minLength := minUpperCaseLength
-	if !first.isUpperCase() && bio.DetectSequenceType(residues) == bio.SequenceTypeProtein {
-		minLength = minLowerCaseLength
+	run := readRun(text, first, false)
+	groups, isCertain := [][]word{run.words}, true
+	if run.isIrregular {
+		groups, isCertain = groupLines(run.words)
 	}
-	if len(residues) < minLength || !hasResidueComposition(residues) || englishPattern.MatchString(text[first.start:end]) {
-		return bio.SequenceRecord{}, end, false
+	passage, lineCount := Passage{end: run.last.end}, 0
+	for _, group := range groups {
+		if isSequence(text, group) {
+			passage.Records = append(passage.Records, newRecord("", joinResidues(group)))
+			passage.end = group[len(group)-1].end
+			lineCount += len(group)
+		}
 	}
-	return newRecord("", residues), end, true
+	if !isCertain && lineCount > 1 {
+		passage.AmbiguousLineCount = lineCount
+	}
+	return passage
 }
 
-func readHeaderedRecord(text string, header word) (bio.SequenceRecord, int, bool) {
+// isSequence tells the words of a sequence without a header from prose.
+func isSequence(text string, words []word) bool {
+	residues, minLength := joinResidues(words), minUpperCaseLength
+	if !words[0].isUpperCase() && bio.DetectSequenceType(residues) == bio.SequenceTypeProtein {
+		minLength = minLowerCaseLength
+	}
+	return len(residues) >= minLength && hasResidueComposition(residues) &&
+		!englishPattern.MatchString(text[words[0].start:words[len(words)-1].end])
+}
+
+func readHeaderedPassage(text string, header word) Passage {
 	first, isFound := findWord(text, header.end)
 	isFound = isFound && !trailingResiduesPattern.MatchString(header.text)
 	if isFound && !first.isHeader() && separatorPattern.MatchString(text[header.end:first.start]) {
-		residues, end := readResidues(text, first, true)
+		run := readRun(text, first, true)
+		residues, end := joinResidues(run.words), run.last.end
 		startsLine := header.start == 0 || text[header.start-1] == '\n'
 		isWholeLine := startsLine && first.isUpperCase() && lineEndPattern.MatchString(text[end:])
 		isLongEnough := len(residues) >= minUpperCaseLength || (isWholeLine && len(residues) >= minHeaderedLength)
 		if isLongEnough && hasResidueComposition(residues) {
-			return newRecord(header.text[1:], residues), end, true
+			return Passage{Records: []bio.SequenceRecord{newRecord(header.text[1:], residues)}, end: end}
 		}
 	}
 	// The ">" is a quotation mark or a comparison, so the rest of its line is prose.
-	return bio.SequenceRecord{}, header.start + 1, false
+	return Passage{end: header.start + 1}
 }
 
 func newRecord(header, residues string) bio.SequenceRecord {

@@ -103,12 +103,19 @@ func TestSeparateSequencesStaySeparate(t *testing.T) {
 		lysozyme + "\n" + ubiquitin,
 		lysozyme + "\n\n" + ubiquitin,
 		"1. " + lysozyme + "\n2. " + ubiquitin,
+		wrapSequence(lysozyme, 43, "\u200b") + "\n" + ubiquitin,
 		">a\n" + wrapSequence(lysozyme, 60, "\n") + "\n>b\n" + ubiquitin,
 	} {
 		sequences, _ := extractResidues(text)
 
 		assert.Equal(t, []string{lysozyme, ubiquitin}, sequences, text)
 	}
+}
+
+func TestEachListItemIsASequence(t *testing.T) {
+	sequences, _ := extractResidues("- " + lysozyme[:26] + "\n- " + ubiquitin[:23])
+
+	assert.Equal(t, []string{lysozyme[:26], ubiquitin[:23]}, sequences)
 }
 
 func TestProseHasNoSequences(t *testing.T) {

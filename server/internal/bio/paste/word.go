@@ -1,6 +1,7 @@
 package paste
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -49,8 +50,21 @@ func (w word) canStartSequence() bool {
 	return !isHyphenatedName && strings.Trim(w.getResidues(), "CNO") != ""
 }
 
+// hasStandardWidth reports the width of a full line in a FASTA file.
+func (w word) hasStandardWidth() bool {
+	return slices.Contains([]int{50, 60, 70, 80}, len(w.text))
+}
+
 func (w word) getResidues() string {
 	return strings.ToUpper(strings.ReplaceAll(w.text, "-", ""))
+}
+
+func joinResidues(words []word) string {
+	var residues strings.Builder
+	for _, part := range words {
+		residues.WriteString(part.getResidues())
+	}
+	return residues.String()
 }
 
 // hasResidueComposition reports whether at most 1 letter in 25 is B, J, O, U or Z. Those letters are
