@@ -38,6 +38,10 @@ type Entry struct {
 	// KcatPerSecond is the median over the entry's substrates.
 	KcatPerSecond *float64 `json:"kcatPerSecond,omitempty"`
 	Sequence      string   `json:"-"`
+	// IsFragment means that Sequence is incomplete.
+	IsFragment bool `json:"isFragment,omitempty"`
+	// HasUnknownCleavageSite means that Features omits a cleaved peptide because its end is unknown.
+	HasUnknownCleavageSite bool `json:"hasUnknownCleavageSite,omitempty"`
 	// IsAnnotated is true for an entry of a flat file, where a missing annotation is informative.
 	IsAnnotated bool `json:"isAnnotated,omitempty"`
 }
@@ -62,7 +66,12 @@ const (
 	SignalPeptide  FeatureKind = "SIGNAL"
 	TransitPeptide FeatureKind = "TRANSIT"
 	Propeptide     FeatureKind = "PROPEP"
+	// MatureChain includes active peptides.
+	MatureChain FeatureKind = "CHAIN"
 )
+
+// CleavedPeptideKinds are the parts of a precursor that the mature protein lacks.
+var CleavedPeptideKinds = []FeatureKind{SignalPeptide, TransitPeptide, Propeptide}
 
 // Feature annotates the residues from Start to End, which are 1-based and inclusive.
 type Feature struct {
@@ -71,6 +80,13 @@ type Feature struct {
 	End   int         `json:"end"`
 	// Ligand is set only for a BindingSite.
 	Ligand string `json:"ligand,omitempty"`
+	// Name is set only for a MatureChain.
+	Name string `json:"name,omitempty"`
+}
+
+// ContainsPosition reports whether position is within the feature's range.
+func (f Feature) ContainsPosition(position int) bool {
+	return f.Start <= position && position <= f.End
 }
 
 // Positions returns the positions of the feature's residues: the two ends of a bond, or a range.

@@ -3,6 +3,7 @@ package uniprot
 import (
 	"cmp"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 )
@@ -17,6 +18,7 @@ var featureKinds = map[string]FeatureKind{
 	"SIGNAL":   SignalPeptide,
 	"TRANSIT":  TransitPeptide,
 	"PROPEP":   Propeptide,
+	"CHAIN":    MatureChain, "PEPTIDE": MatureChain,
 }
 
 var (
@@ -28,9 +30,8 @@ var (
 	remarkPattern    = regexp.MustCompile(`(?:\(?(?:By similarity|Potential|Probable)|;|^/|/FTId=).*`)
 )
 
-// parseFeatures returns the features of known kinds that lie within a sequence of sequenceLength.
-func parseFeatures(lines []string, sequenceLength int) []Feature {
-	var features []Feature
+// addFeatures adds the features of known kinds that lie within the entry's sequence.
+func (e *Entry) addFeatures(lines []string) {
 	for _, block := range groupIndentedLines(lines) {
 		key, location, _ := strings.Cut(block[0], " ")
 		kind, isKnownKind := featureKinds[key]
@@ -39,25 +40,30 @@ func parseFeatures(lines []string, sequenceLength int) []Feature {
 		}
 		match := locationPattern.FindStringSubmatch(location)
 		if match == nil {
+			if slices.Contains(CleavedPeptideKinds, kind) && !strings.Contains(location, ":") {
+				e.HasUnknownCleavageSite = true
+			}
 			continue
 		}
 		start, startErr := strconv.Atoi(match[1])
 		end, endErr := strconv.Atoi(cmp.Or(match[2], match[1]))
-		if startErr != nil || endErr != nil || start < 1 || start > end || end > sequenceLength {
+		if startErr != nil || endErr != nil || start < 1 || start > end || end > len(e.Sequence) {
 			continue
 		}
 		feature := Feature{Kind: kind, Start: start, End: end}
+		block[0] = match[3]
 		if kind == BindingSite {
-			block[0] = match[3]
-			feature.Ligand = parseLigand(joinLines(block))
+			feature.Ligand = parseDescription(joinLines(block))
 		}
-		features = append(features, feature)
+		if kind == MatureChain {
+			feature.Name = parseDescription(joinLines(block))
+		}
+		e.Features = append(e.Features, feature)
 	}
-	return features
 }
 
-// parseLigand reads a feature's qualifiers, or an older description such as "FAD; via amide nitrogen.".
-func parseLigand(text string) string {
+// parseDescription reads a feature's qualifiers, or an older description such as "FAD; via amide nitrogen.".
+func parseDescription(text string) string {
 	if match := qualifierPattern.FindStringSubmatch(text); match != nil {
 		text = match[1]
 	}

@@ -22,6 +22,7 @@ var (
 	locationKeywordPattern = regexp.MustCompile(`^(Cell (inner |outer )?membrane|Chloroplast|Cytoplasm|` +
 		`Endoplasmic reticulum|Golgi apparatus|Lysosome|Mitochondrion|Nucleus|Periplasm|Peroxisome|Secreted)$`)
 	identificationPattern = regexp.MustCompile(`^(\S+).*?(\d+) AA\.`)
+	fragmentFlagPattern   = regexp.MustCompile(`Flags:.*Fragment`)
 	evidencePattern       = regexp.MustCompile(` \{ECO:[^}]*\}| \((?:PubMed:|Ref\.)[^)]*\)`)
 )
 
@@ -87,10 +88,11 @@ func (p *flatFileParser) buildEntry() (*Entry, error) {
 		Organism:            strings.TrimSuffix(getText("OS"), "."),
 		Lineage:             splitList(getText("OC")),
 		Keywords:            splitList(getText("KW")),
-		Features:            parseFeatures(p.contentsByCode["FT"], p.sequence.Len()),
 		Sequence:            p.sequence.String(),
+		IsFragment:          fragmentFlagPattern.MatchString(getText("DE")),
 		IsAnnotated:         true,
 	}
+	entry.addFeatures(p.contentsByCode["FT"])
 	entry.addNames(p.contentsByCode["DE"])
 	entry.addComments(p.contentsByCode["CC"])
 	entry.addCrossReferences(p.contentsByCode["DR"])

@@ -45,36 +45,37 @@ func compressText(t *testing.T, text string) string {
 
 func TestScanEntriesReadsCurrentFormat(t *testing.T) {
 	assert.Equal(t, &Entry{
-		Accession:           "X00001",
-		SecondaryAccessions: []string{"X00009"},
-		EntryName:           "NEW_HUMAN",
-		Name:                "Example receptor",
-		AlternativeNames:    []string{"Sample kinase"},
-		Genes:               []string{"EXR1", "EXR", "SK1"},
-		Organism:            "Homo sapiens (Human)",
-		Lineage:             []string{"Eukaryota", "Metazoa", "Homo"},
-		ECNumbers:           []string{"2.7.10.1"},
-		Function:            "Receptor for insulin-like growth factor. Acts on 3-oxo acids.",
-		Reactions:           []string{"ATP + H2O = ADP + phosphate"},
-		Location:            "Cell membrane",
-		Family:              "example family",
-		Pathways:            []string{"Lipid metabolism; fatty acid biosynthesis", "Example signaling"},
-		Keywords:            []string{"Receptor", "Transmembrane"},
-		GOFunctions:         []string{"ATP binding", "insulin receptor binding"},
-		GOProcesses:         []string{"signal transduction"},
-		Partners:            []Partner{{"X00004", "", 5}, {"X00003", "GRB2", 2}},
-		Features:            []Feature{{Transmembrane, 5, 25, ""}, {BindingSite, 27, 27, "ATP"}},
-		OptimumPH:           new(7.5),
-		KcatPerSecond:       new(2.0),
-		Sequence:            "MKTAYIAKQRQISFVKSHFSRQLEERKGLI",
-		IsAnnotated:         true,
+		Accession:              "X00001",
+		SecondaryAccessions:    []string{"X00009"},
+		EntryName:              "NEW_HUMAN",
+		Name:                   "Example receptor",
+		AlternativeNames:       []string{"Sample kinase"},
+		Genes:                  []string{"EXR1", "EXR", "SK1"},
+		Organism:               "Homo sapiens (Human)",
+		Lineage:                []string{"Eukaryota", "Metazoa", "Homo"},
+		ECNumbers:              []string{"2.7.10.1"},
+		Function:               "Receptor for insulin-like growth factor. Acts on 3-oxo acids.",
+		Reactions:              []string{"ATP + H2O = ADP + phosphate"},
+		Location:               "Cell membrane",
+		Family:                 "example family",
+		Pathways:               []string{"Lipid metabolism; fatty acid biosynthesis", "Example signaling"},
+		Keywords:               []string{"Receptor", "Transmembrane"},
+		GOFunctions:            []string{"ATP binding", "insulin receptor binding"},
+		GOProcesses:            []string{"signal transduction"},
+		Partners:               []Partner{{"X00004", "", 5}, {"X00003", "GRB2", 2}},
+		Features:               []Feature{{Kind: Transmembrane, Start: 5, End: 25}, {Kind: BindingSite, Start: 27, End: 27, Ligand: "ATP"}},
+		HasUnknownCleavageSite: true,
+		OptimumPH:              new(7.5),
+		KcatPerSecond:          new(2.0),
+		Sequence:               "MKTAYIAKQRQISFVKSHFSRQLEERKGLI",
+		IsAnnotated:            true,
 	}, requireEntries(t, flatFile)[0])
 }
 
 func TestScanEntriesReadsOlderFormat(t *testing.T) {
 	entry := requireEntries(t, flatFile)[1]
 
-	assert.Equal(t, []Feature{{BindingSite, 3, 3, "Zinc"}, {Disulfide, 2, 11, ""}}, entry.Features)
+	assert.Equal(t, []Feature{{Kind: BindingSite, Start: 3, End: 3, Ligand: "Zinc"}, {Kind: Disulfide, Start: 2, End: 11}}, entry.Features)
 	assert.Equal(t, []Partner{{"X00005", "petH", 3}}, entry.Partners)
 	assert.Equal(t, "Periplasm", entry.Location)
 }
