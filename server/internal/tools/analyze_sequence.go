@@ -71,26 +71,22 @@ func analyzeSequence(ctx context.Context, call *Call, input sequenceInput) (Resu
 		MayHaveSignalPeptide: slices.ContainsFunc(helices, protein.MembraneHelix.MayBeSignalPeptide),
 		UnknownResidueCount:  protein.CountUnknownResidues(sequence.Residues),
 	}
-	return Result{
+	result := Result{
 		Summary: fmt.Sprintf("%s aa · %s kDa · pI %.2f",
 			formatCount(analysis.Length), formatDecimal(analysis.MassDaltons/1000, 1), analysis.IsoelectricPoint),
 		Confidence: api.ConfidenceHigh,
 		Blocks:     buildAnalysisBlocks(call, sequence, analysis, helices),
-		NextSteps:  listAnalysisSteps(call, sequence),
 		Data:       analysis,
-	}, nil
-}
-
-// listAnalysisSteps offers no step that would be charged and then refuse the sequence's length.
-func listAnalysisSteps(call *Call, sequence Sequence) []api.NextStep {
-	if !predictionLimits.containsLength(len(sequence.Residues)) {
-		return nil
 	}
-	return []api.NextStep{
+	// The next steps would refuse a sequence of any other length.
+	if !predictionLimits.containsLength(analysis.Length) {
+		return call.addSourceNote(result, sequence), nil
+	}
+	result.NextSteps = []api.NextStep{
 		call.newFollowUpStep(followUpStabilityMutations, sequence.Name),
-		call.newExpressionOrderStep(sequence),
 		call.newFollowUpStep(followUpHomologs, sequence.Name),
 	}
+	return call.offerOrder(result, sequence, 1), nil
 }
 
 func countMembraneHelices(helices []protein.MembraneHelix) int {
@@ -135,7 +131,7 @@ func buildAnalysisBlocks(call *Call, sequence Sequence, analysis SequenceAnalysi
 func formatHelixRanges(helices []protein.MembraneHelix) string {
 	ranges := make([]string, len(helices))
 	for index, helix := range helices {
-		ranges[index] = fmt.Sprintf("%d–%d", helix.Start, helix.End)
+		ranges[index] = formatResidueRange(helix.Start, helix.End)
 	}
 	return joinFirstItems(ranges, maxListedHelixCount)
 }

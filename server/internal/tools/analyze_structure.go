@@ -10,6 +10,7 @@ import (
 	"gonum.org/v1/gonum/stat"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/bio"
 	"foldwell/server/internal/bio/pocket"
 	"foldwell/server/internal/bio/structure"
 	"foldwell/server/internal/blocks"
@@ -90,16 +91,21 @@ func analyzeStructure(ctx context.Context, call *Call, input analyzeStructureInp
 		"HasOtherPairs": analysis.Interface != nil && len(input.PartnerChains) == 0 && len(file.Chains) > 2,
 	}
 	note := blocks.NewParagraph(call.Translate("tools.analyze_structure.note", data))
-	return Result{
+	result := Result{
 		Summary: call.Translate("tools.analyze_structure.summary", data),
 		Method:  call.Translate("tools.analyze_structure.method", locale.Data{"HasAffinity": analysis.Interface.hasAffinity()}),
-		Blocks:  slices.Concat(call.buildStructureTables(analysis), call.buildInterfaceBlocks(analysis.Interface), buildChainBlocks(file), []api.Block{note}),
+		Blocks:  slices.Concat(call.buildStructureTables(analysis), call.buildInterfaceBlocks(analysis.Interface), []api.Block{note}),
 		NextSteps: []api.NextStep{
 			call.newFollowUpStep(followUpDocking, file.name),
 			call.newFollowUpStep(followUpDesign, file.name),
 		},
 		Data: analysis,
-	}, nil
+	}
+	sequences := file.listDistinctSequences(maxShownSequenceCount)
+	for _, sequence := range sequences {
+		result.Blocks = append(result.Blocks, call.newSequenceBlock(sequence))
+	}
+	return call.addSourceNote(result, sequences[0]), nil
 }
 
 func (f structureFile) findPockets() ([]pocket.Pocket, error) {
@@ -144,18 +150,20 @@ func summarizeStructure(file structureFile, pockets []pocket.Pocket) StructureAn
 	return analysis
 }
 
-// buildChainBlocks shows the first chain of each distinct sequence.
-func buildChainBlocks(file structureFile) []api.Block {
-	var sequenceBlocks []api.Block
-	isShown := map[string]bool{}
-	for _, chain := range file.Chains {
-		name := strings.TrimSuffix(file.getBaseName()+"_"+chain.ID, "_ ")
-		sequence := api.NamedSequence{Name: name, Sequence: file.BuildFullSequence(chain).Residues, SeqType: api.SeqTypeProtein}
-		if len(sequenceBlocks) < maxShownSequenceCount && !isShown[sequence.Sequence] {
-			sequenceBlocks, isShown[sequence.Sequence] = append(sequenceBlocks, blocks.NewSequence(sequence)), true
+// listDistinctSequences returns the sequence of each chain that differs from the earlier ones.
+func (f structureFile) listDistinctSequences(maxCount int) []Sequence {
+	var sequences []Sequence
+	for _, chain := range f.Chains {
+		full := f.BuildFullSequence(chain)
+		sequence := newFileSequence(bio.SequenceRecord{
+			Name: strings.TrimSuffix(f.getBaseName()+"_"+chain.ID, "_ "), Type: bio.SequenceTypeProtein,
+			Sequence: full.Residues, ResidueIDs: full.ResidueIDs,
+		}, f.name)
+		if len(sequences) < maxCount && !slices.ContainsFunc(sequences, sequence.hasSameResidues) {
+			sequences = append(sequences, sequence)
 		}
 	}
-	return sequenceBlocks
+	return sequences
 }
 
 func (c *Call) buildStructureTables(analysis StructureAnalysis) []api.Block {

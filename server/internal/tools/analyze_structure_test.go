@@ -81,7 +81,7 @@ func TestAnalyzeStructureRefusesPartnersThatDoNotTouch(t *testing.T) {
 
 	outcome := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": fileID, "partnerChains": []string{"I"}})
 
-	assert.ErrorIs(t, outcome.Err, tools.ErrNoInterface)
+	assertInvalidInput(t, outcome, tools.ErrNoInterface)
 }
 
 func TestAnalyzeStructureTranslatesExperimentalMethod(t *testing.T) {

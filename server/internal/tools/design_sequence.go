@@ -55,8 +55,6 @@ type DesignedVariant struct {
 type designStructure struct {
 	design.Constraints
 	fileName string
-	// isParent means that the sequence to design is a chain of the file.
-	isParent, hasGaps bool
 }
 
 func newDesignSequenceTool() Tool {
@@ -80,7 +78,7 @@ func designSequence(ctx context.Context, call *Call, input designSequenceInput) 
 	if err != nil {
 		return Result{}, err
 	}
-	profile, err := buildProfile(ctx, call, parent.Residues, input.AlignmentFileID)
+	profile, err := buildProfile(ctx, call, parent, input.AlignmentFileID)
 	if err != nil {
 		return Result{}, err
 	}
@@ -91,8 +89,8 @@ func designSequence(ctx context.Context, call *Call, input designSequenceInput) 
 		return Result{}, ErrNoMutablePosition
 	}
 
-	output := SequenceDesign{HomologCount: profile.HomologCount(), HasGaps: guide.hasGaps, Confidence: api.ConfidenceLow}
-	if profile.IsReliable() && goal != mutation.GoalSolubility && !guide.hasGaps {
+	output := SequenceDesign{HomologCount: profile.HomologCount(), HasGaps: parent.hasUnidentifiedResidues(), Confidence: api.ConfidenceLow}
+	if profile.IsReliable() && goal != mutation.GoalSolubility && !output.HasGaps {
 		output.Confidence = api.ConfidenceMedium
 	}
 	var sequences []Sequence
@@ -104,14 +102,12 @@ func designSequence(ctx context.Context, call *Call, input designSequenceInput) 
 		name := fmt.Sprintf("%.*s (%s)", maxBaseNameLength, parent.Name, level)
 		sequence := call.LabelSequence(parent.applyVariant(name, variant))
 		sequences = append(sequences, sequence)
-		sequenceBlocks = append(sequenceBlocks, blocks.NewSequence(sequence.ToNamedSequence(), blocks.HighlightPositions(variant.Positions())...))
+		sequenceBlocks = append(sequenceBlocks, call.newSequenceBlock(sequence, variant.Positions()...))
 		rows = append(rows, []string{level, strings.ReplaceAll(variant.String(), "/", ", ")})
 		output.Variants = append(output.Variants, DesignedVariant{sequence.Name, variant.String(), sequence.Label})
 	}
-	structureNote := call.Translate("tools.design_sequence.note", locale.Data{
-		"FileName": guide.fileName, "LockedCount": len(guide.LockedPositions), "IsParent": guide.isParent, "HasGaps": guide.hasGaps,
-	})
-	return Result{
+	structureNote := call.Translate("tools.design_sequence.note", locale.Data{"FileName": guide.fileName, "LockedCount": len(guide.LockedPositions)})
+	result := Result{
 		Summary:    call.Translate("tools.design_sequence.summary", locale.Data{"Count": len(rows), "MaxCount": len(selected)}),
 		Confidence: output.Confidence,
 		Blocks: append([]api.Block{
@@ -119,9 +115,9 @@ func designSequence(ctx context.Context, call *Call, input designSequenceInput) 
 			call.newProfileNote(parent, profile, variants),
 			blocks.NewParagraph(structureNote),
 		}, sequenceBlocks...),
-		NextSteps: call.listVariantSteps(sequences[0], output.Confidence),
-		Data:      output,
-	}, nil
+		Data: output,
+	}
+	return call.addVariantSteps(result, sequences[0]), nil
 }
 
 func readDesignStructure(ctx context.Context, call *Call, parent Sequence, fileID string) (designStructure, error) {
@@ -136,12 +132,9 @@ func readDesignStructure(ctx context.Context, call *Call, parent Sequence, fileI
 	if !isHomolog {
 		return designStructure{}, ErrUnrelatedStructure.WithData(locale.Data{"FileName": file.name, "Name": parent.Name})
 	}
-	isParent := file.BuildFullSequence(chain).Residues == parent.Residues
 	return designStructure{
 		Constraints: design.DeriveConstraints(&file.Structure, chain, alignment.MapSubjectPositions()),
 		fileName:    file.name,
-		isParent:    isParent,
-		hasGaps:     isParent && strings.Contains(parent.Residues, "X"),
 	}, nil
 }
 

@@ -19,10 +19,10 @@ const maxShownSMILESLength = 200
 // Errors about the ligand to dock.
 var (
 	ErrInvalidSMILES      = apperror.New(apperror.KindInvalid, "invalid_smiles")
-	ErrLigandTooLarge     = apperror.New(apperror.KindTooLarge, "ligand_too_large")
+	ErrLigandTooLarge     = apperror.New(apperror.KindInvalid, "ligand_too_large")
 	ErrUnsupportedElement = apperror.New(apperror.KindInvalid, "unsupported_ligand_element")
 	ErrNoConformer        = apperror.New(apperror.KindInvalid, "no_ligand_conformer")
-	ErrNoLigandPose       = apperror.New(apperror.KindInvalid, "no_ligand_pose")
+	ErrNoLigandPose       = apperror.New(apperror.KindNotFound, "no_ligand_pose")
 )
 
 type dockLigandInput struct {

@@ -22,8 +22,8 @@ const (
 
 // Errors of protein–protein docking.
 var (
-	ErrPartnersTooLarge = apperror.New(apperror.KindTooLarge, "docking_partners_too_large")
-	ErrNoComplexPose    = apperror.New(apperror.KindInvalid, "no_complex_pose")
+	ErrPartnersTooLarge = apperror.New(apperror.KindInvalid, "docking_partners_too_large")
+	ErrNoComplexPose    = apperror.New(apperror.KindNotFound, "no_complex_pose")
 )
 
 type dockProteinsInput struct {

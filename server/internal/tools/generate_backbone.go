@@ -72,10 +72,13 @@ func generateBackbone(ctx context.Context, call *Call, input generateBackboneInp
 				{"supercoil_pitch", formatDecimal(backbone.Pitch, 0) + " Å"},
 				{"heptad", backbone.Heptad},
 			}),
-			blocks.NewSequence(sequence.ToNamedSequence(), blocks.HighlightPositions(backbone.ListCorePositions())...),
+			call.newSequenceBlock(sequence, backbone.ListCorePositions()...),
 			blocks.NewParagraph(call.Translate("tools.generate_backbone.note", locale.Data{"IsDimer": helixCount == 2})),
 		},
-		NextSteps: []api.NextStep{call.newDesignReviewStep(sequence), call.newFollowUpStep(followUpAnalysis, sequence.Name)},
-		Data:      GeneratedBackbone{name, helixCount, helixLength, sequence.Label, saved},
+		NextSteps: []api.NextStep{
+			call.newConsultStep("design_review", api.ConsultTopicDesignEval, sequence.Name),
+			call.newFollowUpStep(followUpAnalysis, sequence.Name),
+		},
+		Data: GeneratedBackbone{name, helixCount, helixLength, sequence.Label, saved},
 	}, nil
 }

@@ -7,6 +7,7 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/bio/uniprot"
 	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/catalog"
 	"foldwell/server/internal/locale"
 )
 
@@ -27,6 +28,7 @@ type ProteinRecord struct {
 	SequenceLabel      string           `json:"sequence"`
 	Gene               string           `json:"gene,omitempty"`
 	Length             int              `json:"length"`
+	MatureChains       string           `json:"matureChainResidues,omitempty"`
 	Function           string           `json:"function,omitempty"`
 	GOFunctions        []string         `json:"goFunctions,omitempty"`
 	Family             string           `json:"family,omitempty"`
@@ -64,36 +66,49 @@ func getProtein(ctx context.Context, call *Call, input getProteinInput) (Result,
 	}
 	entry := matches.Entries[0]
 	sequence := call.labelEntry(entry)
-	record := newProteinRecord(entry, sequence.Label, matches.Entries[1:])
-	record.IsPartialName = matches.IsPartialName
-	result := Result{Summary: record.formatCell(), NextSteps: listEntrySteps(call, entry, sequence), Data: record}
-	if input.Section != pathwaysSection {
-		result.Blocks = append(buildOverviewBlocks(call, entry), buildEntrySequenceBlocks(call, entry, sequence)...)
-	} else if result.Blocks = buildPathwayBlocks(call, entry, maxPathwayRowCount); len(result.Blocks) == 0 {
-		homologsStep := call.newFollowUpStep(followUpHomologs, entry.Accession)
-		return call.reportMissingEvidence(ctx, "tools.get_protein.no_pathway", locale.Data{"Name": sequence.Name}, homologsStep)
-	}
-	if result.Confidence = api.ConfidenceHigh; len(record.OtherMatches) > 0 {
-		result.Confidence = api.ConfidenceMedium
-	}
+	record := newProteinRecord(matches, sequence)
+	result := Result{Summary: record.formatCell(), Confidence: record.getConfidence(), NextSteps: listEntrySteps(call, entry), Data: record}
 	if record.IsPartialName {
-		warning := call.Translate("tools.get_protein.partial_name", locale.Data{"Name": input.Name})
-		result.Confidence, result.Blocks = api.ConfidenceLow, slices.Insert(result.Blocks, 0, blocks.NewParagraph(warning))
-		result.NextSteps = slices.DeleteFunc(result.NextSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder })
+		result.Blocks = []api.Block{blocks.NewParagraph(call.Translate("tools.get_protein.partial_name", locale.Data{"Name": input.Name}))}
 	}
-	return result, nil
+	if input.Section == pathwaysSection {
+		if record.PathwayCount+record.PartnerCount == 0 {
+			homologsStep := call.newFollowUpStep(followUpHomologs, entry.Accession)
+			return call.reportMissingEvidence(ctx, "tools.get_protein.no_pathway", locale.Data{"Name": sequence.Name}, homologsStep)
+		}
+		result.Blocks = append(result.Blocks, buildPathwayBlocks(call, entry, maxPathwayRowCount)...)
+		return result, nil
+	}
+	result.Blocks = slices.Concat(result.Blocks, buildOverviewBlocks(call, entry), buildEntrySequenceBlocks(call, sequence))
+	if record.IsPartialName {
+		return call.addSourceNote(result, sequence), nil
+	}
+	return call.offerOrder(result, sequence, len(result.NextSteps)), nil
+}
+
+func (r ProteinRecord) getConfidence() api.Confidence {
+	switch {
+	case r.IsPartialName:
+		return api.ConfidenceLow
+	case len(r.OtherMatches) > 0:
+		return api.ConfidenceMedium
+	default:
+		return api.ConfidenceHigh
+	}
 }
 
 func (c *Call) reportUnknownProtein(ctx context.Context, name, organism string) (Result, error) {
 	return c.reportMissingEvidence(ctx, "tools.get_protein.not_found", locale.Data{"Name": name, "Organism": organism})
 }
 
-func newProteinRecord(entry *uniprot.Entry, sequenceLabel string, otherEntries []*uniprot.Entry) ProteinRecord {
+func newProteinRecord(matches catalog.Matches, sequence Sequence) ProteinRecord {
+	entry := matches.Entries[0]
 	record := ProteinRecord{
 		ProteinSummary:     summarizeEntry(entry),
-		SequenceLabel:      sequenceLabel,
+		SequenceLabel:      sequence.Label,
 		Gene:               entry.PrimaryGene(),
 		Length:             len(entry.Sequence),
+		MatureChains:       sequence.formatMatureChains(),
 		Function:           truncateSentences(entry.Function),
 		GOFunctions:        takeFirstItems(entry.GOFunctions, maxDataItemCount),
 		Family:             entry.Family,
@@ -107,19 +122,20 @@ func newProteinRecord(entry *uniprot.Entry, sequenceLabel string, otherEntries [
 		PathwayCount:       len(entry.Pathways),
 		Partners:           takeFirstItems(listPartnerNames(entry), maxDataItemCount),
 		PartnerCount:       len(entry.Partners),
+		IsPartialName:      matches.IsPartialName,
 	}
-	for _, otherEntry := range otherEntries {
+	for _, otherEntry := range matches.Entries[1:] {
 		record.OtherMatches = append(record.OtherMatches, summarizeEntry(otherEntry))
 	}
 	return record
 }
 
-func listEntrySteps(call *Call, entry *uniprot.Entry, sequence Sequence) []api.NextStep {
+func listEntrySteps(call *Call, entry *uniprot.Entry) []api.NextStep {
 	firstStep := call.newFollowUpStep(followUpAnalysis, entry.Accession)
 	if entry.IsReceptor() {
 		firstStep = call.newFollowUpStep(followUpLigands, entry.Accession)
 	} else if len(entry.Pathways) > 0 {
 		firstStep = call.newFollowUpStep(followUpPathway, uniprot.GetPathwayName(entry.Pathways[0]))
 	}
-	return []api.NextStep{firstStep, call.newFollowUpStep(followUpHomologs, entry.Accession), call.newExpressionOrderStep(sequence)}
+	return []api.NextStep{firstStep, call.newFollowUpStep(followUpHomologs, entry.Accession)}
 }

@@ -47,7 +47,7 @@ func listSites(entry *uniprot.Entry) []Site {
 		if index < 0 {
 			index, sites = len(sites), append(sites, site)
 		}
-		residues := fmt.Sprintf("%d–%d", feature.Start, feature.End)
+		residues := formatResidueRange(feature.Start, feature.End)
 		if feature.Start == feature.End {
 			residues = fmt.Sprintf("%c%d", entry.Sequence[feature.Start-1], feature.Start)
 		}
@@ -90,26 +90,18 @@ func buildOverviewBlocks(call *Call, entry *uniprot.Entry) []api.Block {
 	return append(result, buildPathwayBlocks(call, entry, maxOverviewPathwayRowCount)...)
 }
 
-// buildEntrySequenceBlocks follows a precursor with what remains after cleavage, if that is one chain.
-func buildEntrySequenceBlocks(call *Call, entry *uniprot.Entry, sequence Sequence) []api.Block {
-	var cleavedRanges []string
-	remainder := []byte(entry.Sequence)
-	for _, peptide := range entry.FilterFeatures(cleavedPeptideKinds...) {
-		cleavedRanges = append(cleavedRanges, fmt.Sprintf("%d–%d", peptide.Start, peptide.End))
-		copy(remainder[peptide.Start-1:], strings.Repeat(" ", peptide.End-peptide.Start+1))
+// buildEntrySequenceBlocks shows the first mature chains of a precursor above the precursor itself.
+func buildEntrySequenceBlocks(call *Call, sequence Sequence) []api.Block {
+	wholeSequence := blocks.NewSequence(sequence.toNamedSequence())
+	if _, isFound := sequence.findMatureChain(); isFound {
+		return []api.Block{call.newSequenceBlock(sequence), wholeSequence}
 	}
-	result := []api.Block{blocks.NewSequence(sequence.ToNamedSequence())}
-	if len(cleavedRanges) == 0 && entry.IsAnnotated {
-		return result
+	var result []api.Block
+	for _, chain := range takeFirstItems(sequence.MatureChains, maxShownSequenceCount) {
+		name := strings.TrimSpace(fmt.Sprintf("%.*s %s %s", maxSequenceNameLength, chain.Name, sequence.Accession, formatResidueRange(chain.Start, chain.End)))
+		result = append(result, blocks.NewSequence(sequence.extractChain(chain, name)))
 	}
-	note := call.Translate("tools.get_protein.precursor", locale.Data{"Ranges": joinFirstItems(cleavedRanges, maxListedItemCount)})
-	result = append(result, blocks.NewParagraph(note))
-	if chains := strings.Fields(string(remainder)); len(chains) == 1 && len(cleavedRanges) > 0 {
-		offset := strings.Index(string(remainder), chains[0])
-		name := fmt.Sprintf("%s %d–%d", entry.Accession, offset+1, offset+len(chains[0]))
-		result = append(result, blocks.NewSequence(api.NamedSequence{Name: name, Sequence: chains[0], SeqType: api.SeqTypeProtein}))
-	}
-	return result
+	return append(result, wholeSequence)
 }
 
 func buildPathwayBlocks(call *Call, entry *uniprot.Entry, maxRowCount int) []api.Block {

@@ -71,10 +71,8 @@ func (q estimatedQuantity) estimateFromHomologs(ctx context.Context, call *Call,
 		return Result{}, err
 	}
 	result := q.buildResult(call, estimate, homologs)
-	result.NextSteps = []api.NextStep{
-		call.newFollowUpStep(followUpActivityMutations, sequence.Name), homologsStep, call.newExpressionOrderStep(sequence),
-	}
-	return result, nil
+	result.NextSteps = []api.NextStep{call.newFollowUpStep(followUpActivityMutations, sequence.Name), homologsStep}
+	return call.offerOrder(result, sequence, len(result.NextSteps)), nil
 }
 
 func (q estimatedQuantity) buildResult(call *Call, estimate homology.Estimate, homologs []catalog.Homolog) Result {

@@ -1,6 +1,7 @@
 package tools
 
 import (
+	"fmt"
 	"math"
 
 	"golang.org/x/text/language"
@@ -70,4 +71,8 @@ func formatOptionalPH(pH *float64) string {
 		return ""
 	}
 	return formatDecimal(*pH, 1)
+}
+
+func formatResidueRange(first, last int) string {
+	return fmt.Sprintf("%d–%d", first, last)
 }

@@ -62,15 +62,15 @@ func predictActivity(ctx context.Context, call *Call, input predictActivityInput
 	if err != nil {
 		return Result{}, err
 	}
-	if len(variants) == 0 && input.DataFileID == "" {
+	if input.DataFileID != "" {
+		return assayPrediction{call: call, input: input, sequence: sequence}.predictVariants(ctx, variants)
+	}
+	if len(variants) == 0 {
 		return Result{}, ErrVariantsRequired
 	}
-	profile, err := buildProfile(ctx, call, sequence.Residues, input.AlignmentFileID)
+	profile, err := buildProfile(ctx, call, sequence, input.AlignmentFileID)
 	if err != nil {
 		return Result{}, err
-	}
-	if input.DataFileID != "" {
-		return assayPrediction{call, input, sequence, profile}.predictVariants(ctx, variants)
 	}
 	return scoreVariants(call, sequence, profile, variants), nil
 }
@@ -117,7 +117,7 @@ func scoreVariants(call *Call, sequence Sequence, profile sequenceProfile, varia
 	}
 	bestSequence, bestBlock := call.labelVariant(sequence, scores[0].Variant)
 	table := blocks.NewTable("", columns, rows)
-	return Result{
+	result := Result{
 		Summary:    call.Translate("tools.predict_activity.score_summary", locale.Data{"Count": len(scores)}),
 		Method:     call.Translate("tools.predict_activity.score_method", nil),
 		Confidence: prediction.Confidence,
@@ -128,6 +128,7 @@ func scoreVariants(call *Call, sequence Sequence, profile sequenceProfile, varia
 		},
 		Data: prediction,
 	}
+	return call.addSourceNote(result, bestSequence)
 }
 
 func (p sequenceProfile) newPredictedVariant(variant mutation.Variant, value float64) PredictedVariant {

@@ -60,6 +60,9 @@ func (p assayPrediction) predictVariants(ctx context.Context, variants []mutatio
 	if err != nil {
 		return Result{}, err
 	}
+	if p.profile, err = buildProfile(ctx, p.call, p.sequence, p.input.AlignmentFileID); err != nil {
+		return Result{}, err
+	}
 	model, err := mutation.TrainModel(p.profile.Profile, assay.Measurements)
 	if err != nil {
 		return Result{}, convertTrainingError(err, assay)
@@ -152,12 +155,12 @@ func (p assayPrediction) buildResult(assay mutation.Assay, model *mutation.Model
 		resultBlocks = append(resultBlocks, blocks.NewParagraph(p.call.Translate("tools.predict_activity.skipped_rows", data)))
 	}
 	bestSequence, bestBlock := p.call.labelVariant(p.sequence, predictions[0].Variant)
-	return Result{
+	result := Result{
 		Summary: p.call.Translate("tools.predict_activity.model_summary",
 			locale.Data{"VariantCount": formatCount(training.VariantCount), "Spearman": formatDecimal(training.CrossValidatedSpearman, 2)}),
 		Confidence: output.Confidence,
 		Blocks:     append(resultBlocks, p.call.newProfileNote(p.sequence, p.profile, variants), bestBlock),
-		NextSteps:  p.call.listVariantSteps(bestSequence, output.Confidence),
 		Data:       output,
 	}
+	return p.call.addVariantSteps(result, bestSequence)
 }

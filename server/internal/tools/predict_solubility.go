@@ -53,7 +53,7 @@ func predictSolubility(ctx context.Context, call *Call, input sequenceInput) (Re
 		prediction.Band, probabilityRange = protein.SolubilityLow, ""
 	}
 	band := call.Translate("tools.predict_solubility.bands."+string(prediction.Band), nil)
-	return Result{
+	result := Result{
 		Summary:    call.Translate("tools.predict_solubility.summary", locale.Data{"Band": band}),
 		Confidence: api.ConfidenceLow,
 		Blocks: []api.Block{call.newLabeledTable("solubility", []propertyRow{
@@ -65,8 +65,8 @@ func predictSolubility(ctx context.Context, call *Call, input sequenceInput) (Re
 		NextSteps: []api.NextStep{
 			call.newFollowUpStep(followUpSolubilityMutations, sequence.Name),
 			call.newFollowUpStep(followUpPlan, sequence.Name),
-			call.newExpressionOrderStep(sequence),
 		},
 		Data: prediction,
-	}, nil
+	}
+	return call.offerOrder(result, sequence, len(result.NextSteps)), nil
 }

@@ -3,7 +3,6 @@ package tools
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"strings"
 
 	"foldwell/server/internal/api"
@@ -73,7 +72,7 @@ func (jobs longJobs) predictStructure(ctx context.Context, call *Call, input pre
 func (c *Call) buildSecondaryStructureBlocks(prediction StructurePrediction, states gor.Prediction) []api.Block {
 	ranges := map[byte][]string{}
 	for _, segment := range states.ListSegments() {
-		ranges[segment.State] = append(ranges[segment.State], fmt.Sprintf("%d–%d", segment.First, segment.Last))
+		ranges[segment.State] = append(ranges[segment.State], formatResidueRange(segment.First, segment.Last))
 	}
 	return []api.Block{
 		blocks.NewTable(c.translateLabel("secondary_structure"), c.translateLabels("state", "share", "segments"), [][]string{

@@ -16,9 +16,6 @@ import (
 	"foldwell/server/internal/tools/toolstest"
 )
 
-// kunitzDomain is the protease inhibitor domain of the human amyloid precursor protein, a homolog of BPTI.
-const kunitzDomain = "VREVCSEQAETGPCRAMISRWYFDVTEGKCAPFFYGGCGGNRNNFDTEEYCMAVCGSA"
-
 func predictKunitzDomain(t *testing.T, workspace *toolstest.Workspace, templateFileID string) toolstest.Outcome {
 	t.Helper()
 	outcome := workspace.RunTool(t, "predict_structure", map[string]any{"sequence": workspace.AddProtein("APPI", kunitzDomain), "templateFileId": templateFileID})

@@ -27,9 +27,6 @@ var (
 	ErrUnrelatedAlignment = apperror.New(apperror.KindInvalid, "unrelated_alignment")
 )
 
-// cleavedPeptideKinds are the parts of a precursor that the mature protein lacks.
-var cleavedPeptideKinds = []uniprot.FeatureKind{uniprot.SignalPeptide, uniprot.TransitPeptide, uniprot.Propeptide}
-
 // constructPattern matches the start methionine and a His tag.
 var constructPattern = regexp.MustCompile(`^M|H{6,}`)
 
@@ -44,10 +41,16 @@ type sequenceProfile struct {
 	catalogSize string
 }
 
-// buildProfile builds the profile of residues from the alignment in alignmentFileID or, if that is
+// buildProfile builds the profile of sequence from the alignment in alignmentFileID or, if that is
 // empty, from the catalog's homologs. The locked sites always come from the catalog.
-func buildProfile(ctx context.Context, call *Call, residues, alignmentFileID string) (sequenceProfile, error) {
-	hits, err := call.Catalog.SearchHomologs(ctx, residues)
+func buildProfile(ctx context.Context, call *Call, sequence Sequence, alignmentFileID string) (profile sequenceProfile, err error) {
+	var rows []string
+	if alignmentFileID != "" {
+		if rows, err = readAlignmentRows(ctx, call, sequence.Residues, alignmentFileID); err != nil {
+			return sequenceProfile{}, err
+		}
+	}
+	hits, err := call.Catalog.SearchHomologs(ctx, sequence.Residues)
 	if err != nil {
 		return sequenceProfile{}, err
 	}
@@ -55,25 +58,32 @@ func buildProfile(ctx context.Context, call *Call, residues, alignmentFileID str
 	if err != nil {
 		return sequenceProfile{}, err
 	}
-	entryCount, err := call.Catalog.CountEntries(ctx)
-	if err != nil {
-		return sequenceProfile{}, err
-	}
-	rows, catalogSize := projectHits(residues, hits), formatCount(entryCount)
-	if alignmentFileID != "" {
-		catalogSize = ""
-		if rows, err = readAlignmentRows(ctx, call, residues, alignmentFileID); err != nil {
+	if alignmentFileID == "" {
+		entryCount, err := call.Catalog.CountEntries(ctx)
+		if err != nil {
 			return sequenceProfile{}, err
 		}
+		rows, profile.catalogSize = projectHits(sequence.Residues, hits), formatCount(entryCount)
 	}
-	profile := sequenceProfile{Profile: mutation.NewProfile(residues, rows), catalogSize: catalogSize}
+	profile.Profile = mutation.NewProfile(sequence.Residues, rows)
 	profile.sitePositions = transferFeatures(homologs, uniprot.ActiveSite, uniprot.BindingSite, uniprot.CrossLink)
-	profile.LockedPositions = slices.Concat(profile.sitePositions,
-		transferFeatures(homologs, uniprot.Disulfide), transferFeatures(homologs, cleavedPeptideKinds...))
-	for _, match := range constructPattern.FindAllStringIndex(residues, -1) {
-		profile.LockedPositions = append(profile.LockedPositions, uniprot.Feature{Start: match[0] + 1, End: match[1]}.Positions()...)
-	}
+	profile.LockedPositions = slices.Concat(profile.sitePositions, sequence.listConstructPositions(),
+		transferFeatures(homologs, uniprot.Disulfide), transferFeatures(homologs, uniprot.CleavedPeptideKinds...))
 	return profile, nil
+}
+
+// listConstructPositions returns the matches of constructPattern and the positions that cleavage removes.
+func (s Sequence) listConstructPositions() []int {
+	var positions []int
+	for _, match := range constructPattern.FindAllStringIndex(s.Residues, -1) {
+		positions = append(positions, uniprot.Feature{Start: match[0] + 1, End: match[1]}.Positions()...)
+	}
+	for position := 1; position <= len(s.Residues); position++ {
+		if s.isCleavedPosition(position) {
+			positions = append(positions, position)
+		}
+	}
+	return positions
 }
 
 // projectHits omits hits that are identical to the query: they show no variation.

@@ -62,7 +62,7 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 	}
 	goalName := call.Translate("tools.rank_mutations.goals."+string(input.Goal), nil)
 	call.addInputRows(propertyRow{"goal", goalName}, propertyRow{"kept_positions", joinNumbers(input.KeptPositions)})
-	profile, err := buildProfile(ctx, call, sequence.Residues, input.AlignmentFileID)
+	profile, err := buildProfile(ctx, call, sequence, input.AlignmentFileID)
 	if err != nil {
 		return Result{}, err
 	}
@@ -94,14 +94,14 @@ func rankMutations(ctx context.Context, call *Call, input rankMutationsInput) (R
 	}
 	table := blocks.NewTable("", call.translateLabels("mutation", "homologs", getScoreLabelName(input.Goal)), rows)
 	note := call.newProfileNote(sequence, profile, singleMutants)
-	return Result{
+	result := Result{
 		Summary:    call.Translate("tools.rank_mutations.summary", locale.Data{"Best": suggestions[0].String(), "Count": ranking.HomologCount}),
 		Method:     call.Translate("tools.rank_mutations.method", nil) + call.Translate("tools.rank_mutations.limits."+string(input.Goal), nil),
 		Confidence: ranking.Confidence,
 		Blocks:     slices.Concat([]api.Block{table, note}, buildConservationChart(call, profile), []api.Block{variantBlock, fileBlock}),
-		NextSteps:  call.listVariantSteps(variantSequence, ranking.Confidence),
 		Data:       ranking,
-	}, nil
+	}
+	return call.addVariantSteps(result, variantSequence), nil
 }
 
 // buildConservationChart returns no block for a profile with too few homologs to show conservation.

@@ -12,9 +12,6 @@ import (
 	"foldwell/server/internal/blocks"
 )
 
-const henLysozyme = "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVS" +
-	"DGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
-
 // researchTasks pairs each task's questions with its tool and with a fact of its answer.
 var researchTasks = []struct{ name, english, chinese, expectedTool, expectedPattern string }{
 	{"sequence analysis", "Analyse hen lysozyme: " + henLysozyme, "分析鸡溶菌酶：" + henLysozyme, "analyze_sequence", `14,313\.0 Da`},

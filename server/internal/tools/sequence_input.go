@@ -3,14 +3,18 @@ package tools
 import (
 	"context"
 
+	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
 	"foldwell/server/internal/bio/homology"
 	"foldwell/server/internal/bio/protein"
 	"foldwell/server/internal/locale"
 )
 
-// ErrSequenceLength reports a protein whose length is outside the range of a tool.
-var ErrSequenceLength = apperror.New(apperror.KindInvalid, "tool_sequence_length")
+// Errors about a sequence that a tool cannot take.
+var (
+	ErrProteinRequired = apperror.New(apperror.KindInvalid, "protein_sequence_required")
+	ErrSequenceLength  = apperror.New(apperror.KindInvalid, "tool_sequence_length")
+)
 
 // lengthLimits bounds the number of residues of a tool's input. Only standard residues count
 // towards minLength.
@@ -28,11 +32,15 @@ func (l lengthLimits) containsLength(length int) bool {
 	return l.minLength <= length && length <= l.maxLength
 }
 
-// resolveProteinWithin is ResolveProtein with a check of the sequence's length.
+// resolveProteinWithin resolves reference, shows it on the card, and refuses DNA and a length outside limits.
 func (c *Call) resolveProteinWithin(ctx context.Context, reference string, limits lengthLimits) (Sequence, error) {
-	sequence, err := c.ResolveProtein(ctx, reference)
+	sequence, err := c.ResolveSequence(ctx, reference)
 	if err != nil {
 		return Sequence{}, err
+	}
+	c.AddMonospaceInputRow("tool_call.sequence_input", abbreviateResidues(sequence.Residues)+" · "+sequence.formatLength())
+	if sequence.Type != api.SeqTypeProtein {
+		return Sequence{}, ErrProteinRequired.WithData(locale.Data{"Name": sequence.Name})
 	}
 	length := len(sequence.Residues)
 	if length <= limits.maxLength {

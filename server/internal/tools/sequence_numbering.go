@@ -26,11 +26,22 @@ func (s Sequence) formatFileNumbers(variants []mutation.Variant) string {
 	return joinFirstItems(pairs, maxListedItemCount)
 }
 
-// convertFileNumbering reads substitution in the numbering of the sequence's structure file, and
-// returns its notation in the sequence's own, or "" if the file has no such residue.
-func (s Sequence) convertFileNumbering(substitution mutation.Substitution) string {
-	index := slices.Index(s.ResidueIDs, strconv.Itoa(substitution.Position))
-	if index < 0 || s.Residues[index] != substitution.WildType {
+// getMatureOffset returns the number of residues that precede the result of findMatureChain, or 0.
+func (s SequenceSource) getMatureOffset() int {
+	if chain, isFound := s.findMatureChain(); isFound {
+		return chain.Start - 1
+	}
+	return 0
+}
+
+// convertSourceNumbering reads substitution in the numbering of the sequence's structure file or mature
+// chain, and returns its notation in the sequence's own, or "" if that numbering does not fit either.
+func (s Sequence) convertSourceNumbering(substitution mutation.Substitution) string {
+	index := s.getMatureOffset() + substitution.Position - 1
+	if s.ResidueIDs != nil {
+		index = slices.Index(s.ResidueIDs, strconv.Itoa(substitution.Position))
+	}
+	if index < 0 || index >= len(s.Residues) || s.Residues[index] != substitution.WildType {
 		return ""
 	}
 	substitution.Position = index + 1

@@ -1,7 +1,6 @@
 package tools_test
 
 import (
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -9,32 +8,40 @@ import (
 
 	"foldwell/server/dev/samplestructures"
 	"foldwell/server/internal/blocks"
+	"foldwell/server/internal/tools/toolstest"
 )
 
 func TestVariantOfChainStatesTheNumberInTheStructureFile(t *testing.T) {
-	workspace := newDesignWorkspace(t)
-	fileID := addSampleStructure(t, workspace, samplestructures.Trypsin)
+	t.Parallel()
+	workspace := newEmptyCatalogWorkspace(t)
 
-	outcome := workspace.RunTool(t, "predict_activity", map[string]any{"sequence": fileID, "variants": []string{"S195A", "S177A"}})
+	outcome := predictVariants(t, workspace, addSampleStructure(t, workspace, samplestructures.Trypsin), "S195A", "S177A")
 
 	assert.Contains(t, blocks.FormatMarkdown(outcome.Blocks), "S195 = Ser217, S177 = Ser195")
 }
 
 func TestMismatchConvertsTheNumberingOfTheStructureFile(t *testing.T) {
-	workspace := newDesignWorkspace(t)
-	fileID := addSampleStructure(t, workspace, samplestructures.Trypsin)
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
 
-	outcome := workspace.RunTool(t, "predict_activity", map[string]any{"sequence": fileID, "variants": []string{"D189S"}})
+	outcome := predictVariants(t, workspace, addSampleStructure(t, workspace, samplestructures.Trypsin), "D189S")
 
-	assert.Contains(t, outcome.Card.OutputSummary, "write D171S")
+	assert.Contains(t, outcome.Card.OutputSummary, "For D189S in the structure file’s numbering, write D171S.")
+}
+
+func TestMismatchConvertsTheNumberingOfTheMatureChain(t *testing.T) {
+	t.Parallel()
+
+	outcome := predictVariants(t, newCatalogWorkspace(openCatalog(t, lysozymeEntry)), "P00698", "E35Q")
+
+	assert.Contains(t, outcome.Card.OutputSummary, "For E35Q in the mature chain’s numbering, write E53Q.")
 }
 
 func TestChainSequenceKeepsThePositionsOfAnUnresolvedLoop(t *testing.T) {
-	workspace, inhibitor := newDesignWorkspace(t), samplestructures.BPTI.MustParse()
-	complete := inhibitor.Chains[0].Sequence()
-	inhibitor.Chains[0].Residues = slices.Delete(inhibitor.Chains[0].Residues, 24, 28)
+	t.Parallel()
+	workspace, complete := toolstest.NewWorkspace(), samplestructures.BPTI.MustParse().Chains[0].Sequence()
 
-	actual, err := workspace.ResolveSequence(t.Context(), addStructure(t, workspace, "gapped.pdb", inhibitor))
+	actual, err := workspace.ResolveSequence(t.Context(), addGappedInhibitor(t, workspace))
 
 	require.NoError(t, err)
 	assert.Equal(t, complete[:24]+"XXXX"+complete[28:], actual.Residues)

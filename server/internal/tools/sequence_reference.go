@@ -13,6 +13,7 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
 	"foldwell/server/internal/bio"
+	"foldwell/server/internal/bio/uniprot"
 	"foldwell/server/internal/locale"
 )
 
@@ -23,12 +24,11 @@ const (
 	previewSuffixLength      = 4
 )
 
-// Errors of ResolveSequence and ResolveProtein.
+// Errors of ResolveSequence.
 var (
 	ErrUnknownSequence = apperror.New(apperror.KindInvalid, "unknown_sequence_reference")
 	ErrNoFileSequence  = apperror.New(apperror.KindInvalid, "no_sequence_in_file")
 	ErrUnknownRecord   = apperror.New(apperror.KindInvalid, "unknown_sequence_record")
-	ErrProteinRequired = apperror.New(apperror.KindInvalid, "protein_sequence_required")
 )
 
 // SequenceOrigin tells where a Sequence came from.
@@ -49,17 +49,46 @@ type Sequence struct {
 	Residues string         `json:"residues"`
 	Type     api.SeqType    `json:"type"`
 	Origin   SequenceOrigin `json:"origin"`
+	SequenceSource
+}
+
+// SequenceSource describes the catalog entry or the structure file that a sequence came from.
+// A variant has the source of its parent.
+type SequenceSource struct {
+	Accession string `json:"accession,omitempty"`
+	// Processing and MatureChains are the results of uniprot.Entry.ClassifyProcessing.
+	Processing    uniprot.Processing `json:"processing,omitempty"`
+	MatureChains  []uniprot.Feature  `json:"matureChains,omitempty"`
+	HasPropeptide bool               `json:"hasPropeptide,omitempty"`
+	// HasCleavedMutation means that a variant has a substitution outside every mature chain.
+	HasCleavedMutation bool `json:"hasCleavedMutation,omitempty"`
+
+	StructureFileName string `json:"structureFileName,omitempty"`
 	// ResidueIDs is as in bio.SequenceRecord.
 	ResidueIDs []string `json:"residueIds,omitempty"`
 }
 
 func newUserSequence(record bio.SequenceRecord) Sequence {
-	return Sequence{Name: record.Name, Residues: record.Sequence, Type: api.SeqType(record.Type), Origin: OriginUser, ResidueIDs: record.ResidueIDs}
+	return Sequence{Name: record.Name, Residues: record.Sequence, Type: api.SeqType(record.Type), Origin: OriginUser}
 }
 
-// ToNamedSequence returns the form that sequence blocks and order steps take.
-func (s Sequence) ToNamedSequence() api.NamedSequence {
+func newFileSequence(record bio.SequenceRecord, fileName string) Sequence {
+	sequence := newUserSequence(record)
+	if record.ResidueIDs != nil {
+		sequence.StructureFileName, sequence.ResidueIDs = fileName, record.ResidueIDs
+	}
+	return sequence
+}
+
+func (s Sequence) toNamedSequence() api.NamedSequence {
 	return api.NamedSequence{Name: s.Name, Sequence: s.Residues, SeqType: s.Type}
+}
+
+func (s Sequence) formatLength() string {
+	if s.Type == api.SeqTypeDNA {
+		return formatCount(len(s.Residues)) + " bp"
+	}
+	return formatCount(len(s.Residues)) + " aa"
 }
 
 // LabelSequence makes sequence available to later calls and turns, and returns it with its Label.
@@ -114,29 +143,6 @@ func (w *Workspace) ResolveSequence(ctx context.Context, reference string) (Sequ
 	return sequence, err
 }
 
-// ResolveProtein resolves reference, shows it as an input row and refuses DNA.
-func (c *Call) ResolveProtein(ctx context.Context, reference string) (Sequence, error) {
-	sequence, err := c.ResolveSequence(ctx, reference)
-	if err != nil {
-		return Sequence{}, err
-	}
-	c.AddSequenceInputRow(sequence)
-	if sequence.Type != api.SeqTypeProtein {
-		return Sequence{}, ErrProteinRequired.WithData(locale.Data{"Name": sequence.Name})
-	}
-	return sequence, nil
-}
-
-// AddSequenceInputRow shows sequence on the running card, as in "KVFGRCELAA…GCRL · 129 aa".
-func (c *Call) AddSequenceInputRow(sequence Sequence) {
-	unit := "aa"
-	if sequence.Type == api.SeqTypeDNA {
-		unit = "bp"
-	}
-	value := fmt.Sprintf("%s · %d %s", abbreviateResidues(sequence.Residues), len(sequence.Residues), unit)
-	c.AddMonospaceInputRow("tool_call.sequence_input", value)
-}
-
 func (w *Workspace) readFileSequence(ctx context.Context, fileID, recordName string) (Sequence, error) {
 	content, err := w.OpenFile(ctx, fileID)
 	if err != nil {
@@ -159,7 +165,7 @@ func (w *Workspace) readFileSequence(ctx context.Context, fileID, recordName str
 	if index < 0 {
 		return Sequence{}, ErrUnknownRecord.WithData(errorData)
 	}
-	return newUserSequence(records[index]), nil
+	return newFileSequence(records[index], content.File.Name), nil
 }
 
 func findRecordIndex(records []bio.SequenceRecord, recordName string) int {

@@ -27,7 +27,7 @@ const (
 var (
 	ErrNoProtein         = apperror.New(apperror.KindInvalid, "structure_without_protein")
 	ErrUnknownChain      = apperror.New(apperror.KindInvalid, "unknown_chain")
-	ErrStructureTooLarge = apperror.New(apperror.KindTooLarge, "structure_too_large")
+	ErrStructureTooLarge = apperror.New(apperror.KindInvalid, "structure_too_large")
 	ErrStackedAtoms      = apperror.New(apperror.KindInvalid, "stacked_atoms")
 	ErrNoSideChains      = apperror.New(apperror.KindInvalid, "structure_without_side_chains")
 	ErrBeyondPDBFormat   = apperror.New(apperror.KindInvalid, "beyond_pdb_format")

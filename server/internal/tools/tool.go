@@ -5,9 +5,11 @@ package tools
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/apperror"
 	"foldwell/server/internal/llm"
 )
 
@@ -24,7 +26,8 @@ type Definition[Input any] struct {
 	// UnavailableReason, unless empty, withholds the tool and tells the model what this server lacks.
 	UnavailableReason string
 	// Run must return soon after ctx ends. An *apperror.Error is shown to the user and the model;
-	// any other error is logged and shown as a general failure.
+	// any other error is logged and shown as a general failure. Run checks its input before it
+	// computes, and refuses it with apperror.KindInvalid.
 	Run func(ctx context.Context, call *Call, input Input) (Result, error)
 }
 
@@ -40,6 +43,13 @@ type Result struct {
 	NextSteps []api.NextStep
 	// Data is sent to the model as JSON. It names sequences by label and omits their residues.
 	Data any
+}
+
+// IsInvalidInput reports whether err, returned by Call.Run, refuses the input of the call. It is false
+// for a computation that ran and then failed or found nothing.
+func IsInvalidInput(err error) bool {
+	codedError, isCoded := errors.AsType[*apperror.Error](err)
+	return isCoded && codedError.Kind == apperror.KindInvalid
 }
 
 type runFunc func(ctx context.Context, call *Call) (Result, error)

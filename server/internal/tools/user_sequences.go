@@ -5,6 +5,7 @@ import (
 
 	"foldwell/server/internal/bio/paste"
 	"foldwell/server/internal/drive"
+	"foldwell/server/internal/locale"
 )
 
 // Records of an attachment beyond these limits get no label. Tools reach them by file reference.
@@ -13,17 +14,41 @@ const (
 	maxLabeledRecordLength = 50_000
 )
 
-// maxPastedSequenceCount bounds the labels of one question, which every later turn loads.
-const maxPastedSequenceCount = 50
+const (
+	// maxPastedSequenceCount bounds the labels of one question, which every later turn loads.
+	maxPastedSequenceCount = 50
+	maxPasteNoticeCount    = 3
+)
 
 // ExtractPastedSequences returns the first sequences, unlabeled, in the text of a question.
 func ExtractPastedSequences(text string) []Sequence {
 	records, _ := paste.ExtractSequences(text)
 	var sequences []Sequence
-	for _, record := range records[:min(len(records), maxPastedSequenceCount)] {
+	for _, record := range takeFirstItems(records, maxPastedSequenceCount) {
 		sequences = append(sequences, newUserSequence(record))
 	}
 	return sequences
+}
+
+// ListPasteNotices tells the user how the lines of a question were divided into sequences, wherever
+// their layout allows another reading.
+func (w *Workspace) ListPasteNotices(text string) []string {
+	var notices []string
+	for _, passage := range paste.FindPassages(text) {
+		if passage.AmbiguousLineCount == 0 {
+			continue
+		}
+		messageID := "tools.paste.joined_lines"
+		if len(passage.Records) > 1 {
+			messageID = "tools.paste.separate_lines"
+		}
+		notices = append(notices, w.Translate(messageID, locale.Data{
+			"LineCount":     passage.AmbiguousLineCount,
+			"SequenceCount": len(passage.Records),
+			"Length":        newUserSequence(passage.Records[0]).formatLength(),
+		}))
+	}
+	return takeFirstItems(notices, maxPasteNoticeCount)
 }
 
 // ReadAttachedSequences returns the first records or chains of an attachment, unlabeled.
@@ -32,7 +57,7 @@ func ReadAttachedSequences(content *drive.Content) ([]Sequence, error) {
 	var sequences []Sequence
 	for _, record := range records {
 		if len(record.Sequence) <= maxLabeledRecordLength {
-			sequences = append(sequences, newUserSequence(record))
+			sequences = append(sequences, newFileSequence(record, content.File.Name))
 		}
 	}
 	return sequences, err

@@ -31,14 +31,15 @@ func convertVariantError(err error, sequence Sequence) error {
 	}
 	if mismatch, ok := errors.AsType[*mutation.MismatchError](err); ok {
 		return ErrMutationMismatch.WithData(locale.Data{
-			"Mutation":   mismatch.Substitution.String(),
-			"Name":       sequence.Name,
-			"Length":     len(sequence.Residues),
-			"IsOutside":  mismatch.ActualResidue == 0,
-			"Position":   mismatch.Substitution.Position,
-			"Actual":     string(mismatch.ActualResidue),
-			"Renumbered": sequence.convertFileNumbering(mismatch.Substitution),
-			"Shift":      mismatch.Shift,
+			"Mutation":    mismatch.Substitution.String(),
+			"Name":        sequence.Name,
+			"Length":      len(sequence.Residues),
+			"IsOutside":   mismatch.ActualResidue == 0,
+			"Position":    mismatch.Substitution.Position,
+			"Actual":      string(mismatch.ActualResidue),
+			"Renumbered":  sequence.convertSourceNumbering(mismatch.Substitution),
+			"IsPrecursor": sequence.getMatureOffset() > 0,
+			"Shift":       mismatch.Shift,
 		})
 	}
 	if columnError, ok := errors.AsType[*mutation.ValueColumnError](err); ok {

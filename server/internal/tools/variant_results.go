@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 
 	"foldwell/server/internal/api"
@@ -23,7 +24,11 @@ const byteOrderMark = "\ufeff"
 var fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN]+`)
 
 func (s Sequence) applyVariant(name string, variant mutation.Variant) Sequence {
-	return Sequence{Name: name, Residues: variant.Apply(s.Residues), Origin: OriginDesign, ResidueIDs: s.ResidueIDs}
+	source := s.SequenceSource
+	if slices.ContainsFunc(variant.Positions(), s.isCleavedPosition) {
+		source.HasCleavedMutation = true
+	}
+	return Sequence{Name: name, Residues: variant.Apply(s.Residues), Origin: OriginDesign, SequenceSource: source}
 }
 
 // labelVariant labels parent with the substitutions made, and returns it with its highlighted block.
@@ -31,28 +36,31 @@ func (c *Call) labelVariant(parent Sequence, variant mutation.Variant) (Sequence
 	parentNameLength := max(0, maxSequenceNameLength-len(variant.String())-1)
 	name := strings.TrimSpace(fmt.Sprintf("%.*s %s", parentNameLength, parent.Name, variant))
 	sequence := c.LabelSequence(parent.applyVariant(name, variant))
-	return sequence, blocks.NewSequence(sequence.ToNamedSequence(), blocks.HighlightPositions(variant.Positions())...)
+	return sequence, c.newSequenceBlock(sequence, variant.Positions()...)
 }
 
-// listVariantSteps leads with an expert's review, not with an order, when confidence is low.
-func (c *Call) listVariantSteps(variant Sequence, confidence api.Confidence) []api.NextStep {
+// addVariantSteps leads with an expert's review, not with an order, when the result's confidence is low.
+func (c *Call) addVariantSteps(result Result, variant Sequence) Result {
 	planStep := c.newFollowUpStep(followUpPlan, variant.Name)
-	if confidence == api.ConfidenceLow {
-		return []api.NextStep{c.newDesignReviewStep(variant), planStep}
+	if result.Confidence == api.ConfidenceLow {
+		result.NextSteps = []api.NextStep{c.newConsultStep("design_review", api.ConsultTopicDesignEval, variant.Name), planStep}
+		return c.addSourceNote(result, variant)
 	}
-	return []api.NextStep{c.newExpressionOrderStep(variant), planStep, c.newFollowUpStep(followUpSolubility, variant.Name)}
+	result.NextSteps = []api.NextStep{planStep, c.newFollowUpStep(followUpSolubility, variant.Name)}
+	return c.offerOrder(result, variant, 0)
 }
 
 // newProfileNote says how the positions of variants are numbered and what evidence the profile lacks.
 func (c *Call) newProfileNote(sequence Sequence, profile sequenceProfile, variants []mutation.Variant) api.Block {
 	return blocks.NewParagraph(c.Translate("tools.variants.note", locale.Data{
-		"Name":        sequence.Name,
-		"Start":       protein.GetResidueName(sequence.Residues[0]) + "1",
-		"FileNumbers": sequence.formatFileNumbers(variants),
-		"IsReliable":  profile.IsReliable(),
-		"Count":       profile.HomologCount(),
-		"CatalogSize": profile.catalogSize,
-		"SiteCount":   len(profile.sitePositions),
+		"Name":         sequence.Name,
+		"Start":        protein.GetResidueName(sequence.Residues[0]) + "1",
+		"FileNumbers":  sequence.formatFileNumbers(variants),
+		"MatureOffset": sequence.getMatureOffset(),
+		"IsReliable":   profile.IsReliable(),
+		"Count":        profile.HomologCount(),
+		"CatalogSize":  profile.catalogSize,
+		"SiteCount":    len(profile.sitePositions),
 	}))
 }
 

@@ -9,6 +9,7 @@ import (
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apperror"
+	"foldwell/server/internal/catalog"
 	"foldwell/server/internal/drive"
 	"foldwell/server/internal/locale"
 )
@@ -25,6 +26,12 @@ type FileStore interface {
 	SaveFile(ctx context.Context, ownerID uuid.UUID, name string, content []byte) (api.DriveFile, error)
 }
 
+// Environment holds the services that tools use.
+type Environment struct {
+	Files   FileStore
+	Catalog *catalog.Service
+}
+
 // Workspace is what the tools of one turn share: the user's files and the conversation's sequences.
 type Workspace struct {
 	Environment
@@ -35,6 +42,7 @@ type Workspace struct {
 	Sequences []Sequence
 
 	labeledSequences []Sequence
+	shownNotes       []string
 }
 
 // Translate renders a locale message in the language of the question.

@@ -11,12 +11,15 @@ type followUp string
 
 const (
 	followUpAnalysis            followUp = "analysis"
+	followUpDesign              followUp = "design"
+	followUpDocking             followUp = "docking"
 	followUpEntry               followUp = "entry"
 	followUpHomologs            followUp = "homologs"
 	followUpKinetics            followUp = "kinetics"
 	followUpLigands             followUp = "ligands"
 	followUpPathway             followUp = "pathway"
 	followUpPlan                followUp = "plan"
+	followUpPockets             followUp = "pockets"
 	followUpSolubility          followUp = "solubility"
 	followUpActivityMutations   followUp = "activity_mutations"
 	followUpSolubilityMutations followUp = "solubility_mutations"
@@ -29,12 +32,9 @@ func (c *Call) newFollowUpStep(kind followUp, subjectName string) api.NextStep {
 	return blocks.NewQuestionStep(c.Translate(prefix+".label", data), c.Translate(prefix+".question", data))
 }
 
-func (c *Call) newExpressionOrderStep(sequence Sequence) api.NextStep {
-	label := c.Translate("tools.follow_ups.order_expression", nil)
-	return blocks.NewOrderStep(label, api.OrderServiceExpression, sequence.ToNamedSequence())
-}
-
-func (c *Call) newDesignReviewStep(sequence Sequence) api.NextStep {
-	question := c.Translate("tools.follow_ups.design_review.question", locale.Data{"Name": sequence.Name})
-	return blocks.NewConsultStep(c.Translate("tools.follow_ups.design_review.label", nil), api.ConsultTopicDesignEval, question)
+// newConsultStep returns a chip that opens a consultation about subjectName. Its label and question
+// are the messages of "tools.consults.NAME".
+func (c *Call) newConsultStep(messageName string, topic api.ConsultTopic, subjectName string) api.NextStep {
+	prefix := "tools.consults." + messageName
+	return blocks.NewConsultStep(c.Translate(prefix+".label", nil), topic, c.Translate(prefix+".question", locale.Data{"Name": subjectName}))
 }
