@@ -800,9 +800,15 @@ paths:
       operationId: getStaffQueue
       tags: [Orders, Consultations]
       summary: List open orders and consultations, oldest first.
+      description: >-
+        Each word of `query` must occur, in any letter case, in the order's number or name, the
+        consultation's question, or the requester's name, organisation or e-mail address.
+        `status` keeps only orders with that status. The counts depend on `query` alone.
       x-role: staff
       parameters:
         - { name: kind, in: query, schema: { $ref: "#/components/schemas/RequestKind" } }
+        - { name: status, in: query, schema: { $ref: "#/components/schemas/OrderStatus" } }
+        - $ref: "#/components/parameters/Query"
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
       responses:

@@ -365,6 +365,8 @@ const injectedRtkApi = api
           url: `/staff/queue`,
           params: {
             kind: queryArg.kind,
+            status: queryArg.status,
+            query: queryArg.query,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -611,6 +613,8 @@ export type CloseConsultationApiArg = {
 export type GetStaffQueueApiResponse = /** status 200 OK */ StaffQueuePage
 export type GetStaffQueueApiArg = {
   kind?: RequestKind
+  status?: OrderStatus
+  query?: string
   cursor?: string
   limit?: number
 }

@@ -63,6 +63,7 @@ func buildConsultation(ownerID uuid.UUID, request api.NewConsultation, now time.
 		Mode:              request.Mode,
 		Status:            api.ConsultStatusOpen,
 		QuestionExcerpt:   database.TruncateText(strings.Join(strings.Fields(request.Question), " "), maxExcerptLength),
+		SearchText:        strings.ToLower(database.NormalizeText(request.Question)),
 		NeedsReply:        true,
 		PreferredSlots:    slotsInUTC,
 		AttachmentFileIDs: drive.DeduplicateFileIDs(request.AttachmentFileIDs),

@@ -20,6 +20,7 @@ type consultationRow struct {
 	Mode              api.ConsultMode
 	Status            api.ConsultStatus
 	QuestionExcerpt   string
+	SearchText        string
 	NeedsReply        bool
 	PreferredSlots    []time.Time `gorm:"serializer:json"`
 	MeetingAt         *time.Time

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/database"
 	"foldwell/server/internal/pagination"
 )
 
@@ -30,10 +31,8 @@ func (s *Service) ListFiles(ctx context.Context, ownerID uuid.UUID, params api.L
 	if err := checkFolderOwned(db, ownerID, params.FolderID); err != nil {
 		return api.FilePage{}, err
 	}
-	query, terms := selectActiveFiles(db, ownerID), splitSearchTerms(params.Query)
-	for _, term := range terms {
-		query = query.Where("strpos(search_text, ?) > 0", term)
-	}
+	terms := database.SplitSearchTerms(params.Query)
+	query := database.FilterByTerms(selectActiveFiles(db, ownerID), "search_text", terms)
 	if params.Category != nil {
 		query = query.Where("category = ?", params.Category)
 	}
@@ -54,10 +53,8 @@ func (s *Service) ListFolders(ctx context.Context, ownerID uuid.UUID, params api
 	if err := checkFolderOwned(db, ownerID, params.ParentID); err != nil {
 		return api.FolderPage{}, err
 	}
-	query, terms := selectFoldersWithCounts(db, ownerID), splitSearchTerms(params.Query)
-	for _, term := range terms {
-		query = query.Where("strpos(name_key, ?) > 0", term)
-	}
+	terms := database.SplitSearchTerms(params.Query)
+	query := database.FilterByTerms(selectFoldersWithCounts(db, ownerID), "name_key", terms)
 	if params.ParentID != nil || len(terms) == 0 {
 		query = query.Where("container_id = ?", getContainerID(ownerID, params.ParentID))
 	}

@@ -6,29 +6,18 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 
 	"foldwell/server/internal/apperror"
+	"foldwell/server/internal/database"
 )
 
 // duplicateSuffixPattern matches " (2)", but not a year.
 var duplicateSuffixPattern = regexp.MustCompile(` \(\d{1,3}\)$`)
 
-// normalizeText trims text, composes its accents and replaces control characters with spaces.
-func normalizeText(text string) string {
-	return strings.TrimSpace(strings.Map(func(character rune) rune {
-		if unicode.In(character, unicode.Cc, unicode.Bidi_Control) {
-			return ' '
-		}
-		return character
-	}, norm.NFC.String(text)))
-}
-
 func normalizeName(name string) (string, error) {
-	if name = normalizeText(name); name == "" {
+	if name = database.NormalizeText(name); name == "" {
 		return "", apperror.ErrFieldRequired.WithField("name")
 	}
 	return name, nil
@@ -38,7 +27,7 @@ func normalizeName(name string) (string, error) {
 func normalizeTags(tags []string) []string {
 	result := []string{}
 	for _, tag := range tags {
-		tag = normalizeText(tag)
+		tag = database.NormalizeText(tag)
 		if tag != "" && !slices.ContainsFunc(result, func(other string) bool { return strings.EqualFold(other, tag) }) {
 			result = append(result, tag)
 		}
@@ -79,12 +68,4 @@ func findUniqueName(siblings *gorm.DB, stem, extension string) (string, error) {
 		name = fmt.Sprintf("%s (%d)%s", baseStem, number, extension)
 	}
 	return name, nil
-}
-
-// splitSearchTerms returns the words of query, which may be nil, in lower case.
-func splitSearchTerms(query *string) []string {
-	if query == nil {
-		return nil
-	}
-	return strings.Fields(strings.ToLower(normalizeText(*query)))
 }

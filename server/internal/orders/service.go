@@ -61,6 +61,10 @@ func (s *Service) ListOrders(ctx context.Context, ownerID uuid.UUID, params api.
 	return api.OrderPage{Items: summaries, NextCursor: nextCursor}, nil
 }
 
+// SearchTextExpression is the SQL for an order's number, with and without its hyphen, and its name,
+// in lower case.
+const SearchTextExpression = "concat('fw-', serial_number, ' fw', serial_number, ' ', lower(name))"
+
 // SelectOpenOrders builds the query for orders that are neither completed nor cancelled.
 func SelectOpenOrders(db *gorm.DB) *gorm.DB {
 	return db.Model(&orderRow{}).Where("status NOT IN ('completed', 'cancelled')")

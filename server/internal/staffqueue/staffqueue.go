@@ -11,6 +11,7 @@ import (
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/consults"
+	"foldwell/server/internal/database"
 	"foldwell/server/internal/orders"
 	"foldwell/server/internal/pagination"
 	"foldwell/server/internal/requesters"
@@ -38,19 +39,24 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-// GetQueue returns one page of the queue, oldest first, and the total count of each kind.
+// GetQueue returns one page of the queue, oldest first, and how many requests of each kind match
+// params.Query.
 func (s *Service) GetQueue(ctx context.Context, params api.GetStaffQueueParams) (api.StaffQueuePage, error) {
 	db := s.db.WithContext(ctx)
-	query := selectQueue(db)
+	terms := database.SplitSearchTerms(params.Query)
+	query := selectQueue(db, terms)
 	if params.Kind != nil {
 		query = query.Where("kind = ?", *params.Kind)
+	}
+	if params.Status != nil {
+		query = query.Where("order_status = ?", *params.Status)
 	}
 	rows, nextCursor, err := oldestFirst.FindPage(query, params.Cursor, params.Limit)
 	if err != nil {
 		return api.StaffQueuePage{}, fmt.Errorf("list staff queue: %w", err)
 	}
 	page := api.StaffQueuePage{NextCursor: nextCursor}
-	err = selectQueue(db).
+	err = selectQueue(db, terms).
 		Select("count(*) FILTER (WHERE kind = 'order'), count(*) FILTER (WHERE kind = 'consultation')").
 		Row().Scan(&page.OrderCount, &page.ConsultationCount)
 	if err != nil {
@@ -60,10 +66,17 @@ func (s *Service) GetQueue(ctx context.Context, params api.GetStaffQueueParams) 
 	return page, err
 }
 
-func selectQueue(db *gorm.DB) *gorm.DB {
-	return db.Table("(? UNION ALL ?) AS queue",
-		orders.SelectOpenOrders(db).Select("id, 'order' AS kind, owner_id, created_at"),
-		consults.SelectOpenConsultations(db).Select("id, 'consultation' AS kind, owner_id, created_at"))
+// selectQueue builds the query for the open requests whose text or requester contains each of terms.
+func selectQueue(db *gorm.DB, terms []string) *gorm.DB {
+	openOrders := orders.SelectOpenOrders(db).
+		Select("id, 'order' AS kind, owner_id, created_at, status AS order_status, " + orders.SearchTextExpression + " AS request_text")
+	openConsultations := consults.SelectOpenConsultations(db).
+		Select("id, 'consultation', owner_id, created_at, NULL, search_text")
+	requests := db.Table("(? UNION ALL ?) AS requests", openOrders, openConsultations).
+		Joins("LEFT JOIN users ON users.id = owner_id").
+		Select("requests.*, request_text || ' ' || lower(concat_ws(' ', display_name, org, email)) AS search_text")
+	queue := db.Table("(?) AS queue", requests).Select("id, kind, owner_id, created_at")
+	return database.FilterByTerms(queue, "search_text", terms)
 }
 
 func loadItems(db *gorm.DB, rows []queueRow) ([]api.StaffQueueItem, error) {
