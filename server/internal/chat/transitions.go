@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"foldwell/server/internal/api"
@@ -12,6 +13,13 @@ import (
 	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/points"
 )
+
+// claimStatement starts the oldest unfinished turn of a conversation, unless that is already running.
+const claimStatement = `
+	UPDATE turns SET status = 'running', heartbeat_at = now()
+	WHERE id = (SELECT id FROM turns WHERE conversation_id = ? AND ` + unfinishedCondition + ` ORDER BY ordinal LIMIT 1)
+		AND ` + queuedCondition + `
+	RETURNING *`
 
 var errTurnNotRunning = errors.New("turn is stopped or no longer running")
 
@@ -26,21 +34,16 @@ type claimedTurn struct {
 func (s *Service) claimNextTurn(ctx context.Context, queue queueKey) (claimedTurn, error) {
 	var claimed claimedTurn
 	err := s.runOwnerTransaction(ctx, queue.OwnerID, func(tx *gorm.DB, balance int) error {
-		var oldest turnRow
-		err := selectTurns(tx).Where("conversation_id = ?", queue.ConversationID).Where(unfinishedCondition).Order("ordinal").Limit(1).Find(&oldest).Error
-		if err != nil || oldest.Status != api.MessageStatusQueued {
+		err := tx.Raw(claimStatement, queue.ConversationID).Scan(&claimed.turnRow).Error
+		if err != nil || claimed.ID == uuid.Nil {
 			return err
 		}
-		claimed = claimedTurn{turnRow: oldest, remainingBalance: balance - points.TurnCost}
+		claimed.remainingBalance = balance - points.TurnCost
 		if claimed.remainingBalance < 0 {
 			claimed.Status = api.MessageStatusFailed
-			return failTurn(tx, oldest, api.FailureCodeInsufficientPoints)
+			return failTurn(tx, claimed.turnRow, api.FailureCodeInsufficientPoints)
 		}
-		claimed.Status = api.MessageStatusRunning
-		if err := points.ReservePoints(tx, oldest.OwnerID, oldest.ID, points.TurnCost); err != nil {
-			return err
-		}
-		return updateTurn(tx, oldest.ID, map[string]any{"status": claimed.Status, "heartbeat_at": gorm.Expr("now()")})
+		return points.ReservePoints(tx, claimed.OwnerID, claimed.ID, points.TurnCost)
 	})
 	if err != nil {
 		return claimedTurn{}, ignoreNotFound(fmt.Errorf("claim a turn of conversation %s: %w", queue.ConversationID, err))

@@ -12,15 +12,17 @@ import (
 // ReservePoints moves amount from the user's balance to the reservation of the turn messageID.
 // It returns ErrInsufficientPoints, and leaves tx usable, when the balance is below amount.
 func ReservePoints(tx *gorm.DB, userID, messageID uuid.UUID, amount int) error {
-	if err := changeBalance(tx, userID, -amount); err != nil {
-		return err
-	}
-	err := tx.Exec(`
-		INSERT INTO points_reservations (message_id, user_id, amount) VALUES (?, ?, ?)
+	result := tx.Exec(`
+		WITH debited_user AS (
+			UPDATE users SET points_balance = points_balance - @amount WHERE id = @userID AND points_balance >= @amount RETURNING id)
+		INSERT INTO points_reservations (message_id, user_id, amount) SELECT @messageID, id, @amount FROM debited_user
 		ON CONFLICT (message_id) DO UPDATE SET amount = points_reservations.amount + excluded.amount`,
-		messageID, userID, amount).Error
-	if err != nil {
-		return fmt.Errorf("reserve %d points for message %s: %w", amount, messageID, err)
+		map[string]any{"userID": userID, "messageID": messageID, "amount": amount})
+	if result.Error != nil {
+		return fmt.Errorf("reserve %d points for message %s: %w", amount, messageID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return ErrInsufficientPoints
 	}
 	return nil
 }
