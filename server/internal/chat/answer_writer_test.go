@@ -17,7 +17,7 @@ var (
 	automaticTable = blocks.NewTable("Automatic", []string{"A"}, nil)
 )
 
-func newSilentWriter() *answerWriter {
+func newTestWriter() *answerWriter {
 	return newAnswerWriter(api.LanguageEn, func(string, any) {})
 }
 
@@ -35,7 +35,7 @@ func listStepLabels(writer *answerWriter) []string {
 }
 
 func TestToolBlocksFollowTheLeadParagraphAndNotAPreamble(t *testing.T) {
-	writer := newSilentWriter()
+	writer := newTestWriter()
 	writer.addToolResult(tools.Result{Blocks: []api.Block{toolTable}})
 	writer.writeText("Let me search further.\n\n")
 	writer.endPreamble()
@@ -48,7 +48,7 @@ func TestToolBlocksFollowTheLeadParagraphAndNotAPreamble(t *testing.T) {
 }
 
 func TestAutomaticBlocksFollowTheRequestedOnes(t *testing.T) {
-	writer := newSilentWriter()
+	writer := newTestWriter()
 	writer.addAutomaticResult(tools.Result{Blocks: []api.Block{automaticTable}})
 	writer.addToolResult(tools.Result{Blocks: []api.Block{toolTable}})
 
@@ -59,7 +59,7 @@ func TestAutomaticBlocksFollowTheRequestedOnes(t *testing.T) {
 }
 
 func TestToolBlocksDoNotSeparateAListFromItsIntroduction(t *testing.T) {
-	writer := newSilentWriter()
+	writer := newTestWriter()
 	writer.addToolResult(tools.Result{Blocks: []api.Block{toolTable}})
 
 	writer.writeText("Two findings:\n\n- basic\n- stable")
@@ -90,20 +90,35 @@ func TestBlocksDoNotDependOnTokenBoundaries(t *testing.T) {
 }
 
 func TestNextStepsPutTheToolsFirstAndAlwaysOfferAnExpert(t *testing.T) {
-	writer := newSilentWriter()
+	writer := newTestWriter()
 	writer.addToolResult(tools.Result{NextSteps: []api.NextStep{blocks.NewQuestionStep("Find homologs", "")}})
 
 	writer.writeText("Done.\n\n```next-steps\n- find homologs\n1. Is it soluble?\nPlan it\nOne too many\n```\n")
 
 	assert.Equal(t, []string{"Find homologs", "Is it soluble?", "Plan it", "Ask an expert"}, listStepLabels(writer))
-	assert.Equal(t, "Done.", writer.answer.Text)
 }
 
-func TestToolsOwnConsultStepKeepsItsPosition(t *testing.T) {
-	writer := newSilentWriter()
+func TestAnswerTextOmitsTheNextStepsBlock(t *testing.T) {
+	writer := newTestWriter()
+
+	writer.writeText("## Plan\nDone.\n\n```next-steps\nPlan it\n```\n")
+
+	assert.Equal(t, "## Plan\n\nDone.", writer.buildAnswer().Text)
+}
+
+func TestIncompleteLastStepIsOmitted(t *testing.T) {
+	writer := newTestWriter()
+
+	writer.writeText("Done.\n```next-steps\nPlan it\nIs it sol")
+
+	assert.Equal(t, []string{"Plan it", "Ask an expert"}, listStepLabels(writer))
+}
+
+func TestConsultStepOfAToolReplacesTheDefaultOne(t *testing.T) {
+	writer := newTestWriter()
 	writer.addToolResult(tools.Result{NextSteps: []api.NextStep{blocks.NewConsultStep("Review it", api.ConsultTopicDesignEval, "")}})
 
-	writer.writeText("Done.\n```next-steps\nPlan it\nCut off by a st")
+	writer.writeText("Done.\n```next-steps\nPlan it\n```")
 
 	assert.Equal(t, []string{"Review it", "Plan it"}, listStepLabels(writer))
 }

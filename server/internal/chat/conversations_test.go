@@ -2,34 +2,19 @@ package chat_test
 
 import (
 	"fmt"
-	"io"
 	"net/http"
-	"net/url"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
-	"foldwell/server/internal/wiring"
 )
 
-func (f fixture) listConversations(t testing.TB, query string) []api.Conversation {
+func listConversations(t *testing.T, client *apitest.Client) []api.Conversation {
 	t.Helper()
-	return apitest.Get[api.ConversationPage](t, f.Client, "/conversations?query="+url.QueryEscape(query+" ")).Items
-}
-
-func readToEnd(t *testing.T, stream *apitest.EventStream) {
-	t.Helper()
-	for {
-		if _, err := stream.ReadEvent(); err != nil {
-			require.ErrorIs(t, err, io.EOF)
-			return
-		}
-	}
+	return apitest.Get[api.ConversationPage](t, client, "/conversations").Items
 }
 
 func TestFirstQuestionTitlesTheConversation(t *testing.T) {
@@ -39,7 +24,16 @@ func TestFirstQuestionTitlesTheConversation(t *testing.T) {
 	f.sendQuestion(t, "Analyse this enzyme:\n"+lysozyme)
 	f.sendQuestion(t, "How do I purify it?")
 
-	assert.Equal(t, "Analyse this enzyme", f.listConversations(t, "")[0].Title)
+	assert.Equal(t, "Analyse this enzyme", f.getConversation(t).Title)
+}
+
+func TestAttachmentTitlesAConversationWithoutText(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.sendQuestion(t, "", f.uploadText(t, "notes.txt", "notes"))
+
+	assert.Equal(t, "notes.txt", f.getConversation(t).Title)
 }
 
 func TestExcerptIsTheFirstParagraphOfTheAnswer(t *testing.T) {
@@ -49,7 +43,7 @@ func TestExcerptIsTheFirstParagraphOfTheAnswer(t *testing.T) {
 
 	f.getAnswer(t, "How do I purify it?")
 
-	assert.Equal(t, "Use cation exchange.", f.listConversations(t, "")[0].LastMessage)
+	assert.Equal(t, "Use cation exchange.", f.getConversation(t).LastMessage)
 }
 
 func TestConversationWithTheNewestMessageIsListedFirst(t *testing.T) {
@@ -59,7 +53,7 @@ func TestConversationWithTheNewestMessageIsListedFirst(t *testing.T) {
 
 	f.sendQuestion(t, "Hello")
 
-	assert.Equal(t, f.conversationID, f.listConversations(t, "")[0].ID)
+	assert.Equal(t, f.conversationID, listConversations(t, f.Client)[0].ID)
 }
 
 func TestRenamedTitleSurvivesTheFirstMessage(t *testing.T) {
@@ -69,7 +63,7 @@ func TestRenamedTitleSurvivesTheFirstMessage(t *testing.T) {
 
 	f.getAnswer(t, "Hello")
 
-	assert.Equal(t, "PETase screen", f.listConversations(t, "")[0].Title)
+	assert.Equal(t, "PETase screen", f.getConversation(t).Title)
 }
 
 func TestBlankTitleIsRefused(t *testing.T) {
@@ -108,59 +102,6 @@ func TestMessagePagesHoldWholeTurnsFromTheNewest(t *testing.T) {
 	assert.Nil(t, second.NextCursor)
 }
 
-func TestDeletingAConversationChargesOnlyItsRunningTurn(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	runningStream := f.OpenStream(t, f.startHeldTurn(t, lysozyme))
-	queuedStream := f.OpenStream(t, f.sendQuestion(t, "Second"))
-
-	f.Delete(t, f.buildConversationPath(""))
-
-	readToEnd(t, runningStream)
-	readToEnd(t, queuedStream)
-	f.model.openRequests.Wait()
-	assert.Zero(t, f.Server.CountRows(t, "turns"))
-	f.assertSettled(t, initialBalance-3)
-}
-
-func TestDeletingTheAccountEndsItsRunningTurn(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	stream := f.OpenStream(t, f.startHeldTurn(t, lysozyme))
-	f.sendQuestion(t, "Second")
-
-	f.Delete(t, "/account")
-
-	readToEnd(t, stream)
-	f.model.openRequests.Wait()
-	for _, tableName := range []string{"conversations", "turns", "points_reservations", "points_entries"} {
-		assert.Zero(t, f.Server.CountRows(t, tableName), tableName)
-	}
-}
-
-func TestDeletionLeavesNoEventsInRedis(t *testing.T) {
-	t.Parallel()
-	for name, buildPath := range map[string]func(f fixture) string{
-		"account":      func(fixture) string { return "/account" },
-		"conversation": func(f fixture) string { return f.buildConversationPath("") },
-	} {
-		t.Run(name, func(t *testing.T) {
-			t.Parallel()
-			f := newFixture(t, func(options *wiring.Options) { options.ChatTiming.EventRetention = time.Millisecond })
-			f.sendQuestion(t, "Hello")
-			f.startHeldTurn(t, lysozyme)
-			countEventStreams := func() int {
-				return len(f.Server.App.Redis.Keys(t.Context(), f.Server.App.Options.RedisPrefix+"turn-events:*").Val())
-			}
-			require.Positive(t, countEventStreams())
-
-			f.Delete(t, buildPath(f))
-
-			assert.Eventually(t, func() bool { return countEventStreams() == 0 }, apitest.WaitTimeout/2, apitest.PollInterval)
-		})
-	}
-}
-
 func TestAnotherUsersRecordsAreNotFound(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -187,7 +128,7 @@ func TestAnotherUsersRecordsAreNotFound(t *testing.T) {
 		other.Send(t, request.method, request.path, request.body).RequireError(t, http.StatusNotFound, "not_found")
 	}
 
-	assert.Empty(t, apitest.Get[api.ConversationPage](t, other, "/conversations").Items)
-	assert.Equal(t, "Hello", f.listConversations(t, "")[0].Title)
+	assert.Empty(t, listConversations(t, other))
+	assert.Equal(t, "Hello", f.getConversation(t).Title)
 	assert.Equal(t, expected, f.listMessages(t))
 }

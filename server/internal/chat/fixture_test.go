@@ -1,11 +1,10 @@
 package chat_test
 
 import (
-	"context"
-	"encoding/json"
+	"net/http"
+	"net/url"
 	"slices"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -17,18 +16,21 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
 	"foldwell/server/internal/chat"
-	"foldwell/server/internal/llm"
-	"foldwell/server/internal/prompt"
 	"foldwell/server/internal/wiring"
 )
 
 const (
+	// Amounts in points, as the product states them.
 	initialBalance = 100
+	turnCost       = 1
+	toolCost       = 2
+
 	// The fake model holds, stalls or fails the questions that contain these texts.
 	heldQuestion    = "Held question"
 	stalledQuestion = "Stalled question"
 	failingQuestion = "Failing question"
 
+	// Mature hen lysozyme (UniProt P00698, 129 aa) and human ubiquitin (P0CG48, 76 aa).
 	lysozyme  = "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVSDGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
 	ubiquitin = "MQIFVKTLTGKTITLEVEPSDTIENVKAKIQDKEGIPPDQQRLIFAGKQLEDGRTLSDYNIQKESTLHLVLRLRGG"
 )
@@ -69,6 +71,16 @@ func buildMessagePath(messageID uuid.UUID, suffix string) string {
 	return "/messages/" + messageID.String() + suffix
 }
 
+func (f fixture) postMessage(t testing.TB, body api.NewMessage) apitest.Response {
+	t.Helper()
+	return f.Send(t, http.MethodPost, f.buildConversationPath("/messages"), body)
+}
+
+func (f fixture) uploadText(t testing.TB, name, text string) uuid.UUID {
+	t.Helper()
+	return f.UploadFile(t, name, []byte(text)).ID
+}
+
 func (f fixture) sendQuestion(t testing.TB, text string, fileIDs ...uuid.UUID) uuid.UUID {
 	t.Helper()
 	return f.SendMessage(t, f.conversationID, text, fileIDs...)
@@ -96,6 +108,27 @@ func (f fixture) listMessages(t testing.TB) []api.Message {
 	return apitest.Get[api.MessagePage](t, f.Client, f.buildConversationPath("/messages")).Items
 }
 
+func (f fixture) waitForLastAnswer(t testing.TB) {
+	t.Helper()
+	messages := f.listMessages(t)
+	f.WaitForAnswer(t, messages[len(messages)-1].ID)
+}
+
+func (f fixture) stopTurn(t testing.TB, messageID uuid.UUID) api.TurnResult {
+	t.Helper()
+	return apitest.Post[api.TurnResult](t, f.Client, buildMessagePath(messageID, "/stop"), nil)
+}
+
+func (f fixture) getConversation(t testing.TB) api.Conversation {
+	t.Helper()
+	return apitest.Get[api.Conversation](t, f.Client, f.buildConversationPath(""))
+}
+
+func (f fixture) searchConversations(t testing.TB, query string) []api.Conversation {
+	t.Helper()
+	return apitest.Get[api.ConversationPage](t, f.Client, "/conversations?query="+url.QueryEscape(query)).Items
+}
+
 // assertSettled asserts the balance, an exact ledger, and that no turn or reservation is left open.
 func (f fixture) assertSettled(t testing.TB, expectedBalance int) {
 	t.Helper()
@@ -105,70 +138,6 @@ func (f fixture) assertSettled(t testing.TB, expectedBalance int) {
 	var unfinishedCount int64
 	require.NoError(t, f.Server.App.DB.Table("turns").Where("status IN ('queued', 'running')").Count(&unfinishedCount).Error)
 	assert.Zero(t, unfinishedCount)
-}
-
-// scriptedModel records requests. It returns its scripted replies first, then the fake model's.
-type scriptedModel struct {
-	*fakemodel.Model
-	mutex        sync.Mutex
-	replies      []llm.Message
-	requests     []llm.Request
-	openRequests sync.WaitGroup
-}
-
-func (m *scriptedModel) StreamCompletion(ctx context.Context, request llm.Request, onOutput func(string)) (llm.Message, error) {
-	m.mutex.Lock()
-	m.openRequests.Add(1)
-	defer m.openRequests.Done()
-	m.requests = append(m.requests, request)
-	replies := m.replies
-	m.replies = replies[min(1, len(replies)):]
-	m.mutex.Unlock()
-	if len(replies) == 0 {
-		return m.Model.StreamCompletion(ctx, request, onOutput)
-	}
-	onOutput(replies[0].Content)
-	return replies[0], nil
-}
-
-func (m *scriptedModel) addReply(content string, toolCalls ...llm.ToolCall) {
-	m.addMessage(llm.Message{Role: llm.RoleAssistant, Content: content, ToolCalls: toolCalls})
-}
-
-func (m *scriptedModel) addMessage(reply llm.Message) {
-	m.mutex.Lock()
-	defer m.mutex.Unlock()
-	m.replies = append(m.replies, reply)
-}
-
-func (m *scriptedModel) getLastRequest() llm.Request {
-	m.mutex.Lock()
-	defer m.mutex.Unlock()
-	return m.requests[len(m.requests)-1]
-}
-
-// listContents returns the contents of the last request's messages of one role.
-func (m *scriptedModel) listContents(role llm.Role) []string {
-	var contents []string
-	for _, message := range m.getLastRequest().Messages {
-		if message.Role == role {
-			contents = append(contents, message.Content)
-		}
-	}
-	return contents
-}
-
-// listQuestions returns the text and context of each user message of the last request.
-func (m *scriptedModel) listQuestions(t testing.TB) ([]string, []prompt.Context) {
-	t.Helper()
-	texts := m.listContents(llm.RoleUser)
-	contexts := make([]prompt.Context, len(texts))
-	for index, content := range texts {
-		text, encoded, _ := strings.Cut(content, prompt.ContextSeparator)
-		require.NoError(t, json.Unmarshal([]byte(encoded), &contexts[index]))
-		texts[index] = text
-	}
-	return texts, contexts
 }
 
 func listBlockTypes(t testing.TB, blocks []api.Block) []string {

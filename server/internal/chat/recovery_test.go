@@ -1,13 +1,16 @@
 package chat_test
 
 import (
+	"errors"
 	"net/http"
+	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
@@ -25,10 +28,15 @@ func (f fixture) insertOrphanedTurn(t *testing.T, status api.MessageStatus, hear
 		VALUES (?, gen_random_uuid(), ?, ?, now(), 'Hello', '[]', 'en', ?, now() - make_interval(secs => ?))`,
 		turnID, f.conversationID, f.User.ID, status, heartbeatAge.Seconds()).Error)
 	if status == api.MessageStatusRunning {
-		require.NoError(t, points.ReservePoints(tx, f.User.ID, turnID, points.TurnCost+points.ToolCost))
+		require.NoError(t, points.ReservePoints(tx, f.User.ID, turnID, turnCost+toolCost))
 	}
 	require.NoError(t, tx.Commit().Error)
 	return turnID
+}
+
+func (f fixture) expireHeartbeats(t *testing.T) {
+	t.Helper()
+	require.NoError(t, f.Server.App.DB.Exec("UPDATE turns SET heartbeat_at = now() - interval '1 hour'").Error)
 }
 
 // startSecondServer returns the same user and conversation on another server with the same stores.
@@ -43,25 +51,24 @@ func (f fixture) startSecondServer(t *testing.T) fixture {
 func TestRecoveryRefundsTheTurnOfAKilledServerAndContinuesTheQueue(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	stream := f.OpenStream(t, f.insertOrphanedTurn(t, api.MessageStatusRunning, 31*time.Second))
+	const defaultHeartbeatTimeout = 30 * time.Second
+	stream := f.OpenStream(t, f.insertOrphanedTurn(t, api.MessageStatusRunning, defaultHeartbeatTimeout+time.Second))
 	queuedID := f.sendQuestion(t, "Second")
 
-	f.Server.RunPeriodicJobs(t)
 	f.Server.RunPeriodicJobs(t)
 
 	assert.Equal(t, new(api.FailureCodeInterrupted), stream.ReadResult(t).Message.FailureCode)
 	assert.Equal(t, api.MessageStatusDone, f.WaitForAnswer(t, queuedID).Status)
-	f.assertSettled(t, initialBalance-1)
+	f.assertSettled(t, initialBalance-turnCost)
 }
 
 func TestHeartbeatProtectsALiveTurnFromRecovery(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	messageID := f.startHeldTurn(t)
-	db := f.Server.App.DB
-	require.NoError(t, db.Exec("UPDATE turns SET heartbeat_at = now() - interval '1 hour'").Error)
+	f.expireHeartbeats(t)
 	require.Eventually(t, func() bool {
-		return db.Exec("SELECT FROM turns WHERE heartbeat_at > now() - interval '1 minute'").RowsAffected == 1
+		return f.Server.App.DB.Exec("SELECT FROM turns WHERE heartbeat_at > now() - interval '1 minute'").RowsAffected == 1
 	}, apitest.WaitTimeout, apitest.PollInterval)
 
 	f.Server.RunPeriodicJobs(t)
@@ -77,14 +84,32 @@ func TestWorkerThatOutlivesItsRefundChargesNothing(t *testing.T) {
 		options.Config.ShutdownTimeout = apitest.WaitTimeout
 	})
 	messageID := f.startHeldTurn(t, lysozyme)
-	require.NoError(t, f.Server.App.DB.Exec("UPDATE turns SET heartbeat_at = now() - interval '1 hour'").Error)
+	f.expireHeartbeats(t)
 	f.Server.RunPeriodicJobs(t)
 
 	f.releaseHeldTurns()
+	// The restart waits until the worker has returned.
 	f.Server.Restart(t)
 
 	assert.Equal(t, api.MessageStatusFailed, f.WaitForAnswer(t, messageID).Status)
 	f.assertSettled(t, initialBalance)
+}
+
+func TestAnswerIsStoredAfterATransientDatabaseError(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	var hasFailed atomic.Bool
+	require.NoError(t, f.Server.App.DB.Callback().Create().Register("fail_first_ledger_entry", func(db *gorm.DB) {
+		if db.Statement.Table == "points_entries" && !hasFailed.Swap(true) {
+			db.Error = errors.New("connection lost")
+		}
+	}))
+
+	answer := f.getAnswer(t, "Hello")
+
+	require.True(t, hasFailed.Load())
+	assert.Equal(t, api.MessageStatusDone, answer.Status)
+	f.assertSettled(t, initialBalance-turnCost)
 }
 
 func TestStopRefundsATurnWithoutAWorker(t *testing.T) {
@@ -92,7 +117,7 @@ func TestStopRefundsATurnWithoutAWorker(t *testing.T) {
 	f := newFixture(t, func(options *wiring.Options) { options.ChatTiming.StopTimeout = time.Millisecond })
 	messageID := f.insertOrphanedTurn(t, api.MessageStatusRunning, 0)
 
-	result := apitest.Post[api.TurnResult](t, f.Client, buildMessagePath(messageID, "/stop"), nil)
+	result := f.stopTurn(t, messageID)
 
 	assert.Equal(t, new(api.FailureCodeInterrupted), result.Message.FailureCode)
 	f.assertSettled(t, initialBalance)
@@ -108,7 +133,7 @@ func TestRestartRefundsTheRunningTurnAndResumesTheQueue(t *testing.T) {
 
 	assert.Equal(t, new(api.FailureCodeInterrupted), f.WaitForAnswer(t, runningID).FailureCode)
 	assert.Equal(t, api.MessageStatusDone, f.WaitForAnswer(t, queuedID).Status)
-	f.assertSettled(t, initialBalance-1)
+	f.assertSettled(t, initialBalance-turnCost)
 }
 
 func TestRecoveryRepeatsALostTrigger(t *testing.T) {
@@ -119,7 +144,7 @@ func TestRecoveryRepeatsALostTrigger(t *testing.T) {
 	f.Server.RunPeriodicJobs(t)
 
 	assert.Equal(t, api.MessageStatusDone, f.WaitForAnswer(t, messageID).Status)
-	f.assertSettled(t, initialBalance-1)
+	f.assertSettled(t, initialBalance-turnCost)
 }
 
 func TestEmptiedRedisLosesNoEventAndRepeatsNone(t *testing.T) {
@@ -138,7 +163,7 @@ func TestEmptiedRedisLosesNoEventAndRepeatsNone(t *testing.T) {
 	assert.Equal(t, earlyStream.ReadResult(t).Message, lateStream.ReadResult(t).Message)
 	assert.Equal(t, earlyStream.Events[:len(earlyStream.Events)-1], lateStream.Events[:len(lateStream.Events)-1])
 	assert.Equal(t, api.MessageStatusDone, f.WaitForAnswer(t, queuedID).Status)
-	f.assertSettled(t, initialBalance-4)
+	f.assertSettled(t, initialBalance-2*turnCost-toolCost)
 }
 
 func TestTwoServersShareOneQueue(t *testing.T) {
@@ -158,7 +183,7 @@ func TestTwoServersShareOneQueue(t *testing.T) {
 	second.waitForLastAnswer(t)
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 6, http.StatusConflict: 6}, statusCounts)
-	first.assertSettled(t, initialBalance-8)
+	first.assertSettled(t, initialBalance-6*turnCost-toolCost)
 }
 
 func TestStopReachesAWorkerOnAnotherServer(t *testing.T) {
@@ -167,9 +192,9 @@ func TestStopReachesAWorkerOnAnotherServer(t *testing.T) {
 	messageID := first.startHeldTurn(t)
 	second := first.startSecondServer(t)
 
-	answer := apitest.Post[api.TurnResult](t, second.Client, buildMessagePath(messageID, "/stop"), nil).Message
+	answer := second.stopTurn(t, messageID).Message
 
 	assert.True(t, answer.IsStopped)
 	assert.NotEmpty(t, answer.Text)
-	first.assertSettled(t, initialBalance-1)
+	first.assertSettled(t, initialBalance-turnCost)
 }

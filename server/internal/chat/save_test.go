@@ -1,8 +1,8 @@
 package chat_test
 
 import (
-	"context"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -11,25 +11,19 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
 	"foldwell/server/internal/blocks"
-	"foldwell/server/internal/tools"
-	"foldwell/server/internal/wiring"
 )
 
-func designFakeVariant(ctx context.Context, call *tools.Call, _ fakeToolInput) (tools.Result, error) {
-	variant := call.LabelSequence(tools.Sequence{Name: "Variant K2R", Residues: "MRVL", Origin: tools.OriginDesign})
-	file, err := call.SaveFile(ctx, "ranking.csv", []byte("K2R,1"))
-	resultBlocks := []api.Block{blocks.NewSequence(variant.ToNamedSequence()), blocks.NewFile(file)}
-	return tools.Result{Summary: "1 variant", Method: "Profile score", Confidence: api.ConfidenceLow, Blocks: resultBlocks}, err
+// getDesignAnswer returns an answer with a sequence, a file and a tool card. It requires useFakeTools.
+func (f fixture) getDesignAnswer(t *testing.T) api.Message {
+	t.Helper()
+	f.model.addReply("", newFakeToolCall(actionDesignVariant))
+	f.model.addReply("## One variant\n\nTry **K2R**.")
+	return f.getAnswer(t, "Can I raise its activity?")
 }
 
-func createDesignAnswer(t *testing.T) (fixture, api.Message) {
+func (f fixture) saveAnswer(t *testing.T, answer api.Message) []api.DriveFile {
 	t.Helper()
-	f := newFixture(t, func(options *wiring.Options) {
-		options.Tools = tools.Registry{tools.Define(tools.Definition[fakeToolInput]{Name: tools.AnalyzeSequenceToolName, Run: designFakeVariant})}
-	})
-	f.model.addReply("", newFakeToolCall("design"))
-	f.model.addReply("## One variant\n\nTry **K2R**.")
-	return f, f.getAnswer(t, "Can I raise kcat/KM of it?")
+	return apitest.Post[api.FilePage](t, f.Client, buildMessagePath(answer.ID, "/save"), nil).Items
 }
 
 func (f fixture) downloadText(t *testing.T, file api.DriveFile) string {
@@ -37,18 +31,43 @@ func (f fixture) downloadText(t *testing.T, file api.DriveFile) string {
 	return string(f.Send(t, http.MethodGet, "/files/"+file.ID.String()+"/content", nil).RequireSuccess(t).Body)
 }
 
-func TestSaveWritesMarkdownAndFASTA(t *testing.T) {
+func TestSavedReportHasTheQuestionTheAnswerAndTheMethods(t *testing.T) {
 	t.Parallel()
-	f, answer := createDesignAnswer(t)
+	f := newFixture(t, useFakeTools)
+	answer := f.getDesignAnswer(t)
 
-	files := apitest.Post[api.FilePage](t, f.Client, buildMessagePath(answer.ID, "/save"), nil).Items
+	files := f.saveAnswer(t, answer)
+
+	assert.Equal(t, []string{
+		"## Question", "Can I raise its activity?",
+		"## One variant", "Try **K2R**.", "```\n>Variant_K2R\nMRVL\n```", "`ranking.csv`",
+		"## Methods", "**" + answer.ToolCalls[0].Title + "**", "- 1 variant\n- Profile score\n- Low confidence\n",
+	}, strings.Split(f.downloadText(t, files[0]), "\n\n"))
+}
+
+func TestSequencesAreAlsoSavedAsFASTA(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, useFakeTools)
+
+	files := f.saveAnswer(t, f.getDesignAnswer(t))
 
 	require.Len(t, files, 2)
-	assert.Equal(t, "Can I raise kcat KM of it.md", files[0].Name)
-	for _, expected := range []string{"Can I raise kcat/KM of it?", "## One variant\n\nTry **K2R**.", "MRVL", "- Profile score\n- Low confidence"} {
-		assert.Contains(t, f.downloadText(t, files[0]), expected)
-	}
+	assert.Equal(t, "Can I raise its activity.fasta", files[1].Name)
 	assert.Equal(t, ">Variant_K2R\nMRVL\n", f.downloadText(t, files[1]))
+}
+
+func TestReportIsNamedAfterItsQuestionWithoutReservedCharacters(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for question, expected := range map[string]string{"Can I raise kcat/KM?": "Can I raise kcat KM.md", "../..": "Answer.md"} {
+		f.model.addReply("Yes.")
+
+		files := f.saveAnswer(t, f.getAnswer(t, question))
+
+		require.Len(t, files, 1)
+		assert.Equal(t, expected, files[0].Name)
+	}
 }
 
 func TestRunningAnswerCannotBeSaved(t *testing.T) {
@@ -62,17 +81,19 @@ func TestRunningAnswerCannotBeSaved(t *testing.T) {
 
 func TestFileBlockShowsThatItsFileWasDeleted(t *testing.T) {
 	t.Parallel()
-	f, answer := createDesignAnswer(t)
+	f := newFixture(t, useFakeTools)
+	answer := f.getDesignAnswer(t)
 
 	f.Delete(t, "/files/"+blocks.Filter[api.FileBlock](answer.Blocks)[0].Content.ID.String())
 
 	assert.True(t, blocks.Filter[api.FileBlock](f.listMessages(t)[1].Blocks)[0].Content.IsDeleted)
 }
 
-func TestTableSavedByAToolIsNotFiledAsWetLabData(t *testing.T) {
+func TestCSVSavedByAToolHasTheDocumentCategory(t *testing.T) {
 	t.Parallel()
+	f := newFixture(t, useFakeTools)
 
-	_, answer := createDesignAnswer(t)
+	answer := f.getDesignAnswer(t)
 
 	assert.Equal(t, api.FileCategoryDocument, blocks.Filter[api.FileBlock](answer.Blocks)[0].Content.Category)
 }

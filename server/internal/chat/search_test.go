@@ -16,7 +16,7 @@ func TestSearchMatchesAnyPartOfATitleLiterally(t *testing.T) {
 	apitest.Patch[api.Conversation](t, f.Client, f.buildConversationPath(""), api.ConversationUpdate{Title: "IsPETase screen"})
 
 	for query, expectedCount := range map[string]int{"petase": 1, "ASE SCR": 1, "%screen": 0, "s_reen": 0, `\`: 0, "'; --": 0} {
-		assert.Len(t, f.listConversations(t, query), expectedCount, query)
+		assert.Len(t, f.searchConversations(t, query), expectedCount, query)
 	}
 }
 
@@ -24,16 +24,21 @@ func TestSearchMatchesTheWordsOfEarlierTurns(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.CreateConversation(t)
-	for _, turn := range [][2]string{{"Hello", "Hi."}, {"如何提高LCC的热稳定性", "Add 5% **Glycerol** and β-ME."}, {"Thanks", "Bye."}} {
-		f.model.addReply(turn[1])
-		f.getAnswer(t, turn[0])
+	// The first turn supplies the title and the last the excerpt, so only the index has the middle one.
+	for _, turn := range []struct{ question, answer string }{
+		{"Hello", "Hi."},
+		{"如何提高LCC的热稳定性", "Add 5% **Glycerol** and β-ME."},
+		{"Thanks", "Bye."},
+	} {
+		f.model.addReply(turn.answer)
+		f.getAnswer(t, turn.question)
 	}
 
 	for query, expectedCount := range map[string]int{
 		"稳定": 1, "热稳定性": 1, "性": 1, "lcc": 1, "5% GLYC": 1, "glycerol 提高": 1, "Β-me": 1,
 		"定稳": 0, "5_": 0, "glycerol urea": 0, "glycerol | urea": 0, "!urea": 0, "':*": 0,
 	} {
-		assert.Len(t, f.listConversations(t, query), expectedCount, query)
+		assert.Len(t, f.searchConversations(t, query), expectedCount, query)
 	}
 }
 
@@ -44,7 +49,7 @@ func TestSearchMatchesTheQuestionOfAFailedTurn(t *testing.T) {
 		f.getAnswer(t, question)
 	}
 
-	assert.Len(t, f.listConversations(t, failingQuestion), 1)
+	assert.Len(t, f.searchConversations(t, failingQuestion), 1)
 }
 
 func TestSearchOmitsOtherUsers(t *testing.T) {
@@ -53,5 +58,5 @@ func TestSearchOmitsOtherUsers(t *testing.T) {
 	other := f.Server.CreateResearcher(t)
 	other.AskQuestion(t, other.CreateConversation(t), "PETase")
 
-	assert.Empty(t, f.listConversations(t, "PETase"))
+	assert.Empty(t, f.searchConversations(t, "PETase"))
 }

@@ -9,7 +9,7 @@ import (
 	"foldwell/server/internal/api"
 )
 
-func TestTitles(t *testing.T) {
+func TestTitleIsTheFirstSentenceWithoutItsSequence(t *testing.T) {
 	const sequence = "MQIFVKTLTGKTITLEVEPSDTIENVKAKIQDKEGIPPDQQRLIFAGKQLEDGRTLSDYNIQKESTLHLVLRLRGG"
 	for question, expected := range map[string]string{
 		"Analyse this:\n" + sequence: "Analyse this",
