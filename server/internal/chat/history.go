@@ -15,6 +15,7 @@ import (
 
 const (
 	maxHistoryMessageCount = 20
+	maxHistoryTurnCount    = maxHistoryMessageCount / messagesPerTurn
 	// missingAnswerText replaces an answer without prose, because some servers reject empty messages.
 	missingAnswerText = "(no text)"
 )
@@ -29,7 +30,7 @@ func (r *turnRunner) selectEarlierTurns(ctx context.Context) *gorm.DB {
 func (r *turnRunner) buildMessages(ctx context.Context) ([]llm.Message, error) {
 	var history []turnRow
 	err := r.selectEarlierTurns(ctx).Select("question", "attachment_file_ids", "tool_results", "answer").
-		Order("ordinal DESC").Limit(maxHistoryMessageCount / messagesPerTurn).Find(&history).Error
+		Order("ordinal DESC").Limit(maxHistoryTurnCount).Find(&history).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the history of conversation %s: %w", r.turn.ConversationID, err)
 	}

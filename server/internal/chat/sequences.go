@@ -33,18 +33,30 @@ func (r *turnRunner) labelSequences(ctx context.Context) ([]tools.Sequence, erro
 	return r.workspace.LabelUserSequences(sequences), nil
 }
 
-// labelSequencesOfFailedTurn makes a follow-up to a failed question refer to that question's protein
-// and not to an older one.
+// labelSequencesOfFailedTurn labels the newest sequences among the turns that failed since the last
+// done one. A follow-up then refers to that protein and not to an older one.
 func (r *turnRunner) labelSequencesOfFailedTurn(ctx context.Context) error {
-	var previous turnRow
+	var turns []turnRow
 	err := r.service.DB.WithContext(ctx).Select("status", "question", "attachment_file_ids").
-		Where("conversation_id = ? AND status IN ('done', 'failed')", r.turn.ConversationID).Order("ordinal DESC").Limit(1).Find(&previous).Error
-	if err != nil || previous.Status != api.MessageStatusFailed {
-		return err
+		Where("conversation_id = ? AND status IN ('done', 'failed')", r.turn.ConversationID).
+		Order("ordinal DESC").Limit(maxHistoryTurnCount).Find(&turns).Error
+	if err != nil {
+		return fmt.Errorf("list the last turns of conversation %s: %w", r.turn.ConversationID, err)
 	}
-	sequences, _, err := r.readQuestionSequences(ctx, previous)
-	r.workspace.LabelUserSequences(sequences)
-	return err
+	for _, turn := range turns {
+		if turn.Status != api.MessageStatusFailed {
+			break
+		}
+		sequences, _, err := r.readQuestionSequences(ctx, turn)
+		if err != nil {
+			return err
+		}
+		if len(sequences) > 0 {
+			r.workspace.LabelUserSequences(sequences)
+			break
+		}
+	}
+	return nil
 }
 
 // readQuestionSequences returns the pasted and attached sequences of turn, and a notice for each
