@@ -12,7 +12,7 @@ import (
 	"foldwell/server/internal/blocks"
 )
 
-func TestParseMarkdownSpans(t *testing.T) {
+func TestParseMarkdownConvertsMarkupToStyledSpans(t *testing.T) {
 	for markdown, expected := range map[string][]api.TextSpan{
 		"Use **cation** *exchange*": {{Text: "Use "}, {Text: "cation", IsBold: true}, {Text: " "}, {Text: "exchange", IsItalic: true}},
 		"***both***`a\\*b`":         {{Text: "both", IsBold: true, IsItalic: true}, {Text: `a\*b`, IsCode: true}},
@@ -48,11 +48,19 @@ func TestParseMarkdownFlattensNestedLists(t *testing.T) {
 }
 
 func TestParseMarkdownPadsShortTableRows(t *testing.T) {
-	expected := []api.Block{blocks.NewHeading("Buffers"), blocks.NewTable("", []string{"Name", "pH"}, [][]string{{"Tris", "8"}, {"MES", ""}})}
+	expected := []api.Block{blocks.NewTable("", []string{"Name", "pH"}, [][]string{{"Tris", "8"}, {"MES", ""}})}
 
-	actual := blocks.ParseMarkdown("## **Buffers**\n\n---\n\n| Name | pH |\n|---|---|\n| *Tris* | 8 |\n| MES |")
+	actual := blocks.ParseMarkdown("| Name | pH |\n|---|---|\n| *Tris* | 8 |\n| MES |")
 
 	assert.Equal(t, expected, actual)
+}
+
+func TestParseMarkdownRemovesTheStylesOfAHeading(t *testing.T) {
+	assert.Equal(t, []api.Block{blocks.NewHeading("Buffers")}, blocks.ParseMarkdown("## **Buffers**"))
+}
+
+func TestParseMarkdownOmitsThematicBreaks(t *testing.T) {
+	assert.Empty(t, blocks.ParseMarkdown("---"))
 }
 
 func TestFormatMarkdownRoundTrips(t *testing.T) {
@@ -74,6 +82,7 @@ func TestFormatFASTAWrapsAt60Letters(t *testing.T) {
 	assert.Equal(t, ">Variant_H15L\n"+strings.Repeat("M", 60)+"\nM\n", actual)
 }
 
+// openapi.yaml declares the arrays of a block as required, and a nil slice is encoded as null.
 func TestParseMarkdownNeverProducesNull(t *testing.T) {
 	fragments := rapid.SampledFrom([]string{"\n", "\n\n", "- ", "1. ", "#", "**", "`", "```", "|", "|-|\n", "> ", "<b>", "    ", "a", "酶"})
 	rapid.Check(t, func(t *rapid.T) {

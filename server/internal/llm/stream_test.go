@@ -47,7 +47,16 @@ func readResponse(t *testing.T, body string) (llm.Message, []string, error) {
 	return reply, outputs, err
 }
 
-func TestTextVariants(t *testing.T) {
+// readText returns the streamed text of body, and requires that the reply has the same content.
+func readText(t *testing.T, body string) string {
+	t.Helper()
+	reply, outputs, err := readResponse(t, body)
+	require.NoError(t, err)
+	require.Equal(t, reply.Content, strings.Join(outputs, ""))
+	return reply.Content
+}
+
+func TestTextIsReadFromEachStreamFormat(t *testing.T) {
 	longText := strings.Repeat("A", 200_000)
 	for name, testCase := range map[string]struct{ body, expected string }{
 		"finish reason and DONE": {formatContent("Hel", "lo") + finishLine + doneLine, "Hello"},
@@ -56,19 +65,27 @@ func TestTextVariants(t *testing.T) {
 		"empty choices":          {`data: {"choices":[]}` + "\n\n" + formatContent("Hello") + doneLine, "Hello"},
 		"CRLF and no space":      {strings.NewReplacer("\n", "\r\n", "data: ", "data:").Replace(formatContent("你好") + doneLine), "你好"},
 		"line over 64 KiB":       {formatContent(longText) + doneLine, longText},
-		"think block":            {formatContent("<think>a</think>\n\nHello") + doneLine, "Hello"},
-		"split think tags":       {formatContent("\n<th", "ink>secret", " plan</th", "ink>", "\n", "Hello") + doneLine, "Hello"},
-		"unclosed think block":   {formatContent("<think>secret") + doneLine, ""},
-		"later think tag":        {formatContent("Use ", "<think>") + doneLine, "Use <think>"},
-		"leading less-than sign": {formatContent("<", "5 kDa") + doneLine, "<5 kDa"},
-		"only a tag prefix":      {formatContent("<th") + doneLine, "<th"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			reply, outputs, err := readResponse(t, testCase.body)
+			assert.Equal(t, testCase.expected, readText(t, testCase.body))
+		})
+	}
+}
 
-			require.NoError(t, err)
-			assert.Equal(t, testCase.expected, reply.Content)
-			assert.Equal(t, testCase.expected, strings.Join(outputs, ""))
+func TestOnlyALeadingThinkBlockIsRemoved(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		deltas   []string
+		expected string
+	}{
+		"whole block":            {[]string{"<think>a</think>\n\nHello"}, "Hello"},
+		"split tags":             {[]string{"\n<th", "ink>hidden", " plan</th", "ink>", "\n", "Hello"}, "Hello"},
+		"unclosed block":         {[]string{"<think>hidden"}, ""},
+		"later tag":              {[]string{"Use ", "<think>"}, "Use <think>"},
+		"leading less-than sign": {[]string{"<", "5 kDa"}, "<5 kDa"},
+		"only a tag prefix":      {[]string{"<th"}, "<th"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, testCase.expected, readText(t, formatContent(testCase.deltas...)+doneLine))
 		})
 	}
 }
@@ -88,7 +105,7 @@ func TestKeepAlivesAreNotOutput(t *testing.T) {
 	assert.Empty(t, outputs)
 }
 
-func TestToolCallVariants(t *testing.T) {
+func TestToolCallsAreJoinedFromEachDeltaFormat(t *testing.T) {
 	expected := []llm.ToolCall{{ID: "a", Name: "fold", Arguments: `{"x":1}`}, {ID: "b", Name: "dock", Arguments: "{}"}}
 	for name, body := range map[string]string{
 		"interleaved by index": formatToolCalls(
@@ -126,7 +143,7 @@ func TestToolCallsWithoutIDsReceiveDistinctOnes(t *testing.T) {
 	assert.NotEqual(t, reply.ToolCalls[0].ID, reply.ToolCalls[1].ID)
 }
 
-func TestFailingStreams(t *testing.T) {
+func TestFailedOrMalformedStreamIsAnError(t *testing.T) {
 	for name, testCase := range map[string]struct{ body, expected string }{
 		"error object after a 200": {formatContent("Hi") + `data: {"error":{"type":"overloaded"}}` + "\n\n" + doneLine, "overloaded"},
 		"error string":             {`data: {"error":"out of memory"}` + "\n\n" + doneLine, "returned an error"},
@@ -149,8 +166,8 @@ func TestFinishReasonLengthMarksTheReplyAsTruncated(t *testing.T) {
 	assert.True(t, reply.IsTruncated)
 }
 
-func TestOutputAboveTheLimitIsAnError(t *testing.T) {
-	_, _, err := readResponse(t, strings.Repeat(formatContent(strings.Repeat("A", 100_000)), 11)+doneLine)
+func TestOutputAboveOneMebibyteIsAnError(t *testing.T) {
+	_, _, err := readResponse(t, formatContent(strings.Repeat("A", 1<<20), "A")+doneLine)
 
 	assert.ErrorIs(t, err, llm.ErrOutputTooLong)
 }

@@ -19,7 +19,9 @@ func TestLedgerReportsPrices(t *testing.T) {
 
 	page := apitest.Get[api.PointsPage](t, server.CreateResearcher(t), "/points")
 
-	assert.Equal(t, []int{1, 2, 7}, []int{page.TurnCostPoints, page.ToolCostPoints, page.ConsultCostPoints})
+	assert.Equal(t, 1, page.TurnCostPoints)
+	assert.Equal(t, 2, page.ToolCostPoints)
+	assert.Equal(t, 7, page.ConsultCostPoints)
 }
 
 func TestLedgerPagesOwnEntriesNewestFirst(t *testing.T) {
@@ -37,7 +39,7 @@ func TestLedgerPagesOwnEntriesNewestFirst(t *testing.T) {
 	for _, entry := range append(firstPage.Items, lastPage.Items...) {
 		deltas = append(deltas, entry.Delta)
 	}
-	assert.Equal(t, []int{-2, -1, 100}, deltas)
+	assert.Equal(t, []int{-2, -1, points.SignupCredit}, deltas)
 	assert.Nil(t, lastPage.NextCursor)
 }
 

@@ -30,6 +30,18 @@ func reservePoints(client *apitest.Client, messageID uuid.UUID, amount int) erro
 	})
 }
 
+func releasePoints(client *apitest.Client, messageID uuid.UUID, amount int) error {
+	return client.Server.App.DB.Transaction(func(tx *gorm.DB) error {
+		return points.ReleasePoints(tx, client.User.ID, messageID, amount)
+	})
+}
+
+func refundPoints(client *apitest.Client, messageID uuid.UUID) error {
+	return client.Server.App.DB.Transaction(func(tx *gorm.DB) error {
+		return points.RefundPoints(tx, client.User.ID, messageID)
+	})
+}
+
 func settlePoints(t *testing.T, client *apitest.Client, messageID, conversationID uuid.UUID) (chargedPoints int) {
 	t.Helper()
 	require.NoError(t, client.Server.App.DB.Transaction(func(tx *gorm.DB) (err error) {
@@ -56,9 +68,9 @@ func TestReservationsSettleOnceIntoOneEntry(t *testing.T) {
 	secondCharge := settlePoints(t, client, messageID, uuid.New())
 
 	page := apitest.Get[api.PointsPage](t, client, "/points")
-	assert.Equal(t, 5, firstCharge)
+	assert.Equal(t, points.TurnCost+2*points.ToolCost, firstCharge)
 	assert.Zero(t, secondCharge)
-	assert.Equal(t, 95, page.Balance)
+	assert.Equal(t, points.SignupCredit-firstCharge, page.Balance)
 	require.Len(t, page.Items, 2)
 	assert.Equal(t, messageID.String(), page.Items[0].RefID)
 	assert.Equal(t, new(2), page.Items[0].ToolCallCount)
@@ -70,25 +82,46 @@ func TestRefundRestoresBalanceOnceWithoutEntry(t *testing.T) {
 	require.NoError(t, reservePoints(client, messageID, 3))
 
 	for range 2 {
-		require.NoError(t, client.Server.App.DB.Transaction(func(tx *gorm.DB) error {
-			return points.RefundPoints(tx, client.User.ID, messageID)
-		}))
+		require.NoError(t, refundPoints(client, messageID))
 	}
 
 	page := apitest.Get[api.PointsPage](t, client, "/points")
-	assert.Equal(t, 100, page.Balance)
+	assert.Equal(t, points.SignupCredit, page.Balance)
 	assert.Len(t, page.Items, 1)
+}
+
+func TestReleasedPointsAreNotSettled(t *testing.T) {
+	t.Parallel()
+	client, messageID := createResearcher(t), uuid.New()
+	require.NoError(t, reservePoints(client, messageID, points.TurnCost+points.ToolCost))
+
+	require.NoError(t, releasePoints(client, messageID, points.ToolCost))
+
+	assert.Equal(t, points.TurnCost, settlePoints(t, client, messageID, uuid.New()))
+	assert.Equal(t, points.SignupCredit-points.TurnCost, client.GetBalance(t))
+}
+
+func TestReleaseAfterRefundAddsNoPoints(t *testing.T) {
+	t.Parallel()
+	client, messageID := createResearcher(t), uuid.New()
+	require.NoError(t, reservePoints(client, messageID, points.TurnCost+points.ToolCost))
+	require.NoError(t, refundPoints(client, messageID))
+
+	require.NoError(t, releasePoints(client, messageID, points.ToolCost))
+
+	assert.Equal(t, points.SignupCredit, client.GetBalance(t))
 }
 
 func TestConcurrentReservationsNeverOverdraw(t *testing.T) {
 	t.Parallel()
 	client := createResearcher(t)
+	const attemptCount, amount = 40, 3
 	var refusalCount atomic.Int32
 
 	var group errgroup.Group
-	for range 40 {
+	for range attemptCount {
 		group.Go(func() error {
-			err := reservePoints(client, uuid.New(), 3)
+			err := reservePoints(client, uuid.New(), amount)
 			if errors.Is(err, points.ErrInsufficientPoints) {
 				refusalCount.Add(1)
 				return nil
@@ -98,16 +131,16 @@ func TestConcurrentReservationsNeverOverdraw(t *testing.T) {
 	}
 
 	require.NoError(t, group.Wait())
-	assert.EqualValues(t, 7, refusalCount.Load())
-	assert.Equal(t, 1, client.GetBalance(t))
+	assert.EqualValues(t, attemptCount-points.SignupCredit/amount, refusalCount.Load())
+	assert.Equal(t, points.SignupCredit%amount, client.GetBalance(t))
 }
 
 func TestChargeIsLimitedToBalance(t *testing.T) {
 	t.Parallel()
 	client := createResearcher(t)
 
-	require.ErrorIs(t, chargePoints(client, 101), points.ErrInsufficientPoints)
-	require.NoError(t, chargePoints(client, 100))
+	require.ErrorIs(t, chargePoints(client, points.SignupCredit+1), points.ErrInsufficientPoints)
+	require.NoError(t, chargePoints(client, points.SignupCredit))
 
 	assert.Zero(t, client.GetBalance(t))
 }
