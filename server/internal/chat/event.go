@@ -3,12 +3,11 @@ package chat
 import "encoding/json"
 
 const (
-	eventToken     = "token"
-	eventBlock     = "block"
-	eventToolCall  = "toolcall"
-	eventDone      = "done"
-	eventFailed    = "failed"
-	eventHeartbeat = "heartbeat"
+	eventToken    = "token"
+	eventBlock    = "block"
+	eventToolCall = "toolcall"
+	eventDone     = "done"
+	eventFailed   = "failed"
 )
 
 // Event is one server-sent event. Data is JSON.
@@ -16,6 +15,8 @@ type Event struct {
 	Name string
 	Data string
 }
+
+var heartbeatEvent = Event{Name: "heartbeat", Data: "{}"}
 
 type publishFunc func(name string, data any)
 

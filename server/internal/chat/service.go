@@ -72,7 +72,8 @@ type Dependencies struct {
 // Service implements the conversation and message operations and the turn worker.
 type Service struct {
 	Dependencies
-	localTurns *localTurns
+	localTurns    *localTurns
+	streamLimiter *streamLimiter
 	// parserSlots bounds memory use, because the parser of a structure holds all of its atoms.
 	parserSlots *semaphore.Weighted
 }
@@ -91,9 +92,10 @@ func NewService(dependencies Dependencies) *Service {
 		EventRetention:          cmp.Or(timing.EventRetention, 5*time.Second),
 	}
 	service := &Service{
-		Dependencies: dependencies,
-		localTurns:   &localTurns{db: dependencies.DB, heartbeatInterval: dependencies.Timing.HeartbeatInterval},
-		parserSlots:  semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0))),
+		Dependencies:  dependencies,
+		localTurns:    &localTurns{db: dependencies.DB, heartbeatInterval: dependencies.Timing.HeartbeatInterval},
+		streamLimiter: &streamLimiter{countsByUserID: map[uuid.UUID]int{}},
+		parserSlots:   semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0))),
 	}
 	runNextTurnTask.Handle(service.Jobs, service.runNextTurn)
 	service.Jobs.AddPeriodicJob("recover_turns", service.Timing.RecoveryInterval, service.recoverTurns)

@@ -26,34 +26,20 @@ func (s *Service) OpenStream(ctx context.Context, ownerID, messageID uuid.UUID) 
 	if err != nil {
 		return nil, err
 	}
+	// SendEvents acquires the slot, because it is never called for a response whose body is not sent.
+	if !turn.isFinished() && !s.streamLimiter.hasFreeSlot(ownerID) {
+		return nil, errTooManyStreams
+	}
 	return &Stream{service: s, turn: turn, lastEntryID: "0-0"}, nil
 }
 
 // SendEvents replays the turn from its start and follows it to its done or failed event. It returns
 // early when send fails, ctx ends, the turn is deleted or the server shuts down.
 func (s *Stream) SendEvents(ctx context.Context, send func(Event) error) error {
-	initialEvents := []Event{newEvent(eventHeartbeat, struct{}{})}
-	if s.turn.isFinished() {
-		initialEvents = listAnswerEvents(s.turn.Output.Answer)
-	}
-	if err := sendAll(initialEvents, send); err != nil {
+	if err := s.sendAnswerEvents(ctx, send); err != nil {
 		return err
 	}
-	db := s.service.DB.WithContext(ctx)
-	for !s.turn.isFinished() {
-		if err := s.relayEvents(ctx, send); err != nil {
-			return err
-		}
-		switch turn, err := getTurn(db, s.turn.OwnerID, s.turn.ID); {
-		case err == nil:
-			s.turn = turn
-		case errors.Is(err, apperror.ErrNotFound) || ctx.Err() != nil:
-			return err
-		default:
-			slog.WarnContext(ctx, "checking a streamed turn failed", "messageId", s.turn.ID, "error", err)
-		}
-	}
-	result, err := describeTurnResult(db, s.turn)
+	result, err := describeTurnResult(s.service.DB.WithContext(ctx), s.turn)
 	if err != nil {
 		return err
 	}
@@ -63,22 +49,49 @@ func (s *Stream) SendEvents(ctx context.Context, send func(Event) error) error {
 	return send(newEvent(eventDone, result))
 }
 
+// sendAnswerEvents sends a finished turn from PostgreSQL, and any other from Redis until it finishes.
+func (s *Stream) sendAnswerEvents(ctx context.Context, send func(Event) error) error {
+	if s.turn.isFinished() {
+		return sendAll(listAnswerEvents(s.turn.Output.Answer), send)
+	}
+	if err := s.service.streamLimiter.acquireSlot(s.turn.OwnerID); err != nil {
+		return err
+	}
+	defer s.service.streamLimiter.releaseSlot(s.turn.OwnerID)
+	if err := send(heartbeatEvent); err != nil {
+		return err
+	}
+	for !s.turn.isFinished() {
+		if err := s.relayEvents(ctx, send); err != nil {
+			return err
+		}
+		switch turn, err := getTurn(s.service.DB.WithContext(ctx), s.turn.OwnerID, s.turn.ID); {
+		case err == nil:
+			s.turn = turn
+		case errors.Is(err, apperror.ErrNotFound) || ctx.Err() != nil:
+			return err
+		default:
+			slog.WarnContext(ctx, "checking a streamed turn failed", "messageId", s.turn.ID, "error", err)
+		}
+	}
+	return nil
+}
+
 // relayEvents sends the entries of the Redis stream until it ends or a heartbeat is due.
 func (s *Stream) relayEvents(ctx context.Context, send func(Event) error) error {
 	for {
-		// go-redis does not interrupt a blocking read when its context is cancelled.
+		// go-redis does not interrupt a blocking read when its context is cancelled. Only a shutdown
+		// abandons the read, so a stream keeps its slot for as long as it holds a Redis connection.
 		received := make(chan []redis.XMessage, 1)
 		go func() { received <- s.readEntries(ctx) }()
 		var entries []redis.XMessage
 		select {
-		case <-ctx.Done():
-			return ctx.Err()
 		case <-s.service.ShutdownStarted:
 			return context.Canceled
 		case entries = <-received:
 		}
 		if len(entries) == 0 {
-			return send(newEvent(eventHeartbeat, struct{}{}))
+			return send(heartbeatEvent)
 		}
 		s.lastEntryID = entries[len(entries)-1].ID
 		if err := sendAll(convertEntries(entries), send); err != nil || s.lastEntryID == endEntryID {
