@@ -92,7 +92,7 @@ func buildOverviewBlocks(call *Call, entry *uniprot.Entry) []api.Block {
 
 // buildEntrySequenceBlocks shows the first mature chains of a precursor above the precursor itself.
 func buildEntrySequenceBlocks(call *Call, sequence Sequence) []api.Block {
-	wholeSequence := blocks.NewSequence(sequence.toNamedSequence())
+	wholeSequence := blocks.NewSequence(sequence.ToNamedSequence())
 	if _, isFound := sequence.findMatureChain(); isFound {
 		return []api.Block{call.newSequenceBlock(sequence), wholeSequence}
 	}

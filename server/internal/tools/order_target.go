@@ -47,7 +47,7 @@ func (c *Call) buildOrderTarget(sequence Sequence) api.NamedSequence {
 		name := c.Translate("tools.orders.structure_name", locale.Data{"Name": sequence.Name, "FileName": sequence.StructureFileName})
 		sequence.Name = fmt.Sprintf("%.*s", maxOrderNameLength, name)
 	}
-	return sequence.toNamedSequence()
+	return sequence.ToNamedSequence()
 }
 
 // addSourceNote ends result with how sequence differs from the protein that a user would order.

@@ -80,7 +80,8 @@ func newFileSequence(record bio.SequenceRecord, fileName string) Sequence {
 	return sequence
 }
 
-func (s Sequence) toNamedSequence() api.NamedSequence {
+// ToNamedSequence returns the form that sequence blocks and order steps take.
+func (s Sequence) ToNamedSequence() api.NamedSequence {
 	return api.NamedSequence{Name: s.Name, Sequence: s.Residues, SeqType: s.Type}
 }
 
