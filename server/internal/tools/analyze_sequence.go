@@ -86,7 +86,7 @@ func analyzeSequence(ctx context.Context, call *Call, input sequenceInput) (Resu
 		call.newFollowUpStep(followUpStabilityMutations, sequence.Name),
 		call.newFollowUpStep(followUpHomologs, sequence.Name),
 	}
-	return call.offerOrder(result, sequence, 1), nil
+	return call.insertOrderStep(result, sequence, 1), nil
 }
 
 func countMembraneHelices(helices []protein.MembraneHelix) int {

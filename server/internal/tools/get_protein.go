@@ -83,7 +83,7 @@ func getProtein(ctx context.Context, call *Call, input getProteinInput) (Result,
 	if record.IsPartialName {
 		return call.addSourceNote(result, sequence), nil
 	}
-	return call.offerOrder(result, sequence, len(result.NextSteps)), nil
+	return call.insertOrderStep(result, sequence, len(result.NextSteps)), nil
 }
 
 func (r ProteinRecord) getConfidence() api.Confidence {

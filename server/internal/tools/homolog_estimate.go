@@ -72,7 +72,7 @@ func (q estimatedQuantity) estimateFromHomologs(ctx context.Context, call *Call,
 	}
 	result := q.buildResult(call, estimate, homologs)
 	result.NextSteps = []api.NextStep{call.newFollowUpStep(followUpActivityMutations, sequence.Name), homologsStep}
-	return call.offerOrder(result, sequence, len(result.NextSteps)), nil
+	return call.insertOrderStep(result, sequence, len(result.NextSteps)), nil
 }
 
 func (q estimatedQuantity) buildResult(call *Call, estimate homology.Estimate, homologs []catalog.Homolog) Result {

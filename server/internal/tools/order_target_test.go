@@ -196,3 +196,19 @@ func TestOrderOfFASTARecordIsUnchanged(t *testing.T) {
 	assert.Equal(t, &api.NamedSequence{Name: "lyz", Sequence: henLysozyme, SeqType: api.SeqTypeProtein}, findOrderTarget(outcome))
 	assert.Empty(t, blocks.Filter[api.ParagraphBlock](outcome.Blocks))
 }
+
+func TestOfferOrderNeedsALabeledProteinThatTheLabAccepts(t *testing.T) {
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
+	gene := workspace.LabelSequence(tools.Sequence{Residues: strings.Repeat("ATGGCC", 20), Type: api.SeqTypeDNA})
+	for label, expectedStepCount := range map[string]int{
+		workspace.AddProtein("Shortest", strings.Repeat("K", 30)):   1,
+		workspace.AddProtein("Longest", strings.Repeat("K", 3000)):  1,
+		workspace.AddProtein("Too short", strings.Repeat("K", 29)):  0,
+		workspace.AddProtein("Too long", strings.Repeat("K", 3001)): 0,
+		gene.Label: 0,
+		"seq99":    0,
+	} {
+		assert.Len(t, workspace.OfferOrder(label).NextSteps, expectedStepCount, label)
+	}
+}

@@ -68,5 +68,5 @@ func predictSolubility(ctx context.Context, call *Call, input sequenceInput) (Re
 		},
 		Data: prediction,
 	}
-	return call.offerOrder(result, sequence, len(result.NextSteps)), nil
+	return call.insertOrderStep(result, sequence, len(result.NextSteps)), nil
 }

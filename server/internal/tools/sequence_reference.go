@@ -127,10 +127,8 @@ func (w *Workspace) RestoreSequences(sequences []Sequence) {
 // RECORD is a record name, a chain ID or a 1-based record number; the default is the first record.
 func (w *Workspace) ResolveSequence(ctx context.Context, reference string) (Sequence, error) {
 	reference = strings.TrimSpace(reference)
-	for _, sequence := range w.Sequences {
-		if strings.EqualFold(sequence.Label, reference) {
-			return sequence, nil
-		}
+	if sequence, isFound := w.findLabeledSequence(reference); isFound {
+		return sequence, nil
 	}
 	if fileID, recordName, _ := strings.Cut(reference, ":"); uuid.Validate(fileID) == nil {
 		sequence, err := w.readFileSequence(ctx, fileID, strings.TrimSpace(recordName))
@@ -142,6 +140,15 @@ func (w *Workspace) ResolveSequence(ctx context.Context, reference string) (Sequ
 		err = ErrUnknownSequence.WithData(locale.Data{"Reference": abbreviateResidues(reference)})
 	}
 	return sequence, err
+}
+
+func (w *Workspace) findLabeledSequence(label string) (Sequence, bool) {
+	for _, sequence := range w.Sequences {
+		if strings.EqualFold(sequence.Label, label) {
+			return sequence, true
+		}
+	}
+	return Sequence{}, false
 }
 
 func (w *Workspace) readFileSequence(ctx context.Context, fileID, recordName string) (Sequence, error) {

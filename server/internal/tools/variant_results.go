@@ -47,7 +47,7 @@ func (c *Call) addVariantSteps(result Result, variant Sequence) Result {
 		return c.addSourceNote(result, variant)
 	}
 	result.NextSteps = []api.NextStep{planStep, c.newFollowUpStep(followUpSolubility, variant.Name)}
-	return c.offerOrder(result, variant, 0)
+	return c.insertOrderStep(result, variant, 0)
 }
 
 // newProfileNote says how the positions of variants are numbered and what evidence the profile lacks.
