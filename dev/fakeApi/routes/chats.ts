@@ -11,6 +11,7 @@ import type {
 
 import { createPage } from "../createPage"
 import { FakeEventStream, type FakeServer, Refusal } from "../FakeServer"
+import { getById } from "../getById"
 
 const CREATED_AT = "2027-01-02T09:00:00Z"
 
@@ -36,12 +37,6 @@ function createMessage(
     createdAt: CREATED_AT,
     ...overrides,
   }
-}
-
-function getById<Item extends { id: string }>(items: Item[], id: string): Item {
-  const item = items.find((candidate) => candidate.id === id)
-  if (!item) throw new Refusal(404, "not_found", "This no longer exists.")
-  return item
 }
 
 /** Chat state without a model: a sent turn stays queued until the test streams or finishes it. */

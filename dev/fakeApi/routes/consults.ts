@@ -7,8 +7,9 @@ import type {
 
 import { createPage } from "../createPage"
 import { type FakeServer, Refusal } from "../FakeServer"
+import { getById } from "../getById"
 
-function summarizeConsultation(consultation: Consultation): ConsultationSummary {
+export function summarizeConsultation(consultation: Consultation): ConsultationSummary {
   const { messages, createdAt } = consultation
   return {
     ...consultation,
@@ -31,12 +32,12 @@ function appendMessage(consultation: Consultation, text: string): Consultation {
 }
 
 export function addConsultRoutes(server: FakeServer) {
-  const state = { consultations: [] as Consultation[], addConsultation }
+  const state = { consultations: [] as Consultation[], addConsultation, getConsultation }
 
   function addConsultation({ topic, mode, question, preferredSlots = [] }: NewConsultation) {
     const consultation: Consultation = {
       id: `consultation-${state.consultations.length}`,
-      ownerId: "user",
+      ownerId: "user-1",
       topic,
       mode,
       preferredSlots,
@@ -53,9 +54,7 @@ export function addConsultRoutes(server: FakeServer) {
   }
 
   function getConsultation(consultationId: string): Consultation {
-    const consultation = state.consultations.find(({ id }) => id === consultationId)
-    if (!consultation) throw new Refusal(404, "not_found", "This consultation was not found.")
-    return consultation
+    return getById(state.consultations, consultationId)
   }
 
   server.on("GET /consults", ({ query }) =>

@@ -12,6 +12,7 @@ import type {
 
 import { createPage } from "../createPage"
 import { type FakeServer, Refusal } from "../FakeServer"
+import { getById } from "../getById"
 
 type FakeUpload = NewUpload & { id: string; content: Buffer }
 
@@ -45,12 +46,6 @@ export function createFolder(overrides: Partial<Folder> = {}): Folder {
 
 export function createPreview(overrides: Partial<FilePreview> = {}): FilePreview {
   return { kind: "none", sequences: [], isTruncated: false, isTextTruncated: false, ...overrides }
-}
-
-function getById<Item extends { id: string }>(items: Item[], id: string | undefined): Item {
-  const item = items.find((candidate) => candidate.id === id)
-  if (!item) throw new Refusal(404, "not_found", "This item could not be found.")
-  return item
 }
 
 export function addDriveRoutes(server: FakeServer) {

@@ -3,6 +3,7 @@ import { buildOrderFromRequest, orderOptions } from "@dev/fixtures/orders"
 
 import { createPage } from "../createPage"
 import { type FakeServer, Refusal } from "../FakeServer"
+import { getById } from "../getById"
 
 export function summarizeOrder(order: Order): OrderSummary {
   return { ...order, sequenceLength: order.sequence.length, deadline: order.delivery.deadline }
@@ -17,9 +18,7 @@ export function addOrderRoutes(server: FakeServer) {
   const state = { orders: [] as Order[], getOrder }
 
   function getOrder(orderId: string): Order {
-    const order = state.orders.find(({ id }) => id === orderId)
-    if (!order) throw new Refusal(404, "not_found", "This order was not found.")
-    return order
+    return getById(state.orders, orderId)
   }
 
   server.on("GET /orders/options", () => orderOptions)
