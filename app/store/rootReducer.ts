@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { combineReducers } from "@reduxjs/toolkit"
+import { type Action, combineReducers } from "@reduxjs/toolkit"
 import { createTransform, persistReducer } from "redux-persist"
 
 import { api } from "@/services/api"
@@ -11,7 +11,7 @@ import { feedbackDraftReducer } from "./feedbackDraft"
 import { orderDraftsReducer } from "./orderDrafts"
 import { type CacheEntries, MAX_CACHE_LENGTH, selectPersistedEntries } from "./persistedCache"
 import { preferencesReducer } from "./preferences"
-import { sessionReducer, signedOut } from "./session"
+import { sessionReducer, signedIn, signedOut } from "./session"
 import { uploadsReducer } from "./uploads"
 
 // With a timeout, redux-persist treats a slow read as empty storage and then overwrites it.
@@ -38,6 +38,11 @@ const rootConfig = {
   blacklist: ["api", "connectivity"],
 }
 
+/** Drafts outlast an expired session, but only their owner may sign in to them. */
+function clearsUserState(action: Action, expiredUserId: string | undefined): boolean {
+  return signedOut.match(action) || (signedIn.match(action) && action.payload.id !== expiredUserId)
+}
+
 /** Each store needs its own reducer, because a persisted reducer holds its pending writes. */
 export function createRootReducer() {
   const combinedReducer = combineReducers({
@@ -53,8 +58,10 @@ export function createRootReducer() {
   })
 
   return persistReducer<ReturnType<typeof combinedReducer>>(rootConfig, (state, action) => {
-    if (!state || !signedOut.match(action)) return combinedReducer(state, action)
-    // Sign-out resets every slice that is not listed here. `endSession` resets `api`.
+    if (!state || !clearsUserState(action, state.session.expiredUserId)) {
+      return combinedReducer(state, action)
+    }
+    // Every slice that is not listed here is reset. The session thunks reset `api`.
     return combinedReducer(
       { api: state.api, preferences: state.preferences, connectivity: state.connectivity },
       action,

@@ -6,8 +6,8 @@ export type AccessLevel = "guest" | "agreementPending" | User["role"]
 
 type SessionState = {
   user: User | null
-  /** The server, not the user, ended the last session. */
-  isExpired?: boolean
+  /** The user whose session the server ended, and who owns the drafts that remain. */
+  expiredUserId?: string
 }
 
 const initialState: SessionState = { user: null }
@@ -24,7 +24,7 @@ const sessionSlice = createSlice({
   reducers: {
     signedIn: (_state, { payload: user }: PayloadAction<User>) => ({ user }),
     signedOut: () => initialState,
-    sessionExpired: () => ({ user: null, isExpired: true }),
+    sessionExpired: ({ user }) => ({ user: null, expiredUserId: user?.id }),
   },
   extraReducers: (builder) => {
     builder.addMatcher(isUserResponse, (state, { payload: user }) => {
@@ -35,7 +35,7 @@ const sessionSlice = createSlice({
   },
   selectors: {
     selectUser: ({ user }) => user,
-    selectIsSessionExpired: ({ isExpired }) => Boolean(isExpired),
+    selectIsSessionExpired: ({ expiredUserId }) => expiredUserId !== undefined,
     selectAccessLevel({ user }): AccessLevel {
       if (user === null) return "guest"
       return user.agreedAt === null ? "agreementPending" : user.role

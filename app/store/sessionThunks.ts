@@ -1,5 +1,8 @@
+import type { UnknownAction } from "@reduxjs/toolkit"
+
 import { api, type Session } from "@/services/api"
-import { apiClient, getRequestHeaders, setAuthToken } from "@/services/api/client"
+import { getAuthToken, setAuthToken } from "@/services/api/client"
+import { retryRevocations, revokeToken } from "@/services/tokenRevocation"
 
 import { selectUser, sessionExpired, signedIn, signedOut } from "./session"
 
@@ -15,11 +18,11 @@ export function startSession({ token, user }: Session): AppThunk<Promise<void>> 
   }
 }
 
-/** Removes the token, cache, drafts, uploads and notifications from this phone. */
-export function endSession(): AppThunk<Promise<void>> {
+/** Removes the token, cache, files and notifications from this phone, and dispatches `endAction`. */
+function clearSession(endAction: UnknownAction): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
     setAuthToken(null)
-    dispatch(signedOut())
+    dispatch(endAction)
     dispatch(api.util.resetApiState())
     // Each step runs even if another fails, as unregistering does in a build without push.
     await Promise.allSettled([
@@ -30,19 +33,28 @@ export function endSession(): AppThunk<Promise<void>> {
   }
 }
 
-export function expireSession(): AppThunk {
-  return (dispatch) => {
-    void dispatch(endSession())
-    dispatch(sessionExpired())
+/** Clears a session that the user ended, including the drafts. */
+export function endSession(): AppThunk<Promise<void>> {
+  return clearSession(signedOut())
+}
+
+/** Clears a session that the server ended, and keeps the drafts for the same user's next session. */
+export function expireSession(): AppThunk<Promise<void>> {
+  return clearSession(sessionExpired())
+}
+
+/** Ends the session without waiting for the server to revoke the token, so also offline. */
+export function signOut(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { device }) => {
+    const token = getAuthToken()
+    if (token !== null) void revokeToken(device.secureStorage, token)
+    return dispatch(endSession())
   }
 }
 
-/** Asks the server to revoke the token, and ends the session without waiting, so also offline. */
-export function signOut(): AppThunk<Promise<void>> {
-  return (dispatch) => {
-    void apiClient.post("/auth/signout", undefined, { headers: getRequestHeaders() })
-    return dispatch(endSession())
-  }
+/** Sends the sign-outs that have not reached the server. */
+export function retrySignOuts(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { device }) => retryRevocations(device.secureStorage)
 }
 
 /**
@@ -57,7 +69,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       return
     }
     const token = await device.secureStorage.getItem(TOKEN_STORAGE_KEY).catch(() => null)
-    if (token === null) dispatch(expireSession())
+    if (token === null) void dispatch(expireSession())
     else setAuthToken(token)
   }
 }

@@ -10,7 +10,7 @@ import { monitorConnectivity } from "@/services/connectivity"
 
 import { connectivityChanged, selectIsOnline } from "./connectivity"
 import { preferencesChanged, selectLanguage, selectPreferences } from "./preferences"
-import { expireSession, restoreSession } from "./sessionThunks"
+import { expireSession, restoreSession, retrySignOuts } from "./sessionThunks"
 
 import type { AppStore, AppThunk } from "."
 
@@ -31,6 +31,7 @@ function isServerFailure(action: UnknownAction): boolean {
 function watchEnvironment({ dispatch, getState }: AppStore, persistor: Persistor): () => void {
   return setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
     const monitor = monitorConnectivity((isOnline) => {
+      if (isOnline) void dispatch(retrySignOuts())
       if (isOnline === selectIsOnline(getState())) return
       dispatch(connectivityChanged(isOnline))
       dispatch(isOnline ? onOnline() : onOffline())

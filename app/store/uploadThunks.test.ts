@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto"
 import { waitFor } from "@testing-library/react-native"
 
 import { CHUNK_BYTES } from "@/services/api/fileTransfer"
-import { createTestStore } from "@dev/testing/renderApp"
+import { createTestStore } from "@dev/testing/createTestStore"
 
 import { selectUploads } from "./uploads"
 import { cancelUpload, resumeInterruptedUploads, uploadFiles } from "./uploadThunks"

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { ApiError } from "@/services/api"
 import type { PickedFile } from "@/services/device"
 
+import { sessionExpired } from "./session"
+
 export type UploadFailure =
   { kind: "interrupted" } | { kind: "unreadable" } | { kind: "refused"; error: ApiError }
 
@@ -36,6 +38,8 @@ const uploadsSlice = createSlice({
       state.items = state.items.filter(({ id }) => id !== payload)
     },
   },
+  // The end of a session deletes the uploads' local copies.
+  extraReducers: (builder) => builder.addCase(sessionExpired, () => initialState),
   selectors: {
     selectUploads: (state) => state.items,
     selectHasUploads: (state) => state.items.length > 0,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 
-import { TextField } from "@/components"
+import { TextField } from "@/components/form/TextField"
 import type {
   DatePickerProps,
   DeviceServices,
@@ -10,6 +10,8 @@ import type {
   Push,
 } from "@/services/device"
 import { parseDate } from "@/utils/formatDate"
+
+import { createFakeSecureStorage } from "./createFakeSecureStorage"
 
 /** While open, a field labelled "Date picker" that confirms the ISO date that it receives. */
 function FakeDatePicker({ isOpen, onConfirm }: DatePickerProps) {
@@ -81,13 +83,8 @@ function createFakeNotifications() {
 }
 
 export function createFakeDevice() {
-  const items = new Map<string, string>()
   return {
-    secureStorage: {
-      getItem: async (key: string) => items.get(key) ?? null,
-      setItem: async (key: string, value: string) => void items.set(key, value),
-      deleteItem: async (key: string) => void items.delete(key),
-    },
+    secureStorage: createFakeSecureStorage(),
     files: createFakeFiles(),
     notifications: createFakeNotifications(),
     DatePicker: FakeDatePicker,

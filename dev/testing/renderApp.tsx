@@ -3,52 +3,20 @@ import type { InitialState } from "@react-navigation/native"
 import { act, render, screen, waitFor } from "@testing-library/react-native"
 
 import { App } from "@/app"
-import type { Language } from "@/i18n"
 import { navigationRef } from "@/navigators/navigationRef"
 import type { StackRoutes, TabRoutes } from "@/navigators/routes"
 import { setAuthToken } from "@/services/api/client"
-import { createAppStore } from "@/store"
-import { connectivityChanged } from "@/store/connectivity"
-import { preferencesChanged } from "@/store/preferences"
-import { startSession } from "@/store/sessionThunks"
 
-import { createFakeApi, type FakeApi } from "../fakeApi"
-import { createFakeDevice, type FakeDevice } from "./createFakeDevice"
+import { createTestStore, type StoreOptions } from "./createTestStore"
 
 type InitialRoute = {
   [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] }
 }[keyof StackRoutes]
 
-type StoreOptions = {
-  /** The signed-in user is `fakeApi.account.user`. */
-  fakeApi?: FakeApi
-  device?: FakeDevice
-  isSignedIn?: boolean
-  isOnline?: boolean
-  language?: Language
-}
-
 type NavigationOptions = {
   initialTab?: keyof TabRoutes
   /** A screen on top of the tabs or, for staff, of the queue. */
   initialRoute?: InitialRoute
-}
-
-/** Creates the real store over a fake API and a fake device, for tests without screens. */
-export async function createTestStore({
-  fakeApi = createFakeApi(),
-  device = createFakeDevice(),
-  isSignedIn = true,
-  isOnline = true,
-  language,
-}: StoreOptions = {}) {
-  const store = createAppStore(device)
-  const { token, user } = fakeApi.account
-  fakeApi.isReachable = isOnline
-  store.dispatch(connectivityChanged(isOnline))
-  if (language) store.dispatch(preferencesChanged({ language }))
-  if (isSignedIn) await store.dispatch(startSession({ token, user: { ...user } }))
-  return { store, fakeApi, device }
 }
 
 /** The navigator drops the routes that the signed-in user does not have. */
