@@ -11,28 +11,28 @@ import (
 	"foldwell/server/internal/catalog"
 )
 
-var catalogCommands = []command{
-	newImportCommand("import-catalog", "Import a UniProtKB flat file or FASTA file, gzipped or not", catalog.ImportEntries),
-	newImportCommand("import-measurements", "Import optimum pH and kcat values from a CSV file", catalog.ImportMeasurements),
-}
-
 type importFunc func(ctx context.Context, db *gorm.DB, reader io.Reader, reportProgress func(entryCount int)) (int, error)
 
-func newImportCommand(name, description string, importFile importFunc) command {
-	run := func(ctx context.Context, db *gorm.DB, arguments []string, output io.Writer) error {
-		file, err := os.Open(arguments[0])
-		if err != nil {
-			return err
-		}
-		defer file.Close()
-		entryCount, err := importFile(ctx, db, file, func(entryCount int) {
-			fmt.Fprintf(output, "Read %d entries\r", entryCount)
-		})
-		if err != nil {
-			return fmt.Errorf("import of %s failed, and the catalog is unchanged: %w", arguments[0], err)
-		}
-		_, err = fmt.Fprintf(output, "Imported %d entries\n", entryCount)
+func importCatalog(ctx context.Context, db *gorm.DB, arguments []string, output io.Writer) error {
+	return importFile(ctx, db, arguments[0], catalog.ImportEntries, output)
+}
+
+func importMeasurements(ctx context.Context, db *gorm.DB, arguments []string, output io.Writer) error {
+	return importFile(ctx, db, arguments[0], catalog.ImportMeasurements, output)
+}
+
+func importFile(ctx context.Context, db *gorm.DB, path string, importEntries importFunc, output io.Writer) error {
+	file, err := os.Open(path)
+	if err != nil {
 		return err
 	}
-	return command{name: name, argumentNames: []string{"FILE"}, description: description, run: run}
+	defer file.Close()
+	entryCount, err := importEntries(ctx, db, file, func(entryCount int) {
+		fmt.Fprintf(os.Stderr, "Entries read: %d\r", entryCount)
+	})
+	if err != nil {
+		return fmt.Errorf("import of %s failed, and the catalog is unchanged: %w", path, err)
+	}
+	_, err = fmt.Fprintf(output, "Entries imported: %d\n", entryCount)
+	return err
 }

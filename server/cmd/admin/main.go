@@ -25,7 +25,13 @@ type command struct {
 	run           func(ctx context.Context, db *gorm.DB, arguments []string, output io.Writer) error
 }
 
-var commands = slices.Concat(accountCommands, catalogCommands)
+var commands = []command{
+	{"set-role", []string{"EMAIL", "ROLE"}, "Set an account's role to researcher or staff", setRole},
+	{"add-points", []string{"EMAIL", "AMOUNT"}, "Add points, or remove them with a negative amount", addPoints},
+	{"list-feedback", nil, "Print all feedback, oldest first", listFeedback},
+	{"import-catalog", []string{"FILE"}, "Import a UniProtKB flat file or FASTA file, gzipped or not", importCatalog},
+	{"import-measurements", []string{"FILE"}, "Import optimum pH and kcat values from a CSV file", importMeasurements},
+}
 
 func main() {
 	if err := runCommand(context.Background(), os.Args[1:], os.Stdout); err != nil {
@@ -35,11 +41,16 @@ func main() {
 }
 
 func runCommand(ctx context.Context, arguments []string, output io.Writer) error {
-	commandIndex := slices.IndexFunc(commands, func(candidate command) bool {
-		return len(arguments) == 1+len(candidate.argumentNames) && arguments[0] == candidate.name
-	})
-	if commandIndex < 0 {
+	if len(arguments) == 0 {
 		return errors.New(formatUsage())
+	}
+	if arguments[0] == "help" || slices.Contains(arguments, "-h") || slices.Contains(arguments, "--help") {
+		_, err := fmt.Fprintln(output, formatUsage())
+		return err
+	}
+	selected, err := findCommand(arguments[0], len(arguments[1:]))
+	if err != nil {
+		return err
 	}
 	settings, err := config.Load[config.Database](nil)
 	if err != nil {
@@ -49,16 +60,30 @@ func runCommand(ctx context.Context, arguments []string, output io.Writer) error
 	if err != nil {
 		return err
 	}
-	err = commands[commandIndex].run(ctx, db.WithContext(ctx), arguments[1:], output)
+	err = selected.run(ctx, db.WithContext(ctx), arguments[1:], output)
 	return errors.Join(err, database.Close(db))
+}
+
+func findCommand(name string, argumentCount int) (command, error) {
+	index := slices.IndexFunc(commands, func(candidate command) bool { return candidate.name == name })
+	if index < 0 {
+		return command{}, fmt.Errorf("unknown command %q; admin -h lists the commands", name)
+	}
+	if argumentCount != len(commands[index].argumentNames) {
+		return command{}, fmt.Errorf("wrong number of arguments; usage: admin %s", commands[index].formatSynopsis())
+	}
+	return commands[index], nil
+}
+
+func (c command) formatSynopsis() string {
+	return strings.Join(append([]string{c.name}, c.argumentNames...), " ")
 }
 
 func formatUsage() string {
 	var usage strings.Builder
 	usage.WriteString("Usage: admin COMMAND\n")
 	for _, entry := range commands {
-		synopsis := strings.Join(append([]string{entry.name}, entry.argumentNames...), " ")
-		fmt.Fprintf(&usage, "\n  %-28s%s", synopsis, entry.description)
+		fmt.Fprintf(&usage, "\n  %-28s%s", entry.formatSynopsis(), entry.description)
 	}
 	return usage.String()
 }

@@ -4,6 +4,7 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"os"
 	"time"
@@ -16,6 +17,10 @@ import (
 )
 
 func main() {
+	if len(os.Args) > 1 {
+		fmt.Fprintln(os.Stderr, "api takes no arguments; .env.example lists the environment variables that it reads")
+		os.Exit(1)
+	}
 	wiring.SetLogHandler(slog.NewJSONHandler(os.Stderr, nil))
 	if err := runServer(context.Background()); err != nil {
 		slog.Error("server failed", "error", err)

@@ -59,7 +59,7 @@ type Push struct {
 }
 
 // Load reads Settings from the environment. defaults supplies variables that are unset or empty.
-// The error names each missing or invalid variable.
+// The error names each missing or malformed variable, or else the first one that is out of range.
 func Load[Settings any](defaults map[string]string) (Settings, error) {
 	variables := map[string]string{}
 	maps.Copy(variables, defaults)
@@ -69,14 +69,26 @@ func Load[Settings any](defaults map[string]string) (Settings, error) {
 		}
 	}
 	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: variables})
-	if parseError, isInvalid := errors.AsType[env.ParseError](err); isInvalid {
-		variableName := findVariableName(reflect.TypeFor[Settings](), parseError.Name)
-		return settings, fmt.Errorf("%s is invalid: %w", variableName, parseError.Err)
+	if aggregate, isAggregate := errors.AsType[env.AggregateError](err); isAggregate {
+		return settings, describeVariableErrors(reflect.TypeFor[Settings](), aggregate.Errors)
 	}
 	if validator, hasRules := any(settings).(interface{ validate() error }); hasRules && err == nil {
 		return settings, validator.validate()
 	}
 	return settings, err
+}
+
+func describeVariableErrors(settingsType reflect.Type, variableErrors []error) error {
+	var descriptions []error
+	for _, err := range variableErrors {
+		if emptyError, isEmpty := errors.AsType[env.EmptyVarError](err); isEmpty {
+			err = fmt.Errorf("%s is not set", emptyError.Key)
+		} else if parseError, isInvalid := errors.AsType[env.ParseError](err); isInvalid {
+			err = fmt.Errorf("%s is invalid: %w", findVariableName(settingsType, parseError.Name), parseError.Err)
+		}
+		descriptions = append(descriptions, err)
+	}
+	return errors.Join(descriptions...)
 }
 
 // findVariableName maps the struct field named in an env.ParseError to its variable.

@@ -29,6 +29,18 @@ func TestLoadNamesEveryMissingVariable(t *testing.T) {
 	}
 }
 
+func TestMalformedVariableDoesNotHideOtherErrors(t *testing.T) {
+	t.Setenv("PORT", "http")
+	t.Setenv("MODEL_TIMEOUT", "90")
+	t.Setenv("JWT_SECRET", "")
+
+	_, err := config.Load[config.Server](nil)
+
+	for _, expectedText := range []string{"PORT is invalid", "MODEL_TIMEOUT is invalid", "JWT_SECRET is not set"} {
+		assert.ErrorContains(t, err, expectedText)
+	}
+}
+
 func TestEnvironmentOverridesDefaultsUnlessEmpty(t *testing.T) {
 	t.Setenv("REDIS_URL", "redis://localhost/2")
 	t.Setenv("STORAGE_DIRECTORY", "")

@@ -50,6 +50,9 @@ func Open(ctx context.Context, settings config.Database, now func() time.Time) (
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err), pool.Close())
 	}
+	if err := checkEncoding(ctx, pool); err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
 	if err := applyMigrations(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("apply migrations: %w", err), pool.Close())
 	}
@@ -63,6 +66,18 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
+}
+
+// checkEncoding refuses a database that would corrupt non-ASCII text or fail to search it.
+func checkEncoding(ctx context.Context, pool *sql.DB) error {
+	var encoding string
+	if err := pool.QueryRowContext(ctx, "SHOW server_encoding").Scan(&encoding); err != nil {
+		return fmt.Errorf("read server_encoding: %w", err)
+	}
+	if encoding != "UTF8" {
+		return fmt.Errorf("the database at DATABASE_URL must have the encoding UTF8, but has %s", encoding)
+	}
+	return nil
 }
 
 // applyMigrations holds an advisory lock, so that processes may start at the same time.

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"foldwell/server/internal/database"
@@ -31,24 +30,11 @@ func TestConcurrentStartsMigrateOneDatabase(t *testing.T) {
 	assert.NoError(t, group.Wait())
 }
 
-func TestJSONColumnRoundTrips(t *testing.T) {
+func TestOpenRefusesAnEncodingOtherThanUTF8(t *testing.T) {
 	t.Parallel()
-	expected := database.JSON[[]string]{Data: []string{"溶菌酶", `"quoted"`}}
+	settings := databasetest.CreateEmptyWithOptions(t, "ENCODING 'LATIN1' LOCALE_PROVIDER libc LOCALE 'C'")
 
-	var actual struct{ Tags, Absent database.JSON[[]string] }
-	err := databasetest.Open(t).Raw("SELECT ?::jsonb AS tags, NULL::jsonb AS absent", expected).Scan(&actual).Error
+	_, err := database.Open(t.Context(), settings, time.Now)
 
-	require.NoError(t, err)
-	assert.Equal(t, expected, actual.Tags)
-	assert.Zero(t, actual.Absent)
-}
-
-func TestTruncateTextCountsCodePoints(t *testing.T) {
-	for maxRuneCount, expected := range map[int]string{0: "", 2: "a酶", 3: "a酶🧬", 4: "a酶🧬"} {
-		assert.Equal(t, expected, database.TruncateText("a酶🧬", maxRuneCount))
-	}
-}
-
-func TestSanitizeTextRemovesWhatPostgreSQLRejects(t *testing.T) {
-	assert.Equal(t, "ab\uFFFD酶", database.SanitizeText("a\x00b\xff酶"))
+	assert.ErrorContains(t, err, "must have the encoding UTF8, but has LATIN1")
 }

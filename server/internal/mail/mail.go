@@ -3,7 +3,9 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"net"
 	netmail "net/mail"
 	"strings"
 	"time"
@@ -42,6 +44,12 @@ type SMTPMailer struct {
 
 // NewSMTPMailer validates settings without connecting. extraOptions are applied after them.
 func NewSMTPMailer(settings config.SMTP, extraOptions ...gomail.Option) (*SMTPMailer, error) {
+	if _, _, err := net.SplitHostPort(settings.Host); err == nil || strings.Contains(settings.Host, "/") {
+		return nil, errors.New("SMTP_HOST must be a host name without a scheme or port; set the port in SMTP_PORT")
+	}
+	if (settings.Username == "") != (settings.Password == "") {
+		return nil, errors.New("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+	}
 	if _, err := netmail.ParseAddress(settings.From); err != nil {
 		return nil, fmt.Errorf("SMTP_FROM %q is invalid: %w", settings.From, err)
 	}

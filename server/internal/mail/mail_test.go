@@ -156,13 +156,23 @@ func TestRefusalOmitsTheRecipientAddress(t *testing.T) {
 }
 
 func TestInvalidSettingsNameTheirVariable(t *testing.T) {
-	for expectedName, settings := range map[string]config.SMTP{
-		"SMTP_FROM":       {Host: "localhost", Port: 587, Encryption: "tls", From: "Foldwell"},
-		"SMTP_ENCRYPTION": {Host: "localhost", Port: 587, Encryption: "ssl", From: "a@example.org"},
-		"SMTP_PORT":       {Host: "localhost", Port: 0, Encryption: "tls", From: "a@example.org"},
+	for _, testCase := range []struct {
+		changeSettings func(settings *config.SMTP)
+		expectedText   string
+	}{
+		{func(settings *config.SMTP) { settings.Host = "localhost:587" }, "SMTP_HOST must"},
+		{func(settings *config.SMTP) { settings.Host = "smtp://localhost:587" }, "SMTP_HOST must"},
+		{func(settings *config.SMTP) { settings.Port = 0 }, "SMTP_PORT 0"},
+		{func(settings *config.SMTP) { settings.Encryption = "ssl" }, "SMTP_ENCRYPTION"},
+		{func(settings *config.SMTP) { settings.From = "Foldwell" }, "SMTP_FROM"},
+		{func(settings *config.SMTP) { settings.Username = "foldwell" }, "SMTP_PASSWORD"},
+		{func(settings *config.SMTP) { settings.Password = "secret" }, "SMTP_USERNAME"},
 	} {
+		settings := config.SMTP{Host: "localhost", Port: 587, Encryption: "starttls", From: "no-reply@example.org"}
+		testCase.changeSettings(&settings)
+
 		_, err := mail.NewSMTPMailer(settings)
 
-		assert.ErrorContains(t, err, expectedName)
+		assert.ErrorContains(t, err, testCase.expectedText)
 	}
 }

@@ -16,12 +16,16 @@ type Disk struct {
 	directory string
 }
 
-// NewDisk creates directory if it does not exist.
+// NewDisk creates directory if it does not exist, and returns an error unless it is writable.
 func NewDisk(directory string) (*Disk, error) {
 	if err := os.MkdirAll(directory, 0o700); err != nil {
-		return nil, fmt.Errorf("create storage directory %q: %w", directory, err)
+		return nil, fmt.Errorf("create STORAGE_DIRECTORY: %w", err)
 	}
-	return &Disk{directory: directory}, nil
+	probePath, err := os.MkdirTemp(directory, "write-probe-")
+	if err != nil {
+		return nil, fmt.Errorf("STORAGE_DIRECTORY is not writable: %w", err)
+	}
+	return &Disk{directory: directory}, os.Remove(probePath)
 }
 
 // WriteChunk writes chunk at offset and syncs it. A chunk at offset 0 creates the object.
@@ -33,7 +37,7 @@ func (d *Disk) WriteChunk(key uuid.UUID, offset int64, chunk []byte) error {
 			return fmt.Errorf("create directory of object %s: %w", key, err)
 		}
 	}
-	file, err := os.OpenFile(filepath.Clean(path), flags, 0o600)
+	file, err := os.OpenFile(path, flags, 0o600)
 	if err != nil {
 		return fmt.Errorf("open object %s for writing: %w", key, err)
 	}
@@ -61,8 +65,13 @@ func (d *Disk) RemoveObject(key uuid.UUID) error {
 	return nil
 }
 
-// getPath shards objects over 256 subdirectories by the last byte of the key.
 func (d *Disk) getPath(key uuid.UUID) string {
+	return filepath.Join(d.directory, GetRelativePath(key))
+}
+
+// GetRelativePath returns the path of an object within the storage directory. The last byte of key
+// selects one of 256 subdirectories.
+func GetRelativePath(key uuid.UUID) string {
 	name := key.String()
-	return filepath.Join(d.directory, name[len(name)-2:], name)
+	return filepath.Join(name[len(name)-2:], name)
 }

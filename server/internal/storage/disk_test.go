@@ -3,6 +3,7 @@ package storage_test
 import (
 	"io"
 	"io/fs"
+	"os"
 	"testing"
 
 	"github.com/google/uuid"
@@ -44,4 +45,16 @@ func TestWriteChunkDoesNotRecreateARemovedObject(t *testing.T) {
 
 func TestRemoveObjectAcceptsAMissingObject(t *testing.T) {
 	assert.NoError(t, newDisk(t).RemoveObject(uuid.New()))
+}
+
+func TestNewDiskRefusesAReadOnlyDirectory(t *testing.T) {
+	if os.Geteuid() == 0 {
+		t.Skip("permission bits do not apply to root")
+	}
+	directory := t.TempDir()
+	require.NoError(t, os.Chmod(directory, 0o500))
+
+	_, err := storage.NewDisk(directory)
+
+	assert.ErrorContains(t, err, "STORAGE_DIRECTORY is not writable")
 }

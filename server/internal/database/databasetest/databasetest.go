@@ -23,6 +23,7 @@ import (
 const (
 	maxConnectionCount = 6
 	namePrefix         = "foldwell_test_"
+	defaultOptions     = "ENCODING 'UTF8'"
 )
 
 // Open connects to a migrated database without data, until the test ends.
@@ -43,8 +44,14 @@ func OpenWithSettings(t testing.TB, settings config.Database) *gorm.DB {
 // CreateEmpty creates a database without tables, which is dropped when the test ends.
 func CreateEmpty(t testing.TB) config.Database {
 	t.Helper()
+	return CreateEmptyWithOptions(t, defaultOptions)
+}
+
+// CreateEmptyWithOptions is CreateEmpty with the given options of CREATE DATABASE.
+func CreateEmptyWithOptions(t testing.TB, options string) config.Database {
+	t.Helper()
 	server, name := connectToServer(t), namePrefix+strings.ToLower(rand.Text())
-	createDatabase(t, server, name)
+	createDatabase(t, server, name, options)
 	t.Cleanup(func() { dropDatabase(t, server, name) })
 	return buildSettings(name)
 }
@@ -58,9 +65,9 @@ func connectToServer(t testing.TB) *pgx.Conn {
 	return connection
 }
 
-func createDatabase(t testing.TB, server *pgx.Conn, name string) {
+func createDatabase(t testing.TB, server *pgx.Conn, name, options string) {
 	t.Helper()
-	executeStatement(t, server, "CREATE DATABASE "+name+" TEMPLATE template0 ENCODING 'UTF8'")
+	executeStatement(t, server, "CREATE DATABASE "+name+" TEMPLATE template0 "+options)
 }
 
 func dropDatabase(t testing.TB, server *pgx.Conn, name string) {

@@ -57,7 +57,7 @@ func AcquireMigrated(t testing.TB) config.Database {
 		name, expectedHash).Scan(&isCurrent))
 	if !isCurrent {
 		dropDatabase(t, server, name)
-		createDatabase(t, server, name)
+		createDatabase(t, server, name, defaultOptions)
 		executeStatement(t, server, "ALTER DATABASE "+name+" SET synchronous_commit = off")
 		OpenWithSettings(t, settings)
 		executeStatement(t, server, "COMMENT ON DATABASE "+name+" IS '"+expectedHash+"'")
