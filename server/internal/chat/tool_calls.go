@@ -93,7 +93,7 @@ func (r *turnRunner) runToolCall(ctx context.Context, call *tools.Call, addResul
 	switch {
 	case err == nil:
 		addResult(result)
-	case errors.Is(err, tools.ErrServerBusy):
+	case tools.IsInvalidInput(err) || errors.Is(err, tools.ErrServerBusy):
 		if err := r.service.releaseToolPoints(context.WithoutCancel(ctx), r.turn); err != nil {
 			return prompt.ToolResult{}, fmt.Errorf("release points of tool %s: %w", card.Tool, err)
 		}

@@ -2,6 +2,7 @@ package chat_test
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 	"time"
 
@@ -30,15 +31,43 @@ func TestUnknownUnavailableAndMalformedCallsCostNothing(t *testing.T) {
 	f.assertSettled(t, initialBalance-turnCost)
 }
 
-func TestCallThatFindsNoJobSlotCostsNothing(t *testing.T) {
+func TestCallThatStartsNoComputationCostsNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, useFakeTools)
-	f.model.addReply("", newFakeToolCall("run"), newFakeToolCall(actionReportBusy))
+
+	for _, action := range []string{actionRefuseInput, actionReportBusy} {
+		f.model.addReply("", newFakeToolCall("run"), newFakeToolCall(action))
+		f.model.addReply("Sorry.")
+
+		answer := f.getAnswer(t, "Hello")
+
+		assert.Equal(t, turnCost+toolCost, answer.PointsCharged, action)
+		assert.Equal(t, []string{"A calculation could not start, so it was not charged."}, answer.Notices, action)
+	}
+	f.assertSettled(t, initialBalance-2*(turnCost+toolCost))
+}
+
+func TestProteinToolGivenDNACostsNothing(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.model.addReply("", llm.ToolCall{ID: "a", Name: tools.AnalyzeSequenceToolName, Arguments: `{"sequence":"seq1"}`})
 	f.model.addReply("Sorry.")
 
-	answer := f.getAnswer(t, "Hello")
+	answer := f.getAnswer(t, strings.Repeat("ATGC", 30))
 
-	assert.Equal(t, []string{"A calculation could not start, so it was not charged."}, answer.Notices)
+	require.Len(t, answer.ToolCalls, 1)
+	assert.Contains(t, answer.ToolCalls[0].OutputSummary, "needs a protein")
+	f.assertSettled(t, initialBalance-turnCost)
+}
+
+func TestCallThatFailsDuringItsComputationIsCharged(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, useFakeTools)
+	f.model.addReply("", newFakeToolCall(actionFail))
+	f.model.addReply("Sorry.")
+
+	f.getAnswer(t, "Hello")
+
 	f.assertSettled(t, initialBalance-turnCost-toolCost)
 }
 
