@@ -60,11 +60,12 @@ func (r *turnRunner) labelSequencesOfFailedTurn(ctx context.Context) error {
 }
 
 // readQuestionSequences returns the pasted and attached sequences of turn, and a notice for each
-// malformed sequence or structure file.
+// ambiguous paste and each malformed sequence or structure file.
 func (r *turnRunner) readQuestionSequences(ctx context.Context, turn turnRow) (sequences []tools.Sequence, notices []string, err error) {
 	sequences = tools.ExtractPastedSequences(turn.Question)
+	notices = r.workspace.ListPasteNotices(turn.Question)
 	if len(turn.AttachmentFileIDs) == 0 {
-		return sequences, nil, nil
+		return sequences, notices, nil
 	}
 	if err := r.service.parserSlots.Acquire(ctx, 1); err != nil {
 		return nil, nil, err

@@ -43,6 +43,16 @@ func TestKnownProteinAndDNAAreNotAnalyzedAutomatically(t *testing.T) {
 	}
 }
 
+func TestAmbiguousPasteHasANotice(t *testing.T) {
+	t.Parallel()
+	const melittin, magainin = "GIGAVLKVLTTGLPALISWIKRKRQQ", "GIGKFLHSAKKFGKAFVGEIMNS"
+	f := newFixture(t)
+
+	answer := f.getAnswer(t, melittin+"\n"+magainin)
+
+	assertSingleNotice(t, answer, "read as one sequence of 49")
+}
+
 func TestSequenceOutlivesTheHistory(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
