@@ -5,6 +5,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -16,6 +17,7 @@ import (
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
 	"foldwell/server/internal/chat"
+	"foldwell/server/internal/tools"
 	"foldwell/server/internal/wiring"
 )
 
@@ -35,6 +37,9 @@ const (
 	ubiquitin = "MQIFVKTLTGKTITLEVEPSDTIENVKAKIQDKEGIPPDQQRLIFAGKQLEDGRTLSDYNIQKESTLHLVLRLRGG"
 )
 
+// getSharedTools spares each test the derivation of the tools' schemas.
+var getSharedTools = sync.OnceValue(tools.NewRegistry)
+
 // fixture is one server with one researcher and one conversation.
 type fixture struct {
 	*apitest.Client
@@ -49,7 +54,7 @@ func newFixture(t testing.TB, overrides ...func(options *wiring.Options)) fixtur
 	model.SetBehavior(stalledQuestion, fakemodel.BehaviorStall)
 	model.SetBehavior(failingQuestion, fakemodel.BehaviorFail)
 	applyDefaults := func(options *wiring.Options) {
-		options.Model = model
+		options.Model, options.Tools = model, getSharedTools()
 		options.ChatTiming = chat.Timing{
 			HeartbeatInterval: 50 * time.Millisecond,
 			// These must not elapse on a slow machine.
