@@ -25,6 +25,8 @@ type answerWriter struct {
 	hasRequestedBlocks bool
 	toolSteps          []api.NextStep
 	modelSteps         []api.NextStep
+	// orderLabel is the label of the sequence that the model suggests ordering, or "".
+	orderLabel string
 }
 
 func newAnswerWriter(language api.Language, publishEvent publishFunc) *answerWriter {
@@ -58,7 +60,7 @@ func (w *answerWriter) endProse() {
 
 func (w *answerWriter) addSegment(markdown string, canBeLead bool) {
 	if list, isNextSteps := strings.CutPrefix(markdown, prompt.NextStepsFence); isNextSteps {
-		w.modelSteps = parseQuestionSteps(list)
+		w.modelSteps, w.orderLabel = parseNextSteps(list)
 		return
 	}
 	if markdown != "" {
@@ -124,6 +126,14 @@ func (w *answerWriter) addToolResult(result tools.Result) {
 
 func (w *answerWriter) addAutomaticResult(result tools.Result) {
 	w.automaticBlocks, w.toolSteps = result.Blocks, result.NextSteps
+}
+
+// addOrderOffer adds the result of Workspace.OfferOrder, unless a tool has already offered an order.
+func (w *answerWriter) addOrderOffer(offer tools.Result) {
+	if !slices.ContainsFunc(w.toolSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder }) {
+		w.appendBlocks(offer.Blocks...)
+		w.toolSteps = slices.Concat(offer.NextSteps, w.toolSteps)
+	}
 }
 
 func (w *answerWriter) addNotice(notice string) {

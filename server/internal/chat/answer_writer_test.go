@@ -122,3 +122,16 @@ func TestConsultStepOfAToolReplacesTheDefaultOne(t *testing.T) {
 
 	assert.Equal(t, []string{"Review it", "Plan it"}, listStepLabels(writer))
 }
+
+func TestOrderStepOfAToolReplacesTheModels(t *testing.T) {
+	newOrderResult := func(label string) tools.Result {
+		return tools.Result{NextSteps: []api.NextStep{blocks.NewOrderStep(label, api.OrderServiceExpression, api.NamedSequence{})}}
+	}
+	writer := newTestWriter()
+	writer.addToolResult(newOrderResult("Order the variant"))
+	writer.writeText("Done.")
+
+	writer.addOrderOffer(newOrderResult("Order the parent"))
+
+	assert.Equal(t, []string{"Order the variant", "Ask an expert"}, listStepLabels(writer))
+}

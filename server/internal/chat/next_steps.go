@@ -16,18 +16,26 @@ const (
 	maxStepLabelLength    = 60
 )
 
-var listMarkerPattern = regexp.MustCompile(`^(?:[-*]|\d+\.)\s+`)
+var (
+	listMarkerPattern = regexp.MustCompile(`^(?:[-*]|\d+\.)\s+`)
+	orderLinePattern  = regexp.MustCompile(`(?i)^order\s*[:：]\s*(.*)`)
+)
 
-// parseQuestionSteps reads the lines of a next-steps block. A line that a stop cut off is omitted.
-func parseQuestionSteps(list string) []api.NextStep {
-	var steps []api.NextStep
+// parseNextSteps returns the questions of a next-steps block, and the sequence label of its line
+// "order: LABEL". A line that a stop left incomplete is omitted.
+func parseNextSteps(list string) (questionSteps []api.NextStep, orderLabel string) {
 	for line := range strings.Lines(list) {
-		question := listMarkerPattern.ReplaceAllString(strings.TrimSpace(line), "")
-		if strings.Trim(question, "`") != "" && strings.HasSuffix(line, "\n") {
-			steps = append(steps, blocks.NewQuestionStep(abbreviateText(question, maxStepLabelLength), question))
+		text := listMarkerPattern.ReplaceAllString(strings.TrimSpace(line), "")
+		if strings.Trim(text, "`") == "" || !strings.HasSuffix(line, "\n") {
+			continue
+		}
+		if match := orderLinePattern.FindStringSubmatch(text); match != nil {
+			orderLabel = match[1]
+		} else {
+			questionSteps = append(questionSteps, blocks.NewQuestionStep(abbreviateText(text, maxStepLabelLength), text))
 		}
 	}
-	return steps
+	return questionSteps, orderLabel
 }
 
 // mergeNextSteps prefers the steps of tools, which can open a pre-filled order, to the model's.

@@ -75,6 +75,7 @@ func (r *turnRunner) endAnswer(lastReply llm.Message) error {
 	if r.writer.isEmpty() {
 		return fmt.Errorf("%w: the answer is empty", errModelFailed)
 	}
+	r.writer.addOrderOffer(r.workspace.OfferOrder(r.writer.orderLabel))
 	if lastReply.IsTruncated {
 		r.addNotice("chat.notices.answer_truncated", nil)
 	}
