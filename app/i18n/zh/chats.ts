@@ -71,9 +71,9 @@ export const chats: Translation<typeof english> = {
     timeout: "AI 回答超时",
     model_error: "AI 未能回答",
     interrupted: "回答被中断",
-    insufficient_points: "这条消息未能运行",
+    insufficient_points: "这条消息未能处理",
     refunded: "积分已退还。",
-    notCharged: "轮到它时余额为 0，未扣除积分。",
+    notCharged: "轮到这条消息时余额为 0，未扣除积分。",
   },
   tool: {
     inputs: "输入",

@@ -15,7 +15,7 @@ export const order: Translation<typeof english> = {
   typedLength: { dna: "{{length, number}} bp DNA", protein: "{{length, number}} aa 蛋白" },
   due: "{{date}}截止",
   editSection: "修改{{section}}",
-  timeline: { label: "订单进度", upcoming: "{{status}}，尚未到达" },
+  timeline: { label: "订单进度", upcoming: "{{status}}，尚未进行到此步" },
   sequence: { title: "序列 · {{length}}", copy: "复制", copyLabel: "复制序列" },
   checks: {
     title: "检查",
@@ -34,7 +34,7 @@ export const order: Translation<typeof english> = {
     vectorResidues: "+{{length}} aa",
     showAll: "查看完整蛋白",
     copy: "复制蛋白序列",
-    truncated: "插入片段内部的终止密码子使该蛋白提前结束。",
+    truncated: "插入片段内部的终止密码子会使翻译提前终止。",
     noStartCodon: "插入片段加上起始密码子后才会表达该蛋白。",
     unavailable: {
       invalidSequence: "序列有效后才能预览。",
