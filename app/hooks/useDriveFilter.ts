@@ -1,22 +1,13 @@
 import { useState } from "react"
-import { useDebounce } from "use-debounce"
 
 import type { FileCategory } from "@/services/api"
 
-const SEARCH_DELAY_MS = 200
+import { useSearchQuery } from "./useSearchQuery"
 
 /** Holds the state of the drive's search field and category filter. */
 export function useDriveFilter() {
-  const [searchText, setSearchText] = useState("")
+  const search = useSearchQuery()
   const [category, setCategory] = useState<FileCategory>()
-  const [query] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS)
 
-  return {
-    searchText,
-    setSearchText,
-    category,
-    setCategory,
-    query,
-    isFiltered: Boolean(query ?? category),
-  }
+  return { ...search, category, setCategory, isFiltered: Boolean(search.query ?? category) }
 }

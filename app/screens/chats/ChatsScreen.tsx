@@ -1,7 +1,6 @@
 import { useState } from "react"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
-import { useDebounce } from "use-debounce"
 
 import { FloatingButton, PointsPill, Screen, SearchField, TabHeader } from "@/components"
 import { ConnectionBanner } from "@/containers/ConnectionBanner"
@@ -9,6 +8,7 @@ import { PagedList } from "@/containers/PagedList"
 import { useAutoRefresh } from "@/hooks/useAutoRefresh"
 import { usePagedItems } from "@/hooks/usePagedItems"
 import { usePointsSummary } from "@/hooks/usePointsSummary"
+import { useSearchQuery } from "@/hooks/useSearchQuery"
 import type { TabScreenProps } from "@/navigators/routes"
 import { useConversationPagesInfiniteQuery } from "@/services/api"
 
@@ -17,15 +17,13 @@ import { type ConversationSheet, ConversationSheets } from "./list/ConversationS
 import { Starters } from "./Starters"
 
 const ANSWERING_POLL_INTERVAL_MS = 2000
-const SEARCH_DEBOUNCE_MS = 250
 
 export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
   const { t } = useTranslation()
-  const [searchText, setSearchText] = useState("")
-  const [searchQuery] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS)
+  const { searchText, setSearchText, query: searchQuery } = useSearchQuery()
   const [openSheet, setOpenSheet] = useState<ConversationSheet | null>(null)
   const pointsQuery = usePointsSummary()
-  const query = useConversationPagesInfiniteQuery(searchQuery ? { query: searchQuery } : {})
+  const query = useConversationPagesInfiniteQuery({ query: searchQuery })
   const conversations = usePagedItems(query)
   const hasNoChats = conversations?.length === 0 && !searchQuery && !searchText
 
