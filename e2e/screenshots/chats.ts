@@ -1,5 +1,7 @@
 import type { TFunction } from "i18next"
 
+import { LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
+
 import { type Account, captureScreen, expect, setBalance, swipeLeft, tapButton } from "../support"
 import {
   ANALYSIS_QUESTION,
@@ -7,12 +9,11 @@ import {
   createChat,
   createControlledQuestion,
   getChatRow,
-  LYSOZYME_SEQUENCE,
   waitForAnswers,
 } from "../support/chats"
 
 async function seedAnswer({ researcher, t }: { researcher: Account; t: TFunction }) {
-  const question = t("chats.starters.analyze.question", { sequence: LYSOZYME_SEQUENCE })
+  const question = `${t("chats.starters.analyze.title")}\n>Lysozyme\n${LYSOZYME_PROTEIN}`
   await waitForAnswers(researcher, await createChat(researcher, CHAT_TITLE, [question]))
 }
 
@@ -57,7 +58,7 @@ captureScreen("chat-answer", {
 
 captureScreen("chat-attachment", {
   async seed({ researcher }) {
-    const fasta = `>lysozyme\n${LYSOZYME_SEQUENCE}\n`
+    const fasta = `>lysozyme\n${LYSOZYME_PROTEIN}\n`
     const { id } = await researcher.api.uploadFile("lysozyme.fasta", fasta)
     const conversation = await createChat(researcher, CHAT_TITLE, ["Analyse this sequence"], [id])
     await waitForAnswers(researcher, conversation)

@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
+import { LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
+
 import { captureScreen, openTab, pickFiles, tapButton } from "../support"
-import { createChat, LYSOZYME_SEQUENCE, waitForAnswers } from "../support/chats"
+import { createChat, waitForAnswers } from "../support/chats"
 import { createOrder } from "../support/orderForm"
 
 type Context = { page: Page; t: TFunction }
@@ -24,7 +26,7 @@ captureScreen("points", {
     const conversations = [
       await createChat(researcher, "Serotonin receptors", ["Which receptors bind serotonin?"]),
       await createChat(researcher, "Lysozyme properties", [
-        `Is this soluble? ${LYSOZYME_SEQUENCE}`,
+        `Is this soluble? ${LYSOZYME_PROTEIN}`,
       ]),
     ]
     for (const conversation of conversations) await waitForAnswers(researcher, conversation)

@@ -15,7 +15,7 @@ export const chats = {
     analyze: {
       title: "Analyse a sequence",
       subtitle: "Mass, pI, solubility, membrane helices",
-      question: "Analyse hen lysozyme: {{sequence}}",
+      question: "Analyse E. coli flavodoxin:\n>FldA\n{{sequence}}",
     },
     findEnzymes: {
       title: "Find candidate enzymes",

@@ -18,7 +18,7 @@ export const chats: Translation<typeof english> = {
     analyze: {
       title: "分析序列",
       subtitle: "分子量、等电点、溶解性、跨膜螺旋",
-      question: "分析鸡溶菌酶：{{sequence}}",
+      question: "分析大肠杆菌黄素氧还蛋白：\n>FldA\n{{sequence}}",
     },
     findEnzymes: {
       title: "寻找候选酶",

@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next"
 
 import { Column, EmptyState, ListGroup, ListRow, Logo } from "@/components"
 
-/** The mature chain of hen egg-white lysozyme, UniProt P00698. */
-const LYSOZYME_SEQUENCE =
-  "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVSDGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
+/** Flavodoxin 1 of Escherichia coli, UniProt P61949: a small cytosolic protein with many homologs. */
+const EXAMPLE_SEQUENCE =
+  "MAITGIFFGSDTGNTENIAKMIQKQLGKDVADVHDIAKSSKEDLEAYDILLLGIPTWYYGEAQCDWDDFFPTLEEIDFNGKLVALFGCGDQEDYAEYFCDALGTIRDIIEPRGATIVGHWPTAGYHFEASKGLADDDHFVGLAIDEDRQPELTAERVEKWVKQISEELHLDEILNA"
 
 const STARTERS = [
   { name: "analyze", icon: Ruler, tone: "accent" },
@@ -42,7 +42,7 @@ export function Starters({
             title={t(`chats.starters.${name}.title`)}
             subtitle={t(`chats.starters.${name}.subtitle`)}
             onPress={() =>
-              onSelect(t(`chats.starters.${name}.question`, { sequence: LYSOZYME_SEQUENCE }))
+              onSelect(t(`chats.starters.${name}.question`, { sequence: EXAMPLE_SEQUENCE }))
             }
           />
         ))}
