@@ -1,5 +1,6 @@
 export const staff = {
   title: "Queue",
+  search: "Search number, name or e-mail",
   kinds: {
     order: "Orders",
     consultation: "Consultations",

@@ -3,6 +3,7 @@ import type { Translation } from "../types"
 
 export const staff: Translation<typeof english> = {
   title: "工作队列",
+  search: "搜索订单号、名称、姓名或邮箱",
   kinds: {
     order: "订单",
     consultation: "咨询",

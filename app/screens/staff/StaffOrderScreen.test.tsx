@@ -1,25 +1,18 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 
 import type { OrderStatus } from "@/services/api"
-import { createFakeApi } from "@dev/fakeApi"
+import { createStaffFakeApi } from "@dev/fakeApi/routes/staff"
 import { buildOrder } from "@dev/fixtures/orders"
-import { pressButton } from "@dev/testing/interactions"
+import { fillField, pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
 const TIMELINE_ROUTE = "POST /staff/orders/:id/timeline"
+const NOTE_LABEL = "Note to the researcher"
 
 async function renderStaffOrder(status: OrderStatus) {
-  const fakeApi = createFakeApi()
-  const order = { ...buildOrder(), status }
-  fakeApi.account.user.role = "staff"
+  const fakeApi = createStaffFakeApi()
+  const order = buildOrder({ status })
   fakeApi.orders.orders.push(order)
-  fakeApi.on("GET /staff/queue", () => ({
-    items: [],
-    nextCursor: null,
-    orderCount: 0,
-    consultationCount: 0,
-  }))
-  fakeApi.on(TIMELINE_ROUTE, () => order)
   await renderApp({ fakeApi, initialRoute: { name: "StaffOrder", params: { orderId: order.id } } })
   await screen.findByRole("heading", { name: "Checks" })
   return fakeApi
@@ -37,7 +30,7 @@ describe("StaffOrderScreen", () => {
   it("sends a note without a status", async () => {
     const fakeApi = await renderStaffOrder("accepted")
     await pressButton("Update")
-    fireEvent.changeText(await screen.findByLabelText("Note to the researcher"), "Primers arrived.")
+    await fillField(NOTE_LABEL, "Primers arrived.")
 
     await pressButton("Add the note only")
     await screen.findByText("Order updated")
@@ -56,19 +49,19 @@ describe("StaffOrderScreen", () => {
       message: "The status has changed.",
     })
     await pressButton("Update")
-    fireEvent.changeText(await screen.findByLabelText("Note to the researcher"), "Quote agreed.")
+    await fillField(NOTE_LABEL, "Quote agreed.")
 
     await pressButton("Accept order")
 
     expect(await screen.findByText("The status has changed.")).toBeOnTheScreen()
-    expect(screen.getByLabelText("Note to the researcher")).toHaveDisplayValue("Quote agreed.")
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue("Quote agreed.")
   })
 
   it("reports a note of 2,001 characters", async () => {
     await renderStaffOrder("accepted")
     await pressButton("Update")
 
-    fireEvent.changeText(await screen.findByLabelText("Note to the researcher"), "a".repeat(2001))
+    await fillField(NOTE_LABEL, "a".repeat(2001))
 
     expect(await screen.findByText("Use at most 2,000 characters.")).toBeOnTheScreen()
   })

@@ -2,14 +2,16 @@ import { useState } from "react"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import { useTranslation } from "react-i18next"
 
-import { EmptyState, Screen, SegmentedControl, TabHeader } from "@/components"
+import { EmptyState, Screen, SearchField, SegmentedControl, TabHeader } from "@/components"
 import { ConsultationCard } from "@/components/consult"
 import { OrderCard } from "@/components/order"
 import { ConnectionBanner } from "@/containers/ConnectionBanner"
 import { PagedList } from "@/containers/PagedList"
 import { useAutoRefresh } from "@/hooks/useAutoRefresh"
+import { useSearchQuery } from "@/hooks/useSearchQuery"
 import type { ScreenProps } from "@/navigators/routes"
 import {
+  type OrderStatus,
   type RequestKind,
   type StaffQueueItem,
   useStaffQueuePagesInfiniteQuery,
@@ -17,11 +19,15 @@ import {
 import { formatNumber } from "@/utils/formatNumber"
 
 import { AccountActions } from "./AccountActions"
+import { OpenStatusFilter } from "./OpenStatusFilter"
 
 export function StaffQueueScreen({ navigation }: ScreenProps<"StaffQueue">) {
   const { t } = useTranslation()
   const [kind, setKind] = useState<RequestKind>("order")
-  const query = useStaffQueuePagesInfiniteQuery({ kind })
+  const [orderStatus, setOrderStatus] = useState<OrderStatus>()
+  const search = useSearchQuery()
+  const status = kind === "order" ? orderStatus : undefined
+  const query = useStaffQueuePagesInfiniteQuery({ kind, status, query: search.query })
   const counts = query.data?.pages[0]
   useAutoRefresh(query, { isPolling: true })
 
@@ -56,6 +62,11 @@ export function StaffQueueScreen({ navigation }: ScreenProps<"StaffQueue">) {
       header={<TabHeader title={t("staff.title")} trailing={<AccountActions />} />}
       banner={<ConnectionBanner query={query} />}
     >
+      <SearchField
+        value={search.searchText}
+        onChangeText={search.setSearchText}
+        placeholder={t("staff.search")}
+      />
       <SegmentedControl
         label={t("staff.title")}
         options={[
@@ -69,6 +80,8 @@ export function StaffQueueScreen({ navigation }: ScreenProps<"StaffQueue">) {
         key={kind}
         query={query}
         variant="cards"
+        header={kind === "order" && <OpenStatusFilter value={status} onChange={setOrderStatus} />}
+        isFiltered={Boolean(search.query ?? status)}
         renderItem={renderItem}
         empty={
           <EmptyState
