@@ -325,6 +325,7 @@ paths:
         `token` (TokenEvent) extends the open paragraph. `block` (Block) appends a block and clears
         the open paragraph. `toolcall` (ToolCall) adds or replaces the call with its id. `done` and
         `failed` (TurnResult) end the stream. `heartbeat` only keeps the connection alive.
+        A user may have 50 streams of unfinished messages open; more get 429 `too_many_streams`.
       x-role: researcher
       responses:
         "200":
