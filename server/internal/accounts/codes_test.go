@@ -60,14 +60,31 @@ func TestAddressVariantsSignInToOneAccountWithoutNewPoints(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
+func TestCodeHasSixDigits(t *testing.T) {
+	t.Parallel()
+
+	assert.Regexp(t, `^\d{6}$`, apitest.NewServer(t).CreateGuest().RequestCode(t, email))
+}
+
 func TestRequestingCodeCreatesNoAccount(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.CreateGuest().RequestCode(t, email)
+
+	assert.Zero(t, server.CountRows(t, "users"))
+}
+
+func TestCodeAndAddressAreNotStoredAsPlainText(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
 	code := server.CreateGuest().RequestCode(t, email)
 
-	assert.Regexp(t, `^\d{6}$`, code)
-	assert.Zero(t, server.CountRows(t, "users"))
+	var emailHash, codeHash []byte
+	require.NoError(t, server.App.DB.Raw("SELECT email_hash, code_hash FROM sign_in_codes").Row().Scan(&emailHash, &codeHash))
+	assert.NotContains(t, string(emailHash), email)
+	assert.NotContains(t, string(codeHash), code)
 }
 
 func TestInvalidAddressesAreRefused(t *testing.T) {
@@ -170,17 +187,25 @@ func TestConcurrentCodeRequestsSendOneCode(t *testing.T) {
 	verifyCode(t, guest, server.Mailer.GetLastCode(email)).RequireSuccess(t)
 }
 
+func TestEarlyCodeRequestIsRefusedWithTheRemainingSeconds(t *testing.T) {
+	t.Parallel()
+	guest := apitest.NewServer(t).CreateGuest()
+	guest.RequestCode(t, email)
+
+	failure := sendCodeRequest(t, guest, email).RequireError(t, http.StatusTooManyRequests, "code_recently_sent")
+
+	assert.Regexp(t, `in \d+ seconds`, failure.Message)
+}
+
 func TestNewCodeReplacesPreviousCodeAfter60Seconds(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	guest := server.CreateGuest()
 	guest.RequestCode(t, email)
-	failure := sendCodeRequest(t, guest, email).RequireError(t, http.StatusTooManyRequests, "code_recently_sent")
 
 	server.Clock.Advance(time.Minute)
 	newCode := guest.RequestCode(t, email)
 
-	assert.Regexp(t, `in \d+ seconds`, failure.Message)
 	assert.Equal(t, 1, server.CountRows(t, "sign_in_codes"))
 	verifyCode(t, guest, newCode).RequireSuccess(t)
 }

@@ -3,6 +3,7 @@ package apitest
 import (
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/oapi-codegen/runtime/types"
 
@@ -11,7 +12,7 @@ import (
 
 // BuildOrderRequest returns a valid request for service, due in two months.
 func (s *Server) BuildOrderRequest(service api.OrderService) api.NewOrder {
-	deadline := types.Date{Time: s.Clock.Now().AddDate(0, 2, 0)}
+	deadline := types.Date{Time: s.Clock.Now().AddDate(0, 2, 0).Truncate(24 * time.Hour)}
 	if service == api.OrderServiceSynthesis {
 		return api.NewOrder{
 			Service: service, Sequence: strings.Repeat("ACGT", 15), SeqType: api.SeqTypeDNA,

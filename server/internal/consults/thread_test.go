@@ -10,6 +10,7 @@ import (
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
+	"foldwell/server/internal/push"
 )
 
 const meetingLink = "https://meet.example.org/room"
@@ -49,7 +50,17 @@ func TestStaffReplySetsAnswered(t *testing.T) {
 	t.Parallel()
 	fixture := newThreadFixture(t)
 
-	fixture.sendReply(t, fixture.staff)
+	fixture.sendReply(t, fixture.staff).RequireSuccess(t)
+
+	assert.Equal(t, api.ConsultStatusAnswered, fixture.getConsultation(t).Status)
+}
+
+func TestOwnerReplyDoesNotReopenAnsweredConsultation(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadFixture(t)
+	fixture.sendReply(t, fixture.staff).RequireSuccess(t)
+
+	fixture.sendReply(t, fixture.owner).RequireSuccess(t)
 
 	assert.Equal(t, api.ConsultStatusAnswered, fixture.getConsultation(t).Status)
 }
@@ -57,10 +68,10 @@ func TestStaffReplySetsAnswered(t *testing.T) {
 func TestRepliesKeepScheduledStatus(t *testing.T) {
 	t.Parallel()
 	fixture := newThreadFixture(t)
-	fixture.sendSchedule(t, time.Hour, meetingLink)
+	fixture.sendSchedule(t, time.Hour, meetingLink).RequireSuccess(t)
 
-	fixture.sendReply(t, fixture.owner)
-	fixture.sendReply(t, fixture.staff)
+	fixture.sendReply(t, fixture.owner).RequireSuccess(t)
+	fixture.sendReply(t, fixture.staff).RequireSuccess(t)
 
 	assert.Equal(t, api.ConsultStatusScheduled, fixture.getConsultation(t).Status)
 }
@@ -69,11 +80,22 @@ func TestNeedsReplyFollowsLastAuthor(t *testing.T) {
 	t.Parallel()
 	fixture := newThreadFixture(t)
 	for _, author := range []*apitest.Client{fixture.staff, fixture.owner} {
-		fixture.sendReply(t, author)
+		fixture.sendReply(t, author).RequireSuccess(t)
 
 		summary := apitest.Get[api.ConsultationPage](t, fixture.owner, "/consults").Items[0]
 		assert.Equal(t, author == fixture.owner, summary.NeedsReply)
 	}
+}
+
+func TestReplyMovesConsultationToTheTopOfTheList(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadFixture(t)
+	apitest.Post[api.Consultation](t, fixture.owner, "/consults", buildQuestion("A later question"))
+
+	fixture.sendReply(t, fixture.staff).RequireSuccess(t)
+
+	page := apitest.Get[api.ConsultationPage](t, fixture.owner, "/consults")
+	assert.Equal(t, fixture.getConsultation(t).ID, page.Items[0].ID)
 }
 
 func TestRepeatedReplyIsStoredOnce(t *testing.T) {
@@ -87,14 +109,29 @@ func TestRepeatedReplyIsStoredOnce(t *testing.T) {
 	assert.Len(t, consultation.Messages, 2)
 }
 
-func TestReschedulingReplacesLink(t *testing.T) {
+func TestReschedulingReplacesTimeAndLink(t *testing.T) {
 	t.Parallel()
 	fixture := newThreadFixture(t)
-	fixture.sendSchedule(t, time.Hour, meetingLink)
+	fixture.sendSchedule(t, time.Hour, meetingLink).RequireSuccess(t)
+	expected := api.MeetingSchedule{
+		MeetingAt:   fixture.server.Clock.Now().Add(2 * time.Hour).Truncate(time.Minute),
+		MeetingLink: "https://meet.example.org/other",
+	}
 
-	fixture.sendSchedule(t, 2*time.Hour, " HTTPS://meet.example.org/other ")
+	apitest.Post[api.Consultation](t, fixture.staff, "/staff"+fixture.path+"/schedule", expected)
 
-	assert.Equal(t, new("https://meet.example.org/other"), fixture.getConsultation(t).MeetingLink)
+	actual := fixture.getConsultation(t)
+	assert.Equal(t, &expected.MeetingAt, actual.MeetingAt)
+	assert.Equal(t, &expected.MeetingLink, actual.MeetingLink)
+}
+
+func TestMeetingLinkIsTrimmedAndGetsALowerCaseScheme(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadFixture(t)
+
+	fixture.sendSchedule(t, time.Hour, " HTTPS://meet.example.org/Room ").RequireSuccess(t)
+
+	assert.Equal(t, new("https://meet.example.org/Room"), fixture.getConsultation(t).MeetingLink)
 }
 
 func TestMeetingLinkMustBeHTTPS(t *testing.T) {
@@ -102,13 +139,13 @@ func TestMeetingLinkMustBeHTTPS(t *testing.T) {
 	fixture := newThreadFixture(t)
 
 	for _, link := range []string{"", "meet.example.org", "http://meet.example.org", "https://", "https://example.org/a b"} {
-		fixture.sendSchedule(t, time.Hour, link).RequireError(t, 400, "meeting_link_not_https")
+		fixture.sendSchedule(t, time.Hour, link).RequireError(t, http.StatusBadRequest, "meeting_link_not_https")
 	}
 }
 
 func TestPastMeetingIsRefused(t *testing.T) {
 	t.Parallel()
-	newThreadFixture(t).sendSchedule(t, -time.Hour, meetingLink).RequireError(t, 400, "meeting_in_past")
+	newThreadFixture(t).sendSchedule(t, -time.Hour, meetingLink).RequireError(t, http.StatusBadRequest, "meeting_in_past")
 }
 
 func TestClosedConsultationIsReadOnly(t *testing.T) {
@@ -117,8 +154,8 @@ func TestClosedConsultationIsReadOnly(t *testing.T) {
 
 	apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/close", nil)
 
-	fixture.sendReply(t, fixture.owner).RequireError(t, 409, "consultation_closed")
-	fixture.sendSchedule(t, time.Hour, meetingLink).RequireError(t, 409, "consultation_closed")
+	fixture.sendReply(t, fixture.owner).RequireError(t, http.StatusConflict, "consultation_closed")
+	fixture.sendSchedule(t, time.Hour, meetingLink).RequireError(t, http.StatusConflict, "consultation_closed")
 }
 
 func TestEachStaffActionNotifiesOwner(t *testing.T) {
@@ -126,11 +163,33 @@ func TestEachStaffActionNotifiesOwner(t *testing.T) {
 	fixture := newThreadFixture(t)
 	pushToken := fixture.owner.RegisterDevice(t)
 
-	fixture.sendReply(t, fixture.staff)
-	fixture.sendSchedule(t, time.Hour, meetingLink)
+	fixture.sendReply(t, fixture.staff).RequireSuccess(t)
+	fixture.sendSchedule(t, time.Hour, meetingLink).RequireSuccess(t)
+	fixture.sendSchedule(t, 2*time.Hour, meetingLink).RequireSuccess(t)
 	apitest.Post[api.Consultation](t, fixture.staff, fixture.path+"/close", nil)
 
-	assert.Len(t, fixture.server.WaitForPushes(t, pushToken, 3), 3)
+	var expected []push.Message
+	target := push.Target{ConsultationID: new(fixture.getConsultation(t).ID)}
+	for _, body := range []string{
+		"An expert has replied to your consultation.",
+		"Your meeting is scheduled. Open it for the time and link.",
+		"Your meeting has changed. Open it for the new time and link.",
+		"An expert has closed your consultation.",
+	} {
+		expected = append(expected, push.Message{Token: pushToken, Title: "Diagnose a result", Body: body, Target: target})
+	}
+	assert.ElementsMatch(t, expected, fixture.server.WaitForPushes(t, pushToken, len(expected)))
+}
+
+func TestOwnerActionsSendNoPush(t *testing.T) {
+	t.Parallel()
+	fixture := newThreadFixture(t)
+	pushToken := fixture.owner.RegisterDevice(t)
+
+	fixture.sendReply(t, fixture.owner).RequireSuccess(t)
+	apitest.Post[api.Consultation](t, fixture.owner, fixture.path+"/close", nil)
+
+	fixture.server.WaitForPushes(t, pushToken, 0)
 }
 
 func TestConsultationIsHiddenFromOtherResearchers(t *testing.T) {
@@ -138,8 +197,8 @@ func TestConsultationIsHiddenFromOtherResearchers(t *testing.T) {
 	fixture := newThreadFixture(t)
 	otherUser := fixture.server.CreateResearcher(t)
 
-	otherUser.Send(t, http.MethodGet, fixture.path, nil).RequireError(t, 404, "not_found")
-	otherUser.Send(t, http.MethodPost, fixture.path+"/close", nil).RequireError(t, 404, "not_found")
-	fixture.sendReply(t, otherUser).RequireError(t, 404, "not_found")
+	otherUser.Send(t, http.MethodGet, fixture.path, nil).RequireError(t, http.StatusNotFound, "not_found")
+	otherUser.Send(t, http.MethodPost, fixture.path+"/close", nil).RequireError(t, http.StatusNotFound, "not_found")
+	fixture.sendReply(t, otherUser).RequireError(t, http.StatusNotFound, "not_found")
 	assert.Empty(t, apitest.Get[api.ConsultationPage](t, otherUser, "/consults").Items)
 }

@@ -5,13 +5,17 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
+	"foldwell/server/internal/drive"
 )
 
 type jsonObject = map[string]any
+
+const linkedOrderNumber = "FW-1038"
 
 var fastaContent = []byte(">gfp\nMSKGEELFTG\n")
 
@@ -44,9 +48,7 @@ func uploadToFolder(t *testing.T, client *apitest.Client, name string, folder ap
 
 func downloadFile(t *testing.T, client *apitest.Client, file api.DriveFile) []byte {
 	t.Helper()
-	response := client.Send(t, http.MethodGet, getFilePath(file)+"/content", nil)
-	require.Equal(t, http.StatusOK, response.StatusCode)
-	return response.Body
+	return client.Send(t, http.MethodGet, getFilePath(file)+"/content", nil).RequireSuccess(t).Body
 }
 
 func listFileNames(t *testing.T, client *apitest.Client, query string) []string {
@@ -58,7 +60,26 @@ func listFileNames(t *testing.T, client *apitest.Client, query string) []string 
 	return names
 }
 
+func listFolders(t *testing.T, client *apitest.Client, query string) []api.Folder {
+	t.Helper()
+	return apitest.Get[api.FolderPage](t, client, "/folders?"+query).Items
+}
+
 func getUsedBytes(t *testing.T, client *apitest.Client) int64 {
 	t.Helper()
 	return apitest.Get[api.StorageUsage](t, client, "/files/usage").UsedBytes
+}
+
+func linkFile(t *testing.T, server *apitest.Server, file api.DriveFile, kind drive.LinkKind) uuid.UUID {
+	t.Helper()
+	link := drive.Link{Kind: kind, RecordID: uuid.New(), OrderNumber: new(linkedOrderNumber)}
+	require.NoError(t, drive.LinkFiles(server.App.DB, file.OwnerID, []uuid.UUID{file.ID}, link))
+	return link.RecordID
+}
+
+func assertReadStatus(t *testing.T, client *apitest.Client, file api.DriveFile, expectedStatus int) {
+	t.Helper()
+	for _, suffix := range []string{"", "/content", "/preview"} {
+		assert.Equal(t, expectedStatus, client.Send(t, http.MethodGet, getFilePath(file)+suffix, nil).StatusCode, suffix)
+	}
 }

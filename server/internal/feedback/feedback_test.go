@@ -50,7 +50,6 @@ func TestScreenshotIsRetainedAfterDeletionFromDrive(t *testing.T) {
 	apitest.Post[api.Feedback](t, client, "/feedback", api.NewFeedback{Text: "See this.", ScreenshotFileID: &screenshot.ID})
 
 	client.Delete(t, "/files/"+screenshot.ID.String())
-	server.RunPeriodicJobs(t)
 
 	assert.Equal(t, []string{screenshot.ID.String()}, server.ListStoredObjects(t))
 }

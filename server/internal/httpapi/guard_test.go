@@ -117,7 +117,7 @@ func TestUndeclaredPathsAndMalformedIDsAreNotFound(t *testing.T) {
 	}
 }
 
-func TestHealthAnswersHeadRequestsWithoutCaching(t *testing.T) {
+func TestHealthAnswersHeadRequests(t *testing.T) {
 	t.Parallel()
 	testServer := apitest.NewServer(t)
 
@@ -126,5 +126,12 @@ func TestHealthAnswersHeadRequestsWithoutCaching(t *testing.T) {
 	require.NoError(t, err)
 	defer response.Body.Close()
 	assert.Equal(t, http.StatusOK, response.StatusCode)
+}
+
+func TestResponsesForbidCaching(t *testing.T) {
+	t.Parallel()
+
+	response := apitest.NewServer(t).CreateResearcher(t).Send(t, http.MethodGet, "/account", nil)
+
 	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
 }

@@ -2,7 +2,9 @@ package locale
 
 import (
 	"io/fs"
+	"regexp"
 	"slices"
+	"strings"
 	"testing"
 	"text/template"
 
@@ -42,6 +44,24 @@ func TestLanguagesDefineTheSameMessages(t *testing.T) {
 	assert.Equal(t, countDefinitions(t, api.LanguageEn), countDefinitions(t, api.LanguageZh))
 }
 
+// listTemplateFields returns the sorted names, such as ".Count", that each message's template uses.
+func listTemplateFields(t *testing.T, language api.Language) map[string][]string {
+	t.Helper()
+	actionPattern, fieldPattern := regexp.MustCompile(`{{.*?}}`), regexp.MustCompile(`\.[A-Z]\w*`)
+	fieldsByMessageID := map[string][]string{}
+	for _, message := range listMessages(t, language) {
+		actions := strings.Join(actionPattern.FindAllString(message.Other, -1), "")
+		fields := fieldPattern.FindAllString(actions, -1)
+		slices.Sort(fields)
+		fieldsByMessageID[message.ID] = slices.Compact(fields)
+	}
+	return fieldsByMessageID
+}
+
+func TestLanguagesUseTheSameTemplateFields(t *testing.T) {
+	assert.Equal(t, listTemplateFields(t, api.LanguageEn), listTemplateFields(t, api.LanguageZh))
+}
+
 func TestEachMessageIsDefinedOnce(t *testing.T) {
 	for messageID, definitionCount := range countDefinitions(t, api.LanguageEn) {
 		assert.Equal(t, 1, definitionCount, messageID)
@@ -73,7 +93,7 @@ func TestTranslateAcceptsCountWithoutPluralForms(t *testing.T) {
 	assert.Equal(t, "Name is required.", actual)
 }
 
-func TestParseAcceptLanguage(t *testing.T) {
+func TestAcceptLanguageSelectsTheMostPreferredSupportedLanguage(t *testing.T) {
 	for header, expected := range map[string]api.Language{
 		"":                       api.LanguageEn,
 		"zh":                     api.LanguageZh,

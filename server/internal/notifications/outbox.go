@@ -10,15 +10,10 @@ import (
 	"gorm.io/gorm"
 
 	"foldwell/server/internal/api"
-	"foldwell/server/internal/database"
 	"foldwell/server/internal/push"
 )
 
 const (
-	// The two lengths keep a payload below the push service's limit of 4,096 bytes.
-	maxTitleLength = 100
-	maxBodyLength  = 300
-
 	// The delay doubles with each attempt, so the last one starts after about 17 hours.
 	firstRetryDelay = time.Minute
 	maxAttemptCount = 11
@@ -40,7 +35,8 @@ type pendingPush struct {
 }
 
 // QueuePush stores one push for each device of the user, to be sent after tx commits.
-// renderText receives the user's language.
+// renderText receives the user's language. Its result must contain no text that users wrote, because
+// a push passes through other companies' servers and appears on the lock screen.
 func QueuePush(tx *gorm.DB, userID uuid.UUID, target Target, renderText func(language api.Language) (title, body string)) error {
 	var recipients []struct {
 		DeviceID uuid.UUID
@@ -62,8 +58,8 @@ func QueuePush(tx *gorm.DB, userID uuid.UUID, target Target, renderText func(lan
 		err := tx.Omit("Device").Create(&pendingPush{
 			ID:       uuid.New(),
 			DeviceID: recipient.DeviceID,
-			Title:    database.TruncateText(title, maxTitleLength),
-			Body:     database.TruncateText(body, maxBodyLength),
+			Title:    title,
+			Body:     body,
 			Target:   target,
 			DueAt:    tx.NowFunc(),
 		}).Error

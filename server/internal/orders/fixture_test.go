@@ -4,7 +4,7 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/stretchr/testify/require"
+	"github.com/google/uuid"
 
 	"foldwell/server/internal/api"
 	"foldwell/server/internal/apitest"
@@ -25,6 +25,7 @@ func newOrderFixture(t *testing.T) orderFixture {
 	request.Name = new("gfp")
 	request.Delivery.Address = new("1 Campus Road")
 	request.Delivery.Notes = new("Call on arrival")
+	request.AttachmentFileIDs = []uuid.UUID{owner.UploadFile(t, "vector-map.txt", nil).ID}
 	order := owner.CreateOrder(t, request)
 	return orderFixture{server: server, owner: owner, staff: server.CreateStaff(t), orderPath: "/orders/" + order.ID.String()}
 }
@@ -42,7 +43,7 @@ func (f orderFixture) sendCancellation(t *testing.T) apitest.Response {
 func (f orderFixture) advanceOrder(t *testing.T, statuses ...api.OrderStatus) {
 	t.Helper()
 	for _, status := range statuses {
-		require.Equal(t, http.StatusOK, f.sendUpdate(t, api.TimelineUpdate{Status: &status}).StatusCode)
+		f.sendUpdate(t, api.TimelineUpdate{Status: &status}).RequireSuccess(t)
 	}
 }
 

@@ -6,8 +6,10 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/apitest"
 )
 
 func TestAccountDeletionCancelsSubmittedOrder(t *testing.T) {
@@ -22,14 +24,17 @@ func TestAccountDeletionCancelsSubmittedOrder(t *testing.T) {
 func TestAccountDeletionRemovesPersonalFields(t *testing.T) {
 	t.Parallel()
 	fixture := newOrderFixture(t)
-	fixture.sendUpdate(t, api.TimelineUpdate{Note: new("Shipping to Dr Lee.")})
+	const note = "Shipping to Dr Lee."
+	order := apitest.Decode[api.Order](t, fixture.sendUpdate(t, api.TimelineUpdate{Note: new(note)}).RequireSuccess(t))
 
 	fixture.owner.Delete(t, "/account")
 
-	body := string(fixture.staff.Send(t, http.MethodGet, fixture.orderPath, nil).Body)
-	assert.Contains(t, body, "FW-1001")
-	for _, text := range []string{fixture.owner.User.ID.String(), fixture.owner.User.Email, "gfp", "Campus", "arrival", "Lee"} {
-		assert.NotContains(t, body, text)
+	body := string(fixture.staff.Send(t, http.MethodGet, fixture.orderPath, nil).RequireSuccess(t).Body)
+	for _, personalText := range []string{
+		order.OwnerID.String(), order.Requester.Email, order.Name, *order.Delivery.Address, *order.Delivery.Notes,
+		order.Attachments[0].ID.String(), note,
+	} {
+		assert.NotContains(t, body, personalText)
 	}
 }
 
@@ -44,16 +49,18 @@ func TestStaffAdvanceAnonymizedOrder(t *testing.T) {
 	assert.Equal(t, api.OrderStatusInProgress, fixture.getOrder(t).Status)
 }
 
-func TestAnonymizedOrderIsPurgedAfter30Days(t *testing.T) {
+func TestOrderIsPurged30DaysAfterAccountDeletion(t *testing.T) {
 	t.Parallel()
-	for dayCount, expectedStatusCode := range map[int]int{29: http.StatusOK, 30: http.StatusNotFound} {
-		fixture := newOrderFixture(t)
-		fixture.owner.Delete(t, "/account")
-
+	fixture := newOrderFixture(t)
+	countOrdersAfterDays := func(dayCount int) int {
 		fixture.server.Clock.Advance(time.Duration(dayCount) * 24 * time.Hour)
 		fixture.server.RunPeriodicJobs(t)
-
-		response := fixture.server.CreateStaff(t).Send(t, http.MethodGet, fixture.orderPath, nil)
-		assert.Equal(t, expectedStatusCode, response.StatusCode, "after %d days", dayCount)
+		return fixture.server.CountRows(t, "orders")
 	}
+	require.Equal(t, 1, countOrdersAfterDays(31), "before the deletion")
+
+	fixture.owner.Delete(t, "/account")
+
+	assert.Equal(t, 1, countOrdersAfterDays(29))
+	assert.Zero(t, countOrdersAfterDays(1))
 }

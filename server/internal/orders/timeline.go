@@ -107,8 +107,6 @@ func appendTimelineEntry(tx *gorm.DB, row orderRow, entry timelineRow) error {
 	return notifyOwner(tx, row, entry)
 }
 
-// notifyOwner omits the order's name and the note, because a push passes through other companies'
-// servers and appears on the lock screen.
 func notifyOwner(tx *gorm.DB, row orderRow, entry timelineRow) error {
 	bodyMessageID := "orders.push." + string(entry.Status)
 	if entry.Status == row.Status {

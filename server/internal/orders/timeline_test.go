@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"foldwell/server/internal/api"
+	"foldwell/server/internal/push"
 )
 
 func TestEachStatusChangeAppendsToTimeline(t *testing.T) {
@@ -27,7 +28,7 @@ func TestStaffMoveOnlyOneStatusForward(t *testing.T) {
 	fixture.advanceOrder(t, "accepted")
 
 	for _, status := range []api.OrderStatus{"submitted", "accepted", "shipped", "completed"} {
-		fixture.sendUpdate(t, api.TimelineUpdate{Status: &status}).RequireError(t, 409, "order_status_conflict")
+		fixture.sendUpdate(t, api.TimelineUpdate{Status: &status}).RequireError(t, http.StatusConflict, "order_status_conflict")
 	}
 }
 
@@ -43,16 +44,17 @@ func TestNoteAloneKeepsStatus(t *testing.T) {
 
 func TestBlankUpdateIsRefused(t *testing.T) {
 	t.Parallel()
-	newOrderFixture(t).sendUpdate(t, api.TimelineUpdate{Note: new(" ")}).RequireError(t, 400, "field_required")
+	newOrderFixture(t).sendUpdate(t, api.TimelineUpdate{Note: new(" ")}).RequireError(t, http.StatusBadRequest, "field_required")
 }
 
 func TestRepeatedUpdateAppendsOneEntry(t *testing.T) {
 	t.Parallel()
 	fixture := newOrderFixture(t)
 	update := api.TimelineUpdate{Note: new("Quote sent."), IdempotencyKey: new(uuid.New())}
-	fixture.sendUpdate(t, update)
+	fixture.sendUpdate(t, update).RequireSuccess(t)
 
-	assert.Equal(t, http.StatusOK, fixture.sendUpdate(t, update).StatusCode)
+	fixture.sendUpdate(t, update).RequireSuccess(t)
+
 	assert.Len(t, fixture.getOrder(t).Timeline, 2)
 }
 
@@ -60,7 +62,7 @@ func TestStaffCancellationNeedsReason(t *testing.T) {
 	t.Parallel()
 	update := api.TimelineUpdate{Status: new(api.OrderStatusCancelled)}
 
-	newOrderFixture(t).sendUpdate(t, update).RequireError(t, 400, "cancel_reason_required")
+	newOrderFixture(t).sendUpdate(t, update).RequireError(t, http.StatusBadRequest, "cancel_reason_required")
 }
 
 func TestStaffCancelOrderInProgress(t *testing.T) {
@@ -80,7 +82,7 @@ func TestStaffCannotCancelShippedOrder(t *testing.T) {
 
 	response := fixture.sendUpdate(t, api.TimelineUpdate{Status: new(api.OrderStatusCancelled), Note: new("Lost.")})
 
-	response.RequireError(t, 409, "order_status_conflict")
+	response.RequireError(t, http.StatusConflict, "order_status_conflict")
 }
 
 func TestOwnerCancelsSubmittedOrder(t *testing.T) {
@@ -92,12 +94,22 @@ func TestOwnerCancelsSubmittedOrder(t *testing.T) {
 	assert.Equal(t, []api.OrderStatus{"submitted", "cancelled"}, fixture.listTimelineStatuses(t))
 }
 
+func TestCancelledOrderRefusesStaffUpdates(t *testing.T) {
+	t.Parallel()
+	fixture := newOrderFixture(t)
+	fixture.sendCancellation(t).RequireSuccess(t)
+
+	for _, update := range []api.TimelineUpdate{{Status: new(api.OrderStatusAccepted)}, {Note: new("Quote sent.")}} {
+		fixture.sendUpdate(t, update).RequireError(t, http.StatusConflict, "order_status_conflict")
+	}
+}
+
 func TestOwnerCannotCancelAcceptedOrder(t *testing.T) {
 	t.Parallel()
 	fixture := newOrderFixture(t)
 	fixture.advanceOrder(t, "accepted")
 
-	fixture.sendCancellation(t).RequireError(t, 409, "order_not_cancellable")
+	fixture.sendCancellation(t).RequireError(t, http.StatusConflict, "order_not_cancellable")
 }
 
 func TestCancelRacingAcceptHasOneWinner(t *testing.T) {
@@ -115,7 +127,7 @@ func TestCancelRacingAcceptHasOneWinner(t *testing.T) {
 		})
 		requests.Wait()
 
-		assert.ElementsMatch(t, []int{200, 409}, statusCodes)
+		assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statusCodes)
 		assert.Len(t, fixture.getOrder(t).Timeline, 2)
 	}
 }
@@ -127,7 +139,21 @@ func TestStatusChangeNotifiesOwner(t *testing.T) {
 
 	fixture.advanceOrder(t, "accepted")
 
-	push := fixture.server.WaitForPushes(t, pushToken, 1)[0]
-	assert.Equal(t, "Order FW-1001", push.Title)
-	assert.Equal(t, "The lab has accepted your order.", push.Body)
+	order := fixture.getOrder(t)
+	assert.Equal(t, push.Message{
+		Token:  pushToken,
+		Title:  "Order " + order.OrderNumber,
+		Body:   "The lab has accepted your order.",
+		Target: push.Target{OrderID: &order.ID},
+	}, fixture.server.WaitForPushes(t, pushToken, 1)[0])
+}
+
+func TestPushForANoteOmitsItsText(t *testing.T) {
+	t.Parallel()
+	fixture := newOrderFixture(t)
+	pushToken := fixture.owner.RegisterDevice(t)
+
+	fixture.sendUpdate(t, api.TimelineUpdate{Note: new("Quote sent.")}).RequireSuccess(t)
+
+	assert.Equal(t, "The lab has added a note to your order.", fixture.server.WaitForPushes(t, pushToken, 1)[0].Body)
 }

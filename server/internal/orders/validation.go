@@ -46,7 +46,7 @@ func (s *Service) validateHostAndVector(request api.NewOrder) error {
 	isListedVector := slices.ContainsFunc(s.options.Vectors, func(vector api.Vector) bool {
 		return vector.ID == request.Vector
 	})
-	hasNotes := request.Delivery.Notes != nil && strings.TrimSpace(*request.Delivery.Notes) != ""
+	hasNotes := trimOptionalText(request.Delivery.Notes) != ""
 	switch {
 	case !isListedHost && request.Host != otherOptionID:
 		return newUnknownOptionError("host", request.Host)

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -51,7 +52,7 @@ func TestInvalidOrderNamesItsField(t *testing.T) {
 			request := server.BuildOrderRequest(testCase.service)
 			require.NoError(t, json.Unmarshal([]byte(testCase.overrides), &request))
 
-			failure := client.Send(t, http.MethodPost, "/orders", request).RequireError(t, 400, testCase.expectedCode)
+			failure := client.Send(t, http.MethodPost, "/orders", request).RequireError(t, http.StatusBadRequest, testCase.expectedCode)
 
 			assert.Contains(t, failure.Message, testCase.expectedText)
 		})
@@ -66,4 +67,19 @@ func TestOtherVectorIsAcceptedWithNotes(t *testing.T) {
 	request.Delivery.Notes = new("pBR322, sent by post")
 
 	assert.Equal(t, "other", server.CreateResearcher(t).CreateOrder(t, request).Vector)
+}
+
+func TestDeadlineIsAcceptedUntilItsDayEndsInEveryTimeZone(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.CreateResearcher(t)
+	request := server.BuildOrderRequest(api.OrderServiceSynthesis)
+	year, month, day := request.Delivery.Deadline.Date()
+	endOfDay := time.Date(year, month, day+1, 0, 0, 0, 0, time.FixedZone("UTC-12", -12*60*60))
+
+	server.Clock.Advance(endOfDay.Sub(server.Clock.Now()) - time.Hour)
+	client.Send(t, http.MethodPost, "/orders", request).RequireSuccess(t)
+
+	server.Clock.Advance(time.Hour)
+	client.Send(t, http.MethodPost, "/orders", request).RequireError(t, http.StatusBadRequest, "deadline_in_past")
 }
