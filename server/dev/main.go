@@ -14,12 +14,8 @@ import (
 	"github.com/gofiber/fiber/v3/middleware/cors"
 
 	"foldwell/server/dev/fakemail"
-	"foldwell/server/dev/fakemodel"
 	"foldwell/server/dev/fakepush"
-	"foldwell/server/dev/sampleaccount"
-	"foldwell/server/internal/api"
 	"foldwell/server/internal/config"
-	"foldwell/server/internal/llm"
 	"foldwell/server/internal/wiring"
 )
 
@@ -56,7 +52,11 @@ func runServer(ctx context.Context, shouldReset bool) error {
 	if err != nil {
 		return err
 	}
-	mailer, pushSender, fakeModel := fakemail.New(), fakepush.New(), newFakeModel()
+	mailer, pushSender := fakemail.New(), fakepush.New()
+	fakeModel, err := newFakeModel()
+	if err != nil {
+		return err
+	}
 	model, err := selectModel(fakeModel)
 	if err != nil {
 		return err
@@ -78,26 +78,6 @@ func runServer(ctx context.Context, shouldReset bool) error {
 		return err
 	}
 	application.HTTP.Use(cors.New(cors.Config{MaxAge: preflightCacheSeconds}))
-	testRoutes{db: application.DB, mailer: mailer, pushSender: pushSender}.registerRoutes(application.HTTP)
-	registerModelRoutes(application.HTTP, fakeModel)
+	testRoutes{db: application.DB, mailer: mailer, pushSender: pushSender, model: fakeModel}.registerRoutes(application.HTTP)
 	return application.ListenAndServe(ctx)
-}
-
-func seedSampleData(ctx context.Context, application *wiring.Application, mailer *fakemail.Mailer) error {
-	usersByRole, err := seedTestAccounts(ctx, application, mailer)
-	if err != nil {
-		return fmt.Errorf("seed test accounts: %w", err)
-	}
-	if err := seedCatalog(ctx, application); err != nil {
-		return fmt.Errorf("seed catalog: %w", err)
-	}
-	return sampleaccount.SeedRecords(ctx, application, usersByRole[api.RoleResearcher], usersByRole[api.RoleStaff])
-}
-
-func selectModel(fakeModel *fakemodel.Model) (llm.Model, error) {
-	if os.Getenv("MODEL_BASE_URL") == "" {
-		return fakeModel, nil
-	}
-	settings, err := config.Load[config.Model](nil)
-	return llm.NewClient(settings.BaseURL, settings.Name, settings.APIKey), err
 }

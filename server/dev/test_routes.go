@@ -5,23 +5,26 @@ import (
 	"gorm.io/gorm"
 
 	"foldwell/server/dev/fakemail"
+	"foldwell/server/dev/fakemodel"
 	"foldwell/server/dev/fakepush"
 	"foldwell/server/dev/fixtures"
 	"foldwell/server/internal/accounts"
 	"foldwell/server/internal/apperror"
 )
 
-// testRoutes lets the browser preview and the end-to-end tests read the fakes and set a balance.
+// testRoutes lets the browser preview and the end-to-end tests read and control the fakes, and set a balance.
 type testRoutes struct {
 	db         *gorm.DB
 	mailer     *fakemail.Mailer
 	pushSender *fakepush.Sender
+	model      *fakemodel.Model
 }
 
 func (r testRoutes) registerRoutes(router fiber.Router) {
 	router.Get("/dev/codes", r.getLastCode)
 	router.Get("/dev/pushes", r.takePushes)
 	router.Post("/dev/balance", r.setBalance)
+	router.Post("/dev/model/behavior", r.setModelBehavior)
 }
 
 func (r testRoutes) getLastCode(c fiber.Ctx) error {
@@ -51,5 +54,17 @@ func (r testRoutes) setBalance(c fiber.Ctx) error {
 	if err := fixtures.SetBalance(r.db, user.ID, body.Balance); err != nil {
 		return err
 	}
+	return c.SendStatus(fiber.StatusNoContent)
+}
+
+func (r testRoutes) setModelBehavior(c fiber.Ctx) error {
+	var body struct {
+		Match    string             `json:"match"`
+		Behavior fakemodel.Behavior `json:"behavior"`
+	}
+	if err := c.Bind().JSON(&body); err != nil || body.Match == "" || !body.Behavior.IsValid() {
+		return apperror.ErrInvalidRequest
+	}
+	r.model.SetBehavior(body.Match, body.Behavior)
 	return c.SendStatus(fiber.StatusNoContent)
 }

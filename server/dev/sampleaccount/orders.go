@@ -10,6 +10,9 @@ import (
 	"foldwell/server/internal/api"
 )
 
+// leadTimeDays is the time from the submission of a sample order to its deadline.
+const leadTimeDays = 35
+
 type sampleOrder struct {
 	fileName string
 	ageDays  int
@@ -72,7 +75,7 @@ func (s seeder) seedOrder(ctx context.Context, sample sampleOrder) error {
 	request := sample.request
 	request.Sequence = string(fasta)
 	request.AttachmentFileIDs = s.listAttachmentIDs(sample.fileName)
-	request.Delivery.Deadline = types.Date{Time: time.Now().AddDate(0, 0, 35-sample.ageDays)}
+	request.Delivery.Deadline = types.Date{Time: time.Now().AddDate(0, 0, leadTimeDays-sample.ageDays)}
 	request.Delivery.Address = new("Room 214, " + s.researcher.Org)
 	order, err := s.Orders.CreateOrder(ctx, s.researcher, request)
 	if err != nil {
