@@ -1,51 +1,32 @@
 package fakemodel
 
-import (
-	"encoding/json"
-	"regexp"
-	"slices"
-)
+import "encoding/json"
 
-// Text is one text in both languages.
-type Text struct {
-	English string
-	Chinese string
-}
-
-// Intent maps one kind of question to one tool call and to the prose about its output.
+// Intent maps one kind of question to at most one tool call and to the prose of its answer.
 type Intent struct {
+	Matches func(question Question) bool
+	// WriteDirectAnswer, unless nil, returns the Markdown that replaces the tool call, such as a
+	// request for a missing input. It returns "" if the tool should run.
+	WriteDirectAnswer func(question Question) string
+
 	Tool string
-	// Keywords is matched against the question without its pasted sequences.
-	Keywords *regexp.Regexp
-	// Applies, unless nil, is a further condition, such as an attached structure.
-	Applies func(question Question) bool
-	// IsCombinable intents run together when the first match is combinable too, as in
-	// "predict kcat and optimum pH". Otherwise only the first match runs.
-	IsCombinable bool
-	// ReusesEarlierResult answers from an equal call of an earlier turn instead of repeating it.
+	// TakesSequence intents are answered only once Question.Subject is known.
+	TakesSequence bool
+	// ReusesEarlierResult intents answer from an equal call of an earlier turn instead of repeating it.
 	ReusesEarlierResult bool
-	// Capability is a list item of the answer to a question that matches no intent. It may be empty.
-	Capability Text
-	// BuildArguments returns a value that encodes to the tool's arguments, or false if the question
-	// lacks an input. MissingInput is then the answer.
-	BuildArguments func(question Question) (any, bool)
-	MissingInput   Text
-	// Unavailable is the answer when this server lacks the tool's program.
-	Unavailable Text
-	// WriteAnswer returns Markdown: a "## " heading, a lead paragraph and any further prose.
-	WriteAnswer AnswerWriter
+	// BuildArguments returns a value that encodes to the tool's arguments. Empty values are omitted.
+	BuildArguments func(question Question) any
+	WriteAnswer    answerWriter
 }
 
-// AnswerWriter writes prose from the JSON of a tool's Result.Data.
-type AnswerWriter func(question Question, output json.RawMessage) (string, error)
+// answerWriter returns a "## " heading, a lead paragraph and any further Markdown for the JSON of a
+// tool's Result.Data.
+type answerWriter func(question Question, output json.RawMessage) (string, error)
 
-// compileKeywords compiles a case-insensitive pattern.
-func compileKeywords(pattern string) *regexp.Regexp {
-	return regexp.MustCompile("(?is)" + pattern)
-}
+type toolArguments map[string]any
 
-// decodeOutput adapts a writer that takes the tool's own data type.
-func decodeOutput[Output any](write func(question Question, output Output) string) AnswerWriter {
+// newAnswerWriter adapts a function that takes the tool's own data type.
+func newAnswerWriter[Output any](write func(question Question, output Output) string) answerWriter {
 	return func(question Question, encoded json.RawMessage) (string, error) {
 		var output Output
 		if err := json.Unmarshal(encoded, &output); err != nil {
@@ -55,25 +36,6 @@ func decodeOutput[Output any](write func(question Question, output Output) strin
 	}
 }
 
-// missingSequenceText is the MissingInput of an intent that needs only a sequence.
-var missingSequenceText = Text{
-	English: "## Which protein?\n\nPaste its amino acid sequence, or attach a FASTA or PDB file from your drive.",
-	Chinese: "## 请提供蛋白序列\n\n请粘贴氨基酸序列，或从云盘添加 FASTA 或 PDB 文件。",
-}
-
-func selectIntents(intents []Intent, question Question) []Intent {
-	var selected []Intent
-	for _, intent := range intents {
-		if !intent.Keywords.MatchString(question.Text) || (intent.Applies != nil && !intent.Applies(question)) {
-			continue
-		}
-		if len(selected) == 0 && !intent.IsCombinable {
-			return []Intent{intent}
-		}
-		isDuplicate := slices.ContainsFunc(selected, func(other Intent) bool { return other.Tool == intent.Tool })
-		if intent.IsCombinable && !isDuplicate {
-			selected = append(selected, intent)
-		}
-	}
-	return selected
+func buildSequenceArguments(question Question) any {
+	return toolArguments{"sequence": question.Subject.Label}
 }

@@ -1,11 +1,10 @@
-// Package fakemodel is the development stand-in for the language model. It selects tools by keyword
-// and writes its answer from their real output.
+// Package fakemodel is the rule-based fake of the language model. It selects tools by keyword and
+// writes its answer from their real output. routing.go lists the kinds of question that it handles.
 package fakemodel
 
 import (
 	"context"
 	"regexp"
-	"slices"
 	"sync"
 	"time"
 
@@ -18,18 +17,13 @@ var tokenPattern = regexp.MustCompile(`\p{Han}{1,2}|[^\s\p{Han}]+\s*|\s+`)
 // Model implements llm.Model.
 type Model struct {
 	tokenInterval time.Duration
-	intents       []Intent
 	mutex         sync.Mutex
 	rules         map[string]behaviorRule
 }
 
 // New returns a model that waits tokenInterval between tokens.
 func New(tokenInterval time.Duration) *Model {
-	return &Model{
-		tokenInterval: tokenInterval,
-		intents:       slices.Concat([]Intent{newPlanIntent()}, listStructureIntents(), listSequenceIntents()),
-		rules:         map[string]behaviorRule{},
-	}
+	return &Model{tokenInterval: tokenInterval, rules: map[string]behaviorRule{}}
 }
 
 // StreamCompletion implements llm.Model.
@@ -42,7 +36,7 @@ func (m *Model) StreamCompletion(ctx context.Context, request llm.Request, onOut
 	if err := rule.applyBeforeOutput(ctx); err != nil {
 		return llm.Message{}, err
 	}
-	reply, err := m.buildReply(question, request.Tools)
+	reply, err := buildReply(question, len(request.Tools) > 0)
 	if err != nil {
 		return llm.Message{}, err
 	}

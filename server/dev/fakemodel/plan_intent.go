@@ -2,13 +2,10 @@ package fakemodel
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
-	"golang.org/x/text/language"
-	"golang.org/x/text/message"
-
 	"foldwell/server/internal/bio/protein"
-	"foldwell/server/internal/prompt"
 	"foldwell/server/internal/tools"
 )
 
@@ -18,16 +15,16 @@ const (
 	minDisulfideCysteineCount = 4
 )
 
-func newPlanIntent() Intent {
-	return Intent{
-		Tool:                tools.AnalyzeSequenceToolName,
-		Keywords:            compileKeywords(`\bplan\b|protocol|design an experiment|实验(方案|计划|设计|流程|步骤)|(表达|纯化)方案|设计.{0,4}实验`),
-		ReusesEarlierResult: true,
-		Capability:          Text{"Draft an experiment plan for a sequence", "为序列起草实验方案"},
-		BuildArguments:      buildProteinArguments,
-		MissingInput:        missingSequenceText,
-		WriteAnswer:         decodeOutput(writePlanAnswer),
-	}
+var planIntent = Intent{
+	Matches: newKeywordMatcher(
+		`\b(?:^|an?|the|experiment\w*|expression|purification)\W*plan\b|protocol|workflow|do next|next steps?|design an experiment|`+
+			`how (\S+ ){1,3}(express|produce|clone)|(what|which) (\S+ )?(host|strain|vector|experiments?)\b`,
+		`下一步|接下来.{0,4}做|实验(方案|计划|设计|流程|步骤)|(表达|纯化)的?(方案|流程|条件)|设计.{0,12}实验|(怎么|如何|怎样).{0,6}表达|(什么|哪[个种]).{0,2}(宿主|菌株|载体)`),
+	Tool:                tools.AnalyzeSequenceToolName,
+	TakesSequence:       true,
+	ReusesEarlierResult: true,
+	BuildArguments:      buildSequenceArguments,
+	WriteAnswer:         newAnswerWriter(writePlanAnswer),
 }
 
 func writePlanAnswer(question Question, analysis tools.SequenceAnalysis) string {
@@ -50,10 +47,10 @@ func writePlanAnswer(question Question, analysis tools.SequenceAnalysis) string 
 		question.Localize(Text{
 			"## An expression and purification plan\n\nThis draft for “%s” follows from its computed properties (%.1f kDa, pI %.2f). " +
 				"The conditions are common starting points, so **run a small pilot first**:",
-			"## 表达与纯化方案\n\n本草案依据“%s”的计算性质（%.1f kDa，等电点 %.2f）。各项条件均为常用起点，请**先做小试**：",
+			"## 表达与纯化方案\n\n本草案依据“%s”的理化性质计算值（%.1f kDa，等电点 %.2f）。各项条件均为常用起点，请**先做小试**：",
 		}, analysis.Name, kilodaltons, analysis.IsoelectricPoint),
 		strings.Join(steps, "\n"),
-		formatNextSteps(question, Text{"Will it be soluble?\nSuggest stabilising mutations", "预测它的溶解性\n推荐提高稳定性的突变"}),
+		formatNextSteps(formatOrderStep(question, analysis.Name), question.Localize(Text{"Is %s soluble?", "预测“%s”的溶解性"}, analysis.Name)),
 	}, "\n\n")
 }
 
@@ -63,25 +60,37 @@ func writeConstructStep(question Question, analysis tools.SequenceAnalysis) stri
 		"**构建**：将密码子优化后的基因（%d bp）克隆至 pET-28a(+)，带 His₆ 标签。",
 	}, analysis.Length*3)
 	if analysis.MayHaveSignalPeptide {
-		step += question.Localize(Text{" Leave out the N-terminal helix if it is a signal peptide.", "若 N 端疏水螺旋是信号肽，应将其去除。"})
+		step += question.Localize(Text{
+			" Leave out the N-terminal helix if it is a signal peptide; the figures here include it.",
+			"若 N 端疏水螺旋是信号肽，应将其去除；本方案的数值均包含这一段。",
+		})
 	}
-	var variantNames []string
-	for _, sequence := range question.Sequences {
-		if sequence.Origin == tools.OriginDesign && sequence.Name != analysis.Name && len(variantNames) < maxPlannedVariantCount {
-			variantNames = append(variantNames, sequence.Name)
-		}
-	}
-	if len(variantNames) > 0 {
-		step += question.Localize(Text{" Take these through every step beside it: %s.", "以下变体与其平行操作：%s。"}, strings.Join(variantNames, "; "))
+	if variantNames := listRelatedVariants(question, analysis); len(variantNames) > 0 {
+		step += question.Localize(Text{
+			" Take the wild type and its variants (%s) through every step side by side.",
+			"野生型与变体（%s）应全程平行操作。",
+		}, joinItems(question, variantNames))
 	}
 	return step
+}
+
+// listRelatedVariants names the conversation's variants that have the length of the planned protein.
+func listRelatedVariants(question Question, analysis tools.SequenceAnalysis) []string {
+	var names []string
+	for _, sequence := range slices.Backward(question.Sequences) {
+		if isVariant(question, sequence) && sequence.Length == analysis.Length && len(names) < maxPlannedVariantCount {
+			names = append(names, sequence.Name)
+		}
+	}
+	return names
 }
 
 func writeExpressionStep(question Question, analysis tools.SequenceAnalysis) string {
 	strain := "BL21(DE3)"
 	switch {
 	case analysis.MembraneHelixCount > 0:
-		strain = question.Localize(Text{"C43(DE3), which tolerates membrane proteins", "C43(DE3)（耐受膜蛋白）"})
+		strain = question.Localize(Text{"C43(DE3) if it spans a membrane as predicted, otherwise BL21(DE3)",
+			"C43(DE3)（若它确如预测是跨膜蛋白）或 BL21(DE3)"})
 	case analysis.CysteineCount >= minDisulfideCysteineCount:
 		strain = question.Localize(Text{"SHuffle T7 if its %d cysteines form disulfides, otherwise BL21(DE3)",
 			"SHuffle T7（若其 %d 个半胱氨酸形成二硫键）或 BL21(DE3)"}, analysis.CysteineCount)
@@ -101,7 +110,10 @@ func writePurificationStep(question Question, analysis tools.SequenceAnalysis) s
 	polishing := Text{"size exclusion", "凝胶过滤"}
 	switch {
 	case analysis.MembraneHelixCount > 0:
-		polishing = Text{"size exclusion. Extract the membranes in 1% DDM first, and keep 0.03% in every buffer", "凝胶过滤。先用 1% DDM 抽提膜组分，之后各缓冲液均含 0.03% DDM"}
+		polishing = Text{
+			"size exclusion. If it is in the membrane fraction, extract it in 1% DDM first, and keep 0.03% in every buffer",
+			"凝胶过滤。若蛋白位于膜组分，先用 1% DDM 抽提，之后各缓冲液均含 0.03% DDM",
+		}
 	case analysis.IsoelectricPoint >= minBasicIsoelectricPoint:
 		polishing = Text{"cation exchange at pH 6.5", "阳离子交换（pH 6.5）"}
 	case analysis.IsoelectricPoint <= maxAcidicIsoelectricPoint:
@@ -120,14 +132,10 @@ func writePurificationStep(question Question, analysis tools.SequenceAnalysis) s
 func writeQualityStep(question Question, analysis tools.SequenceAnalysis) string {
 	assay := question.Localize(Text{"a BCA assay, since it has no Trp or Tyr", "BCA 法（不含 Trp 和 Tyr）"})
 	if analysis.ReducedExtinction > 0 {
-		assay = message.NewPrinter(language.English).Sprintf("A280 (ε = %d M⁻¹ cm⁻¹)", analysis.ReducedExtinction)
+		assay = question.Localize(Text{"A280 (ε = %s M⁻¹ cm⁻¹)", "A280（ε = %s M⁻¹ cm⁻¹）"}, formatNumber(analysis.ReducedExtinction))
 	}
 	return question.Localize(Text{
 		"**Quality control.** Measure the concentration by %s. Confirm the mass by mass spectrometry, and the fold by a thermal shift or activity assay.",
-		"**质控**：用 %s 测浓度，用质谱确认分子量，并用热漂移或活性实验确认折叠。",
+		"**质控**：用 %s测浓度，用质谱确认分子量，并用差示扫描荧光法（DSF）或活性测定确认折叠正确。",
 	}, assay)
-}
-
-func formatNextSteps(question Question, lines Text) string {
-	return prompt.NextStepsFence + "\n" + question.Localize(lines) + "\n```"
 }

@@ -16,130 +16,150 @@ import (
 	"foldwell/server/internal/tools"
 )
 
-var accessionPattern = regexp.MustCompile(`\b([OPQ]\d[A-Z\d]{3}\d|[A-NR-Z]\d([A-Z][A-Z\d]{2}\d){1,2})\b`)
+var quotationPattern = regexp.MustCompile(`“[^“”]*”`)
 
 // Question is the newest user message with what the request says about its conversation.
 type Question struct {
-	// Text is the question without its pasted sequences; RawText includes them.
-	Text     string
-	RawText  string
-	Language api.Language
-	// Sequences and EarlierResults cover the conversation, the newest last; Files has the newest first.
-	Sequences      []prompt.Sequence
-	Files          []prompt.File
-	EarlierResults []prompt.ToolResult
+	RawText string
+	// Text is RawText without pasted sequences and file names.
+	Text string
+	// KeywordText is Text without sequence names and quotations, which may contain any keyword.
+	KeywordText string
+	Language    api.Language
+	// Subject is set for an intent that takes a sequence.
+	Subject prompt.Sequence
+
+	// Sequences and EarlierTurns cover the conversation, the newest last.
+	Sequences    []prompt.Sequence
+	EarlierTurns []chatTurn
+	// Files covers the conversation, the newest first. NewFiles are attached to this question.
+	Files, NewFiles []prompt.File
+	PastedRecords   []bio.SequenceRecord
 	// Results are those of this turn's tool calls so far.
 	Results          []prompt.ToolResult
-	unavailableTools map[string]string
-	pastedRecords    []bio.SequenceRecord
+	UnavailableTools map[string]string
 }
 
-// Localize returns text in the language of the question, formatted with values as by fmt.Sprintf.
-// Without values the text is returned unchanged.
-func (q Question) Localize(text Text, values ...any) string {
-	format := text.English
-	if q.Language == api.LanguageZh {
-		format = text.Chinese
-	}
-	if len(values) == 0 {
-		return format
-	}
-	return fmt.Sprintf(format, values...)
+type chatTurn struct {
+	prompt.Context
+	rawText, answer string
 }
 
-// FindSequenceReference returns the sequence that the question is about: the one that it names, an
-// accession in it, the newest one that no tool designed, or else the newest one.
-func (q Question) FindSequenceReference() (string, bool) {
-	if sequence, isFound := q.findNamedSequence(); isFound {
-		return sequence.Label, true
-	}
-	if accession := q.FindAccession(); accession != "" {
-		return accession, true
-	}
-	for _, sequence := range slices.Backward(q.Sequences) {
-		if sequence.Origin != tools.OriginDesign {
-			return sequence.Label, true
-		}
-	}
-	if len(q.Sequences) == 0 {
-		return "", false
-	}
-	return q.Sequences[len(q.Sequences)-1].Label, true
+// HasKeyword reports whether pattern matches KeywordText.
+func (q Question) HasKeyword(pattern *regexp.Regexp) bool {
+	return pattern.MatchString(q.KeywordText)
 }
 
-// findNamedSequence returns the first sequence pasted in the question or, without one, the sequence
-// with the longest name that occurs in it.
-func (q Question) findNamedSequence() (prompt.Sequence, bool) {
-	records := q.pastedRecords
-	var best prompt.Sequence
-	for _, sequence := range slices.Backward(q.Sequences) {
-		if len(records) > 0 {
-			if len(records[0].Sequence) == sequence.Length && strings.HasPrefix(records[0].Sequence, sequence.Prefix) {
-				return sequence, true
-			}
-		} else if len(sequence.Name) > len(best.Name) && containsPhrase(q.Text, sequence.Name) {
-			best = sequence
-		}
+// HasNewInput reports whether the question brings a sequence or a file.
+func (q Question) HasNewInput() bool {
+	return len(q.PastedRecords) > 0 || len(q.NewFiles) > 0
+}
+
+// HasAutomaticAnalysis reports whether the server has analyzed a new protein of this question.
+func (q Question) HasAutomaticAnalysis() bool {
+	return q.HasNewInput() && len(q.Results) > 0 && q.Results[0].Tool == tools.AnalyzeSequenceToolName
+}
+
+// ListEarlierResults returns the successful tool results of earlier turns, the newest first.
+func (q Question) ListEarlierResults() []prompt.ToolResult {
+	var results []prompt.ToolResult
+	for _, turn := range q.EarlierTurns {
+		results = append(results, turn.ToolResults...)
 	}
-	return best, best.Label != ""
+	slices.Reverse(results)
+	return slices.DeleteFunc(results, func(result prompt.ToolResult) bool { return result.Error != "" })
 }
 
-// FindAccession returns the first UniProt accession of the question, or "".
-func (q Question) FindAccession() string {
-	return accessionPattern.FindString(q.Text)
-}
-
-// ListFiles returns the conversation's attachments of one category, those of the newest message
-// first and in the order in which they were attached.
-func (q Question) ListFiles(category api.FileCategory) []prompt.File {
-	return slices.DeleteFunc(slices.Clone(q.Files), func(file prompt.File) bool { return file.Category != category })
-}
-
-func containsPhrase(text, phrase string) bool {
-	return regexp.MustCompile(`(?i)(^|\W)` + regexp.QuoteMeta(phrase) + `(\W|$)`).MatchString(text)
+// FindLatestResult returns the first of ListEarlierResults, or the zero value.
+func (q Question) FindLatestResult() prompt.ToolResult {
+	if results := q.ListEarlierResults(); len(results) > 0 {
+		return results[0]
+	}
+	return prompt.ToolResult{}
 }
 
 func parseQuestion(request llm.Request) (Question, error) {
-	var question Question
+	var turns []chatTurn
+	var results []prompt.ToolResult
 	for _, message := range request.Messages {
 		switch message.Role {
 		case llm.RoleUser:
-			if err := question.addUserMessage(message.Content); err != nil {
+			turn, err := parseUserMessage(message.Content)
+			if err != nil {
 				return Question{}, err
 			}
+			turns = append(turns, turn)
+		case llm.RoleAssistant:
+			turns[len(turns)-1].answer = message.Content
 		case llm.RoleTool:
 			var result prompt.ToolResult
 			if err := json.Unmarshal([]byte(message.Content), &result); err != nil {
 				return Question{}, fmt.Errorf("decode result of tool call %s: %w", message.ToolCallID, err)
 			}
-			question.Results = append(question.Results, result)
-		case llm.RoleSystem, llm.RoleAssistant:
+			results = append(results, result)
 		}
 	}
-	question.pastedRecords, question.Text = paste.ExtractSequences(question.RawText)
+	if len(turns) == 0 {
+		return Question{}, errors.New("request has no user message")
+	}
+	current := turns[len(turns)-1]
+	question := Question{
+		RawText:          current.rawText,
+		Language:         current.Language,
+		Sequences:        current.Sequences,
+		EarlierTurns:     turns[:len(turns)-1],
+		Files:            listAttachments(turns...),
+		NewFiles:         listAttachments(current),
+		Results:          results,
+		UnavailableTools: current.UnavailableTools,
+	}
+	question.PastedRecords, _ = paste.ExtractSequences(question.RawText)
+	question.Text, question.KeywordText = question.extractTexts(question.RawText)
 	return question, nil
 }
 
-func (q *Question) addUserMessage(content string) error {
+func parseUserMessage(content string) (chatTurn, error) {
 	index := strings.LastIndex(content, prompt.ContextSeparator)
 	if index < 0 {
-		return errors.New("user message has no context separator")
+		return chatTurn{}, errors.New("user message has no context separator")
 	}
-	var context prompt.Context
-	if err := json.Unmarshal([]byte(content[index+len(prompt.ContextSeparator):]), &context); err != nil {
-		return fmt.Errorf("decode question context: %w", err)
+	turn := chatTurn{rawText: content[:index]}
+	if err := json.Unmarshal([]byte(content[index+len(prompt.ContextSeparator):]), &turn.Context); err != nil {
+		return chatTurn{}, fmt.Errorf("decode question context: %w", err)
 	}
-	files := slices.DeleteFunc(context.Files, func(file prompt.File) bool { return file.IsDeleted })
-	for _, earlier := range q.Files {
-		if !slices.ContainsFunc(files, func(file prompt.File) bool { return file.ID == earlier.ID }) {
-			files = append(files, earlier)
+	return turn, nil
+}
+
+// listAttachments returns each file that still exists once, those of the last turn first.
+func listAttachments(turns ...chatTurn) []prompt.File {
+	var files []prompt.File
+	for _, turn := range slices.Backward(turns) {
+		for _, file := range turn.Files {
+			if !file.IsDeleted && !slices.ContainsFunc(files, func(other prompt.File) bool { return other.ID == file.ID }) {
+				files = append(files, file)
+			}
 		}
 	}
-	q.RawText = content[:index]
-	q.Language = context.Language
-	q.Sequences = context.Sequences
-	q.Files = files
-	q.EarlierResults = append(q.EarlierResults, context.ToolResults...)
-	q.unavailableTools = context.UnavailableTools
-	return nil
+	return files
+}
+
+// extractTexts returns the Text and the KeywordText of a question of this conversation.
+func (q Question) extractTexts(rawText string) (text, keywordText string) {
+	_, text = paste.ExtractSequences(rawText)
+	for _, file := range slices.Concat(listSavedStructures(q), q.Files) {
+		text = removePhrase(text, file.Name)
+	}
+	keywordText = quotationPattern.ReplaceAllString(text, "“”")
+	for _, sequence := range sortByNameLength(q.Sequences) {
+		keywordText = removePhrase(keywordText, sequence.Name)
+	}
+	return text, keywordText
+}
+
+// sortByNameLength returns a copy with the longest name first, since a variant's name contains its parent's.
+func sortByNameLength(sequences []prompt.Sequence) []prompt.Sequence {
+	sorted := slices.Clone(sequences)
+	slices.Reverse(sorted)
+	slices.SortStableFunc(sorted, func(a, b prompt.Sequence) int { return len(b.Name) - len(a.Name) })
+	return sorted
 }

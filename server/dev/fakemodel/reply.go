@@ -3,122 +3,122 @@ package fakemodel
 import (
 	"encoding/json"
 	"fmt"
-	"maps"
-	"reflect"
 	"slices"
 	"strings"
 
 	"foldwell/server/internal/llm"
-	"foldwell/server/internal/prompt"
+	"foldwell/server/internal/tools"
 )
 
 var (
-	toolErrorText = Text{
-		English: "## This could not be computed\n\n%s",
-		Chinese: "## 未能完成计算\n\n%s",
+	missingSequenceText = Text{
+		"## Which protein?\n\nPaste its amino acid sequence, give its UniProt accession, or attach a FASTA or PDB file from your drive.",
+		"## 请提供蛋白序列\n\n请粘贴氨基酸序列、给出 UniProt 登录号，或从云盘添加 FASTA 或 PDB 文件。",
 	}
-	noToolPointsText = Text{
-		English: "## Nothing was computed\n\nThis question needs a research tool, and your balance does not cover one. " +
-			"Ask again when you have more points.",
-		Chinese: "## 未进行计算\n\n回答这个问题需要调用研究工具，但当前积分不足。请在获得更多积分后再次提问。",
-	}
-	helpText = Text{
-		English: "## I did not understand that\n\nI am the development stand-in for the AI model. " +
-			"I recognise keywords and answer from the research tools' real output. You can ask me to:\n",
-		Chinese: "## 我没有理解这个问题\n\n我是开发环境中的模型替身，只能识别关键词，并根据研究工具的真实输出作答。你可以让我：\n",
+	sequenceSourceText    = Text{"The sequence is that of the catalogue entry %s.", "所用序列来自蛋白库条目 %s。"}
+	automaticAnalysisText = Text{
+		"## Also computed\n\nEach new protein sequence gets an analysis of its basic properties:",
+		"## 附：序列理化性质\n\n每条新的蛋白序列都会自动计算以下性质：",
 	}
 )
 
+// replyBuilder collects the tool calls that a question still needs and the sections of its answer.
+type replyBuilder struct {
+	canCallTools bool
+	toolCalls    []llm.ToolCall
+	// findings describe a tool's output or answer without one. failures say why a tool has no output.
+	findings, failures []string
+	// reportedTools are those whose output a section describes.
+	reportedTools []string
+}
+
 // buildReply returns the tool calls that the question still needs or, without any, the answer.
-func (m *Model) buildReply(question Question, offeredTools []llm.ToolDefinition) (llm.Message, error) {
-	reply := llm.Message{Role: llm.RoleAssistant}
-	intents := selectIntents(m.intents, question)
-	// A sequence without a known keyword is a request for its analysis.
-	if len(intents) == 0 && (len(question.Results) > 0 || len(question.pastedRecords) > 0) {
-		intents = []Intent{buildDefaultIntent(question)}
+func buildReply(question Question, canCallTools bool) (llm.Message, error) {
+	builder := replyBuilder{canCallTools: canCallTools}
+	intents, question := selectIntents(question)
+	var err error
+	switch {
+	case !intents[0].TakesSequence:
+		err = builder.addAnswers(intents, question, "")
+	case namesNewProtein(question):
+		err = builder.addAnswersAfterLookup(intents, question)
+	default:
+		err = builder.addAnswersForSequences(intents, question)
 	}
-	if len(intents) == 0 {
-		reply.Content = m.writeHelp(question)
-		return reply, nil
+	if len(builder.toolCalls) > 0 {
+		return llm.Message{Role: llm.RoleAssistant, ToolCalls: builder.toolCalls}, err
 	}
-	var sections []string
+	return llm.Message{Role: llm.RoleAssistant, Content: builder.joinSections(question)}, err
+}
+
+func (b *replyBuilder) joinSections(question Question) string {
+	sections := slices.Compact(slices.Concat(b.findings, b.failures))
+	// The server ends such an answer with the blocks of its automatic analysis.
+	if question.HasAutomaticAnalysis() && len(b.reportedTools) > 0 && !slices.Contains(b.reportedTools, tools.AnalyzeSequenceToolName) {
+		sections = append(sections, question.Localize(automaticAnalysisText))
+	}
+	return strings.Join(sections, "\n\n")
+}
+
+// addAnswersAfterLookup first fetches the sequence of the protein that the question only names.
+func (b *replyBuilder) addAnswersAfterLookup(intents []Intent, question Question) error {
+	output, err := b.requestOutput(lookupIntent, question)
+	if output == nil {
+		return err
+	}
+	var entry tools.ProteinSummary
+	if err := json.Unmarshal(output, &entry); err != nil {
+		return fmt.Errorf("decode output of tool %s: %w", lookupIntent.Tool, err)
+	}
+	question.Subject = newEntrySequence(entry.Accession)
+	err = b.addAnswers(intents, question, "")
+	if len(b.failures) == 0 {
+		b.findings = append(b.findings, question.Localize(sequenceSourceText, describeProtein(question, entry)))
+	}
+	return err
+}
+
+func (b *replyBuilder) addAnswersForSequences(intents []Intent, question Question) error {
+	sequences := listSubjectSequences(question)
+	if len(sequences) == 0 {
+		b.failures = append(b.failures, question.Localize(missingSequenceText))
+	}
+	for _, sequence := range sequences {
+		headingPrefix := ""
+		if len(sequences) > 1 {
+			headingPrefix = question.Localize(Text{"%s: ", "%s："}, sequence.Name)
+		}
+		question.Subject = sequence
+		if err := b.addAnswers(intents, question, headingPrefix); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (b *replyBuilder) addAnswers(intents []Intent, question Question, headingPrefix string) error {
 	for _, intent := range intents {
-		section, toolCalls, err := answerIntent(intent, question, offeredTools)
+		section, err := b.writeSection(intent, question)
 		if err != nil {
-			return llm.Message{}, fmt.Errorf("answer intent of tool %s: %w", intent.Tool, err)
+			return fmt.Errorf("answer with tool %s: %w", intent.Tool, err)
 		}
-		sections = append(sections, section)
-		reply.ToolCalls = append(reply.ToolCalls, toolCalls...)
-	}
-	if len(reply.ToolCalls) == 0 {
-		reply.Content = strings.Join(slices.Compact(sections), "\n\n")
-	}
-	return reply, nil
-}
-
-func answerIntent(intent Intent, question Question, offeredTools []llm.ToolDefinition) (string, []llm.ToolCall, error) {
-	if _, isUnavailable := question.unavailableTools[intent.Tool]; isUnavailable {
-		return question.Localize(intent.Unavailable), nil, nil
-	}
-	arguments, hasInput := intent.BuildArguments(question)
-	if !hasInput {
-		return question.Localize(intent.MissingInput), nil, nil
-	}
-	encoded, err := json.Marshal(arguments)
-	if err != nil {
-		return "", nil, err
-	}
-	call := llm.ToolCall{ID: llm.NewToolCallID(), Name: intent.Tool, Arguments: string(encoded)}
-	results := question.Results
-	if intent.ReusesEarlierResult {
-		results = slices.Concat(results, question.EarlierResults)
-	}
-	if index := slices.IndexFunc(results, func(result prompt.ToolResult) bool { return isResultOfCall(result, call) }); index >= 0 {
-		section, err := writeResult(intent, question, results[index])
-		return section, nil, err
-	}
-	if len(offeredTools) == 0 {
-		return question.Localize(noToolPointsText), nil, nil
-	}
-	return "", []llm.ToolCall{call}, nil
-}
-
-func isResultOfCall(result prompt.ToolResult, call llm.ToolCall) bool {
-	// A call that the server refused to run has no arguments in its result.
-	if result.Tool != call.Name || (result.Error != "" && result.Arguments == nil) {
-		return result.Tool == call.Name
-	}
-	var arguments map[string]any
-	if err := json.Unmarshal([]byte(call.Arguments), &arguments); err != nil {
-		return false
-	}
-	maps.DeleteFunc(arguments, func(_ string, value any) bool { return value == nil || value == "" })
-	return maps.EqualFunc(arguments, result.Arguments, reflect.DeepEqual)
-}
-
-func writeResult(intent Intent, question Question, result prompt.ToolResult) (string, error) {
-	if result.Error != "" {
-		return question.Localize(toolErrorText, result.Error), nil
-	}
-	return intent.WriteAnswer(question, result.Output)
-}
-
-// buildDefaultIntent returns the analysis intent, bound to the automatic analysis if there was one.
-func buildDefaultIntent(question Question) Intent {
-	intent := newAnalysisIntent()
-	intent.ReusesEarlierResult = true
-	if len(question.Results) > 0 {
-		intent.BuildArguments = func(Question) (any, bool) { return question.Results[0].Arguments, true }
-	}
-	return intent
-}
-
-func (m *Model) writeHelp(question Question) string {
-	lines := []string{question.Localize(helpText)}
-	for _, intent := range slices.Backward(m.intents) {
-		if capability := question.Localize(intent.Capability); capability != "" {
-			lines = append(lines, "- "+capability)
+		if section != "" {
+			b.findings = append(b.findings, strings.Replace(section, "## ", "## "+headingPrefix, 1))
 		}
 	}
-	return strings.Join(lines, "\n")
+	return nil
+}
+
+// writeSection returns "" if the tool has no output.
+func (b *replyBuilder) writeSection(intent Intent, question Question) (string, error) {
+	if intent.WriteDirectAnswer != nil {
+		if answer := intent.WriteDirectAnswer(question); answer != "" {
+			return answer, nil
+		}
+	}
+	output, err := b.requestOutput(intent, question)
+	if output == nil {
+		return "", err
+	}
+	return intent.WriteAnswer(question, output)
 }

@@ -1,64 +1,91 @@
 package fakemodel_test
 
 import (
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
-	"foldwell/server/dev/fakemodel/fakemodeltest"
-	"foldwell/server/internal/tools/toolstest"
+	"foldwell/server/dev/samplecatalog/catalogtest"
 )
 
-var (
-	basicProtein  = strings.Repeat("MKRSWGCKAT", 10)
-	acidicProtein = strings.Repeat("MEDSAGTEQN", 12)
-)
-
-func TestUnknownQuestionNamesTheStandInAndItsCapabilities(t *testing.T) {
-	for question, expectedTexts := range map[string][]string{
-		"What is the weather like?": {"development stand-in", "- Draft an experiment plan"},
-		"今天天气怎么样？":                  {"模型替身", "- 为序列起草实验方案"},
-	} {
-		answer := fakemodeltest.Ask(t, toolstest.NewWorkspace(), question)
-
-		assert.Empty(t, answer.Cards)
-		for _, expected := range expectedTexts {
-			assert.Contains(t, answer.Text, expected)
-		}
+func assertDirectAnswers(t *testing.T, expectedTextsByQuestion map[string]string) {
+	t.Helper()
+	for question, expected := range expectedTextsByQuestion {
+		assert.Contains(t, newConversation(nil).RequestFirstReply(t, question).Content, expected, question)
 	}
 }
 
-func TestPlanFollowsTheComputedProperties(t *testing.T) {
-	for question, expectedTexts := range map[string][]string{
-		"Draft an experiment plan for " + basicProtein:  {"300 bp", "SHuffle", "cation exchange", "ε = 55,000"},
-		"Draft an experiment plan for " + acidicProtein: {"360 bp", "anion exchange", "BCA assay"},
-		"请起草实验方案：" + basicProtein:                       {"阳离子交换"},
+func TestMessageWithoutATaskGetsAMatchingReply(t *testing.T) {
+	t.Parallel()
+	assertDirectAnswers(t, map[string]string{
+		"Hello":                        "What are you working on?",
+		"你好":                           "想研究什么",
+		"Thanks, that helps!":          "You are welcome",
+		"好的，谢谢":                        "不客气",
+		"What is the meaning of life?": "I did not understand",
+		"今天天气怎么样？":                     "我没有理解",
+	})
+}
+
+func TestUnsupportedRequestStatesTheLimit(t *testing.T) {
+	t.Parallel()
+	assertDirectAnswers(t, map[string]string{
+		"Design a binder against EGFR":   "cannot design a binder",
+		"帮我设计一个能结合 EGFR 的纳米抗体":           "不能设计结合分子",
+		"Run an MD simulation":           "cannot run a simulation",
+		"Generate a TIM barrel backbone": "cannot generate that fold",
+		"What is the Km of P00698?":      "No tool computes that",
+	})
+}
+
+func TestRequestWithoutItsInputAsksForIt(t *testing.T) {
+	t.Parallel()
+	assertDirectAnswers(t, map[string]string{
+		"Draft an experiment plan":        "Paste its amino acid sequence",
+		"Predict the activity of P0A3E0":  "Which variants?",
+		"Find the pockets":                "Which structure?",
+		"Does aspirin bind this protein?": "Which structure?",
+		"Run protein–protein docking":     "two PDB or mmCIF files",
+	})
+}
+
+func TestUnavailableDockingNamesTheMissingPrograms(t *testing.T) {
+	t.Parallel()
+	conversation := newConversation(nil)
+	conversation.UnavailableTools = map[string]string{"dock_ligand": "vina is not on PATH"}
+
+	reply := conversation.RequestFirstReply(t, "Dock biotin", addStructure(t, conversation, "bpti.pdb"))
+
+	assert.Contains(t, reply.Content, "AutoDock Vina")
+}
+
+func TestToolErrorIsReported(t *testing.T) {
+	t.Parallel()
+
+	answer := newConversation(nil).Ask(t, "Generate a six-helix bundle")
+
+	assert.Equal(t, "## This could not be computed\n\n"+answer.Cards[0].OutputSummary, answer.Text)
+}
+
+func TestComparisonAnswersForEachSequence(t *testing.T) {
+	t.Parallel()
+
+	answer := newConversation(nil).Ask(t, "Compare these:\n>AmyA\n"+basicProtein+"\n>LipB\n"+acidicProtein)
+
+	assert.Regexp(t, `(?s)^## AmyA: A small, basic protein.*## LipB: A small, acidic protein`, answer.Text)
+}
+
+func TestCatalogAnswerLeadsWithWhatWasAsked(t *testing.T) {
+	t.Parallel()
+	sampleCatalog := catalogtest.OpenSample(t)
+	for question, expectedPattern := range map[string]string{
+		"How fast is carbonic anhydrase?":        `(?s)^## Measured kcat: 1,000,000.*P00918`,
+		"Predict the kcat and best pH of P00698": `(?s)^## Measured optimum: pH 6.*no answer`,
+		"Is luciferase soluble?":                 `^## The catalogue has no answer\n\n.*luciferase.*$`,
+		"Does EGFR bind EGF?":                    `^## Yes`,
+		"What is the active site of ABL1?":       `^## .*\n\n.*active site: \*\*D363`,
+		"EGFR 参与哪些信号通路？":                         `^## .*\n\n.*Signaling by EGFR`,
 	} {
-		answer := fakemodeltest.Ask(t, toolstest.NewWorkspace(), question)
-
-		for _, expected := range expectedTexts {
-			assert.Contains(t, answer.Text, expected)
-		}
-	}
-}
-
-func TestPlanWithoutASequenceAsksForOne(t *testing.T) {
-	answer := fakemodeltest.Ask(t, toolstest.NewWorkspace(), "Draft an experiment plan")
-
-	assert.Empty(t, answer.Cards)
-	assert.Contains(t, answer.Text, "Paste its amino acid sequence")
-}
-
-func TestFollowUpUsesTheNamedOrElseTheNewestSequence(t *testing.T) {
-	workspace := toolstest.NewWorkspace()
-	namedLabel, newestLabel := workspace.AddProtein("AmyA", basicProtein), workspace.AddProtein("LipB", acidicProtein)
-
-	for question, expected := range map[string]string{"Is it soluble?": newestLabel, "Is amyA soluble?": namedLabel} {
-		cards := fakemodeltest.Ask(t, workspace, question).Cards
-
-		require.Len(t, cards, 1)
-		assert.Equal(t, expected, cards[0].Input["sequence"])
+		assert.Regexp(t, expectedPattern, newConversation(sampleCatalog).Ask(t, question).Text)
 	}
 }
