@@ -51,6 +51,12 @@ func isGzipName(name string) bool {
 	return strings.EqualFold(path.Ext(name), ".gz")
 }
 
+// removeDuplicateSuffix turns "gfp (2).fasta" into "gfp.fasta".
+func removeDuplicateSuffix(name string) string {
+	stem, extension := splitExtension(name)
+	return duplicateSuffixPattern.ReplaceAllString(stem, "") + extension
+}
+
 // findUniqueName returns stem+extension, with the lowest " (n)" suffix that makes it differ from
 // the name_key of each row of siblings.
 func findUniqueName(siblings *gorm.DB, stem, extension string) (string, error) {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -120,26 +119,6 @@ func (s *Service) CancelUpload(ctx context.Context, ownerID, uploadID uuid.UUID)
 		return err
 	}
 	return scheduleObjectRemoval(db, "DELETE FROM uploads WHERE id = ? AND received_bytes < size_bytes RETURNING id", uploadID)
-}
-
-// SaveFile stores generated content in the root of the drive, under the rules of an upload.
-func (s *Service) SaveFile(ctx context.Context, ownerID uuid.UUID, name string, content []byte) (api.DriveFile, error) {
-	request := api.NewUpload{Name: name, SizeBytes: int64(len(content))}
-	// A generated table holds predictions, which must not be filed as measurements.
-	if getFileType(name).category == api.FileCategoryWetlab {
-		request.Category = new(api.FileCategoryDocument)
-	}
-	upload, err := s.CreateUpload(ctx, ownerID, request)
-	if err != nil {
-		return api.DriveFile{}, err
-	}
-	uploadID := upload.ID
-	for chunk := range slices.Chunk(content, MaxChunkBytes) {
-		if upload, err = s.AppendChunk(ctx, ownerID, uploadID, upload.Offset, chunk); err != nil {
-			return api.DriveFile{}, errors.Join(err, s.CancelUpload(context.WithoutCancel(ctx), ownerID, uploadID))
-		}
-	}
-	return *upload.File, nil
 }
 
 func getUploadRow(tx *gorm.DB, ownerID, uploadID uuid.UUID) (uploadRow, error) {
