@@ -16,6 +16,8 @@ import (
 
 const importBatchSize = 500
 
+// Only a flat file states the length of a sequence. In any other file, a prefix of the stored
+// sequence may be a truncated last record, so it does not replace that sequence.
 const upsertStatement = `
 INSERT INTO catalog_entries AS stored (
 	accession, detail_level, annotation_count, annotations, identifiers, tags,
@@ -37,7 +39,8 @@ ON CONFLICT (accession) DO UPDATE SET
 	primary_name_vector = excluded.primary_name_vector, name_vector = excluded.name_vector,
 	text_vector = excluded.text_vector, taxon_vector = excluded.taxon_vector,
 	pathway_vector = excluded.pathway_vector, ligand_vector = excluded.ligand_vector,
-	sequence = excluded.sequence
+	sequence = CASE WHEN excluded.detail_level < ? AND starts_with(stored.sequence, excluded.sequence)
+		THEN stored.sequence ELSE excluded.sequence END
 WHERE excluded.detail_level >= stored.detail_level`
 
 // ImportEntries adds or replaces the entries of a UniProtKB flat file or a UniProt FASTA file,
@@ -93,7 +96,7 @@ func upsertDocuments(tx *gorm.DB, documents []searchDocument) error {
 	if len(documents) == 0 {
 		return nil
 	}
-	if err := tx.Exec(upsertStatement, database.JSON[[]searchDocument]{Data: documents}).Error; err != nil {
+	if err := tx.Exec(upsertStatement, database.JSON[[]searchDocument]{Data: documents}, int(flatFileDetail)).Error; err != nil {
 		return fmt.Errorf("upsert %d catalog entries: %w", len(documents), err)
 	}
 	return nil

@@ -9,6 +9,7 @@ import (
 	"math"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"gorm.io/gorm"
 
@@ -22,6 +23,8 @@ const (
 	maxPH               = 14
 )
 
+var errNotUTF8 = errors.New(`content is not UTF-8 text; save the file as "CSV UTF-8"`)
+
 var measurementColumns = []string{"accession", "name", "organism", "ec_number", "optimum_ph", "kcat_per_second", "sequence"}
 
 // An empty cell keeps the value of an earlier import, so pH and kcat may come from separate files.
@@ -32,7 +35,7 @@ UPDATE catalog_entries AS stored SET
 FROM jsonb_to_recordset(?::jsonb) AS imported(accession text, "optimumPh" float8, "kcatPerSecond" float8)
 WHERE stored.accession = imported.accession`
 
-// ImportMeasurements sets the optimum pH and kcat of the proteins in a CSV file with
+// ImportMeasurements sets the optimum pH and kcat of the proteins in a CSV file, gzipped or not, with
 // measurementColumns, adds those that the catalog lacks, and returns the number of rows.
 // It calls reportProgress after each batch. After an error the catalog is unchanged.
 func ImportMeasurements(ctx context.Context, db *gorm.DB, reader io.Reader, reportProgress func(entryCount int)) (int, error) {
@@ -64,23 +67,42 @@ func ImportMeasurements(ctx context.Context, db *gorm.DB, reader io.Reader, repo
 	return entryCount, err
 }
 
-func readMeasurements(reader io.Reader) ([]*uniprot.Entry, error) {
-	table, err := bio.ReadDelimitedTable(reader, maxMeasurementCount)
+// readMeasurementTable returns a table that has measurementColumns, spelled as they are there.
+func readMeasurementTable(reader io.Reader) (bio.Table, error) {
+	content, err := bio.DecompressInput(reader)
+	if err != nil {
+		return bio.Table{}, err
+	}
+	table, err := bio.ReadDelimitedTable(content, maxMeasurementCount)
 	switch {
 	case err != nil:
-		return nil, err
+		return bio.Table{}, err
+	case hasUndecodableCell(table.Columns):
+		return bio.Table{}, errNotUTF8
 	case table.IsTruncated:
-		return nil, fmt.Errorf("file exceeds the limit of %d rows", maxMeasurementCount)
+		return bio.Table{}, fmt.Errorf("file exceeds the limit of %d rows", maxMeasurementCount)
 	case len(table.Rows) == 0:
-		return nil, bio.ErrNoRecords
+		return bio.Table{}, bio.ErrNoRecords
 	}
 	for index, column := range table.Columns {
 		table.Columns[index] = strings.Join(strings.Fields(joinWords(strings.ToLower(column))), "_")
 	}
 	for _, column := range measurementColumns {
 		if !slices.Contains(table.Columns, column) {
-			return nil, fmt.Errorf("header lacks the column %s; expected %s", column, strings.Join(measurementColumns, ","))
+			return bio.Table{}, fmt.Errorf("header lacks the column %s; expected %s", column, strings.Join(measurementColumns, ","))
 		}
+	}
+	return table, nil
+}
+
+func hasUndecodableCell(row []string) bool {
+	return slices.ContainsFunc(row, func(cell string) bool { return strings.ContainsRune(cell, utf8.RuneError) })
+}
+
+func readMeasurements(reader io.Reader) ([]*uniprot.Entry, error) {
+	table, err := readMeasurementTable(reader)
+	if err != nil {
+		return nil, err
 	}
 	entries := make([]*uniprot.Entry, len(table.Rows))
 	lineNumbersByAccession := map[string]int{}
@@ -99,6 +121,9 @@ func readMeasurements(reader io.Reader) ([]*uniprot.Entry, error) {
 }
 
 func parseMeasurementRow(table bio.Table, row []string) (*uniprot.Entry, error) {
+	if hasUndecodableCell(row) {
+		return nil, errNotUTF8
+	}
 	getCell := func(column string) string { return row[slices.Index(table.Columns, column)] }
 	parseValue := func(column string, maxValue float64) (*float64, error) {
 		if getCell(column) == "" {

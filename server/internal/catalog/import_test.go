@@ -1,6 +1,8 @@
 package catalog_test
 
 import (
+	"compress/gzip"
+	"errors"
 	"fmt"
 	"strings"
 	"testing"
@@ -105,12 +107,13 @@ func TestImportMeasurementsNamesTheLineOfAnError(t *testing.T) {
 	t.Parallel()
 	proteins := openCatalog(t, formatEntry("X1", "Annotated"))
 	for row, expected := range map[string]string{
-		"X3,,,,15,,MKW":     "line 4: optimum_ph 15 is outside",
-		"X3,,,,,0,MKW":      "line 4: kcat_per_second 0 is outside",
-		"X3,,,,acidic,,MKW": `line 4: optimum_ph: "acidic" is not a number`,
-		"X3,,,,7,,ATGGCC":   `line 4: sequence "ATGGCC" of X3 is not a protein`,
-		"X2,,,,7,,MKW":      "line 4: accession X2 repeats line 2",
-		",,,,7,,MKW":        "line 4: accession is empty",
+		"X3,,,,15,,MKW":           "line 4: optimum_ph 15 is outside",
+		"X3,,,,,0,MKW":            "line 4: kcat_per_second 0 is outside",
+		"X3,,,,acidic,,MKW":       `line 4: optimum_ph: "acidic" is not a number`,
+		"X3,,,,7,,ATGGCC":         `line 4: sequence "ATGGCC" of X3 is not a protein`,
+		"X2,,,,7,,MKW":            "line 4: accession X2 repeats line 2",
+		"X3,Lipase \xe9,,,7,,MKW": "line 4: content is not UTF-8 text",
+		",,,,7,,MKW":              "line 4: accession is empty",
 	} {
 		assert.ErrorContains(t, proteins.importMeasurements(t, measurementHeader+"X2,,,,7,1,MKW\n\n"+row), expected)
 	}
@@ -127,4 +130,34 @@ func TestRunningServiceSearchesNewlyImportedSequences(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Len(t, hits, 2)
+}
+
+func TestTruncatedRecordKeepsTheStoredSequence(t *testing.T) {
+	t.Parallel()
+	proteins := openCatalog(t, ">X1\n"+ubiquitin)
+
+	require.NoError(t, proteins.importMeasurements(t, measurementHeader+"X1,,,,7,,"+ubiquitin[:40]))
+
+	assert.Equal(t, ubiquitin, proteins.getOnlyEntry(t).Sequence)
+}
+
+func TestImportMeasurementsReadsGzip(t *testing.T) {
+	t.Parallel()
+	proteins := openCatalog(t, formatEntry("X1", "Annotated"))
+	var archive strings.Builder
+	writer := gzip.NewWriter(&archive)
+	_, err := writer.Write([]byte(measurementHeader + "X1,,,,5.5,," + ubiquitin))
+	require.NoError(t, errors.Join(err, writer.Close()))
+
+	require.NoError(t, proteins.importMeasurements(t, archive.String()))
+
+	assert.Equal(t, new(5.5), proteins.getOnlyEntry(t).OptimumPH)
+}
+
+func TestImportMeasurementsRefusesAWorkbook(t *testing.T) {
+	t.Parallel()
+
+	_, err := catalog.ImportMeasurements(t.Context(), nil, strings.NewReader("PK\x03\x04\x14\x00\xb5\x9d[Content_Types].xml"), nil)
+
+	assert.ErrorContains(t, err, `save the file as "CSV UTF-8"`)
 }

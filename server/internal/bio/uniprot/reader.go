@@ -3,7 +3,6 @@ package uniprot
 import (
 	"bufio"
 	"bytes"
-	"compress/gzip"
 	"errors"
 	"fmt"
 	"io"
@@ -13,14 +12,12 @@ import (
 	"foldwell/server/internal/bio"
 )
 
-var gzipMagic = []byte{0x1f, 0x8b}
-
 // ScanEntries yields the entries of a flat file or a FASTA file, gzipped or not, and holds one entry
 // in memory at a time. An error names its line and ends the iteration.
 func ScanEntries(reader io.Reader) iter.Seq2[*Entry, error] {
-	content, err := decompressInput(reader)
+	content, err := bio.DecompressInput(reader)
 	if err != nil {
-		return func(yield func(*Entry, error) bool) { yield(nil, fmt.Errorf("read gzip header: %w", err)) }
+		return func(yield func(*Entry, error) bool) { yield(nil, err) }
 	}
 	text := bufio.NewReader(&lineCountingReader{reader: bio.NewTextReader(content)})
 	// The decoder repeats a read error, so the scan reports the one that Peek discards.
@@ -29,14 +26,6 @@ func ScanEntries(reader io.Reader) iter.Seq2[*Entry, error] {
 		return scanFASTA(text)
 	}
 	return scanFlatFile(text)
-}
-
-func decompressInput(reader io.Reader) (io.Reader, error) {
-	buffered := bufio.NewReader(reader)
-	if prefix, _ := buffered.Peek(len(gzipMagic)); bytes.Equal(prefix, gzipMagic) {
-		return gzip.NewReader(buffered)
-	}
-	return buffered, nil
 }
 
 func scanFlatFile(text io.Reader) iter.Seq2[*Entry, error] {

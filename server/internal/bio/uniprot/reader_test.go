@@ -105,7 +105,7 @@ func TestScanEntriesNamesTheLineOfAnError(t *testing.T) {
 		`^line 47: entry X00001 has 25 residues`: strings.Replace(flatFile, "MKTAY", "", 1),
 		`^line 47: entry lacks its terminating`:  strings.Replace(flatFile, "//\n", "", 1),
 		`^line 59: entry lacks its terminating`:  strings.TrimSuffix(flatFile, "//\n"),
-		`^line \d+: unexpected EOF`:              archive[:len(archive)/2],
+		`^line \d+: gzip file is truncated`:      archive[:len(archive)/2],
 		`^line 2: bufio.Scanner: token too long`: "ID   A\n" + strings.Repeat("A", 100_000),
 		`on line 2$`:                             ">Q1\nMK?W\n",
 	} {
