@@ -99,7 +99,7 @@ func buildAnalysisBlocks(call *Call, sequence Sequence, analysis SequenceAnalysi
 		oxidizedExtinction = formatCount(analysis.OxidizedExtinction)
 	}
 	title := call.Translate("tools.analyze_sequence.table_title", locale.Data{"Name": sequence.Name})
-	result := []api.Block{call.newTitledPropertyTable(title, []propertyRow{
+	result := []api.Block{call.newPropertyTable(title, []propertyRow{
 		{"mass", formatDecimal(analysis.MassDaltons, 1) + " Da"},
 		{"isoelectric_point", formatDecimal(analysis.IsoelectricPoint, 2)},
 		{"charge", formatSignedDecimal(analysis.ChargeAtPH7, 1)},

@@ -178,7 +178,7 @@ func (c *Call) buildStructureTables(analysis StructureAnalysis) []api.Block {
 	if analysis.MeanPLDDT > 0 {
 		properties = append(properties, propertyRow{"mean_plddt", formatDecimal(analysis.MeanPLDDT, 1)})
 	}
-	tables := []api.Block{c.newPropertyTable(append(properties,
+	tables := []api.Block{c.newPropertyTable("", append(properties,
 		propertyRow{"protein_chains", analysis.ChainIDs},
 		propertyRow{"residue_count", formatCount(analysis.ResidueCount)},
 		propertyRow{"bound_ligands", strings.Join(analysis.Ligands, ", ")},

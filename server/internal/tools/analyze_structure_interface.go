@@ -120,21 +120,21 @@ func (c *Call) buildInterfaceBlocks(summary *InterfaceSummary) []api.Block {
 	if summary == nil {
 		return nil
 	}
-	rows := [][]string{
-		{c.translateLabel("buried_area"), formatCount(summary.BuriedArea) + " Å²"},
-		{c.translateLabel("residue_contacts"), formatCount(summary.ContactCount)},
-		{c.translateLabel("main_residues"), strings.Join(summary.Residues, ", ")},
+	rows := []propertyRow{
+		{"buried_area", formatCount(summary.BuriedArea) + " Å²"},
+		{"residue_contacts", formatCount(summary.ContactCount)},
+		{"main_residues", strings.Join(summary.Residues, ", ")},
 	}
 	noteName := summary.NoAffinityReason
 	if summary.hasAffinity() {
 		noteName = "estimate"
 		rows = append(rows,
-			[]string{c.translateLabel("free_energy"), formatDecimal(summary.FreeEnergy, 1) + " kcal/mol"},
-			[]string{c.translateLabel("dissociation_constant"), "≈ " + summary.DissociationConstant})
+			propertyRow{"free_energy", formatDecimal(summary.FreeEnergy, 1) + " kcal/mol"},
+			propertyRow{"dissociation_constant", "≈ " + summary.DissociationConstant})
 	}
 	title := c.Translate("tools.analyze_structure.interface", locale.Data{"First": summary.Partners[0], "Second": summary.Partners[1]})
 	return []api.Block{
-		blocks.NewTable(title, c.translateLabels("property", "value"), rows),
+		c.newPropertyTable(title, rows),
 		blocks.NewParagraph(c.Translate("tools.analyze_structure.affinity_notes."+noteName, nil)),
 	}
 }

@@ -41,13 +41,17 @@ func (c *Call) IsRepeatOf(toolName string, arguments map[string]any) bool {
 	return c.card.Tool == toolName && reflect.DeepEqual(c.card.Input, arguments)
 }
 
-// AddInputRow shows an input on the running card. labelID is a locale message ID.
-func (c *Call) AddInputRow(labelID, value string) {
-	c.appendInputRow(api.ToolInputRow{Label: c.Translate(labelID, nil), Value: value})
+// addInputRows shows the inputs that have a value on the running card.
+func (c *Call) addInputRows(inputs ...propertyRow) {
+	for _, input := range inputs {
+		if input.value != "" {
+			c.appendInputRow(api.ToolInputRow{Label: c.translateLabel(input.labelName), Value: input.value})
+		}
+	}
 }
 
-// AddMonospaceInputRow is AddInputRow for residues, mutations and SMILES.
-func (c *Call) AddMonospaceInputRow(labelID, value string) {
+// addMonospaceInputRow shows residues, mutations or SMILES. labelID is a locale message ID.
+func (c *Call) addMonospaceInputRow(labelID, value string) {
 	c.appendInputRow(api.ToolInputRow{Label: c.Translate(labelID, nil), Value: value, IsMonospace: true})
 }
 

@@ -55,15 +55,6 @@ func (c *Call) reportMissingEvidence(ctx context.Context, messageID string, data
 	return Result{Summary: statement, NextSteps: steps, Data: MissingEvidence{Statement: statement}}, nil
 }
 
-// addInputRows shows the inputs that have a value.
-func (c *Call) addInputRows(inputs ...propertyRow) {
-	for _, input := range inputs {
-		if input.value != "" {
-			c.AddInputRow("tools.labels."+input.labelName, input.value)
-		}
-	}
-}
-
 func takeFirstItems[Item any](items []Item, maxCount int) []Item {
 	return items[:min(len(items), maxCount)]
 }

@@ -57,7 +57,7 @@ func (jobs longJobs) dockLigand(ctx context.Context, call *Call, input dockLigan
 	}
 	smiles, ligandName := strings.TrimSpace(input.SMILES), fmt.Sprintf("%.*s", maxBaseNameLength, input.LigandName)
 	call.addInputRows(propertyRow{"ligand", ligandName})
-	call.AddMonospaceInputRow("tools.labels.smiles", fmt.Sprintf("%.*s", maxShownSMILESLength, smiles))
+	call.addMonospaceInputRow("tools.labels.smiles", fmt.Sprintf("%.*s", maxShownSMILESLength, smiles))
 	if err := receptor.checkDockable(); err != nil {
 		return Result{}, err
 	}

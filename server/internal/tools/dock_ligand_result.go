@@ -131,7 +131,7 @@ func (c *Call) buildLigandDockingBlocks(receptor structureFile, ligand programs.
 		rows = append(rows, []string{contact.Residue, c.translateLabel(kind), formatDecimal(contact.Distance, 1) + " Å"})
 	}
 	return []api.Block{
-		c.newLabeledTable("best_pose", properties),
+		c.newPropertyTable(c.translateLabel("best_pose"), properties),
 		blocks.NewTable(c.translateLabel("closest_contacts"), c.translateLabels("residue", "contact_kind", "distance"), rows),
 		blocks.NewParagraph(c.Translate("tools.dock_ligand.note", locale.Data{
 			"FileName":        receptor.name,

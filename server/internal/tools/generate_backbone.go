@@ -67,7 +67,7 @@ func generateBackbone(ctx context.Context, call *Call, input generateBackboneInp
 		Confidence: api.ConfidenceLow,
 		Blocks: []api.Block{
 			fileBlock,
-			call.newPropertyTable([]propertyRow{
+			call.newPropertyTable("", []propertyRow{
 				{"supercoil_radius", formatDecimal(backbone.Radius, 1) + " Å"},
 				{"supercoil_pitch", formatDecimal(backbone.Pitch, 0) + " Å"},
 				{"heptad", backbone.Heptad},

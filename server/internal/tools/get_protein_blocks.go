@@ -77,7 +77,7 @@ func buildOverviewBlocks(call *Call, entry *uniprot.Entry) []api.Block {
 	for _, reaction := range takeFirstItems(entry.Reactions, maxListedReactionCount) {
 		properties = append(properties, propertyRow{"reaction", reaction})
 	}
-	result := []api.Block{call.newLabeledTable("entry", properties)}
+	result := []api.Block{call.newPropertyTable(call.translateLabel("entry"), properties)}
 	var siteRows [][]string
 	for _, site := range takeFirstItems(listSites(entry), maxListedItemCount) {
 		label := call.Translate("tools.labels."+site.Kind, locale.Data{"Ligand": site.Ligand})

@@ -81,7 +81,7 @@ func parseRequestedVariants(call *Call, sequence Sequence, texts []string) ([]mu
 		return nil, ErrTooManyVariants.WithData(locale.Data{"MaxCount": maxRequestedVariantCount})
 	}
 	if len(texts) > 0 {
-		call.AddMonospaceInputRow("tools.labels.variants", joinFirstItems(texts, maxListedItemCount))
+		call.addMonospaceInputRow("tools.labels.variants", joinFirstItems(texts, maxListedItemCount))
 	}
 	var variants []mutation.Variant
 	for _, text := range texts {

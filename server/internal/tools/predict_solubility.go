@@ -56,7 +56,7 @@ func predictSolubility(ctx context.Context, call *Call, input sequenceInput) (Re
 	result := Result{
 		Summary:    call.Translate("tools.predict_solubility.summary", locale.Data{"Band": band}),
 		Confidence: api.ConfidenceLow,
-		Blocks: []api.Block{call.newLabeledTable("solubility", []propertyRow{
+		Blocks: []api.Block{call.newPropertyTable(call.translateLabel("solubility"), []propertyRow{
 			{"prediction", band},
 			{"soluble_probability", probabilityRange},
 			{"solubility_index", formatDecimal(prediction.WeightedIndex, 3)},

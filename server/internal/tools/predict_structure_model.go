@@ -115,7 +115,7 @@ func (a modelingAttempt) buildResult(call *Call, sequence Sequence) Result {
 		Confidence: confidence,
 		Blocks: []api.Block{
 			a.fileBlock,
-			call.newPropertyTable([]propertyRow{
+			call.newPropertyTable("", []propertyRow{
 				{"template", model.Template},
 				{"template_identity", formatPercent(model.IdentityPercent)},
 				{"modeled_residues", fmt.Sprintf("%d–%d (%s)", model.FirstResidue, model.LastResidue, formatPercent(model.CoveragePercent))},

@@ -19,7 +19,25 @@ type Registry []Tool
 
 // NewRegistry returns every research tool.
 func NewRegistry() Registry {
-	return slices.Concat(listSequenceTools(), listStructureTools())
+	jobs := newLongJobs()
+	return Registry{
+		newAnalyzeSequenceTool(),
+		newGetProteinTool(),
+		newSearchProteinsTool(),
+		newMatchReceptorsTool(),
+		newFindHomologsTool(),
+		newRankMutationsTool(),
+		newPredictActivityTool(),
+		newPredictSolubilityTool(),
+		newPredictOptimumPHTool(),
+		newPredictKcatTool(),
+		newAnalyzeStructureTool(),
+		newDockLigandTool(jobs),
+		newDockProteinsTool(jobs),
+		newPredictStructureTool(jobs),
+		newGenerateBackboneTool(),
+		newDesignSequenceTool(),
+	}
 }
 
 // ListDefinitions returns the available tools as they are offered to the model.

@@ -27,17 +27,8 @@ func (c *Call) translateLabels(labelNames ...string) []string {
 	return labels
 }
 
-// newPropertyTable returns a table of the properties that have a value.
-func (c *Call) newPropertyTable(properties []propertyRow) api.Block {
-	return c.newTitledPropertyTable("", properties)
-}
-
-// newLabeledTable is newPropertyTable with the label labelName as its title.
-func (c *Call) newLabeledTable(labelName string, properties []propertyRow) api.Block {
-	return c.newTitledPropertyTable(c.translateLabel(labelName), properties)
-}
-
-func (c *Call) newTitledPropertyTable(title string, properties []propertyRow) api.Block {
+// newPropertyTable returns a table of the properties that have a value. The title may be empty.
+func (c *Call) newPropertyTable(title string, properties []propertyRow) api.Block {
 	var rows [][]string
 	for _, property := range properties {
 		if property.value != "" {

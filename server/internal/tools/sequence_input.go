@@ -38,7 +38,7 @@ func (c *Call) resolveProteinWithin(ctx context.Context, reference string, limit
 	if err != nil {
 		return Sequence{}, err
 	}
-	c.AddMonospaceInputRow("tool_call.sequence_input", abbreviateResidues(sequence.Residues)+" · "+sequence.formatLength())
+	c.addMonospaceInputRow("tool_call.sequence_input", abbreviateResidues(sequence.Residues)+" · "+sequence.formatLength())
 	if sequence.Type != api.SeqTypeProtein {
 		return Sequence{}, ErrProteinRequired.WithData(locale.Data{"Name": sequence.Name})
 	}

@@ -143,7 +143,7 @@ func (c *Call) saveStructure(ctx context.Context, nameParts []string, title stri
 	for _, part := range nameParts {
 		fmt.Fprintf(&name, "%.*s ", maxBaseNameLength, part)
 	}
-	file, err := c.SaveFile(ctx, strings.Trim(fileNameSeparatorPattern.ReplaceAllString(name.String(), "_"), "_")+".pdb", content)
+	file, err := c.SaveFile(ctx, formatFileName(name.String(), ".pdb"), content)
 	if err != nil {
 		return SavedStructure{}, api.Block{}, err
 	}

@@ -6,7 +6,6 @@ import (
 	"encoding/csv"
 	"errors"
 	"fmt"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -20,8 +19,6 @@ import (
 
 // byteOrderMark makes Excel read a CSV file as UTF-8.
 const byteOrderMark = "\ufeff"
-
-var fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN]+`)
 
 func (s Sequence) applyVariant(name string, variant mutation.Variant) Sequence {
 	source := s.SequenceSource
@@ -71,8 +68,7 @@ func (c *Call) saveRanking(ctx context.Context, title string, rows [][]string) (
 	if err := csv.NewWriter(content).WriteAll(rows); err != nil {
 		return api.Block{}, fmt.Errorf("encode ranking of %d rows: %w", len(rows), err)
 	}
-	name := strings.Trim(fileNameSeparatorPattern.ReplaceAllString(title, "_"), "_") + ".csv"
-	file, err := c.SaveFile(ctx, name, content.Bytes())
+	file, err := c.SaveFile(ctx, formatFileName(title, ".csv"), content.Bytes())
 	if codedError, isCoded := errors.AsType[*apperror.Error](err); isCoded {
 		data := locale.Data{"Reason": codedError.TranslateMessage(c.Language)}
 		return blocks.NewParagraph(c.Translate("tools.variants.ranking_not_saved", data)), nil

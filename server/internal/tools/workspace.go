@@ -3,6 +3,7 @@ package tools
 import (
 	"context"
 	"errors"
+	"regexp"
 	"strings"
 
 	"github.com/google/uuid"
@@ -19,6 +20,8 @@ var (
 	ErrUnknownFile    = apperror.New(apperror.KindInvalid, "unknown_file_reference")
 	ErrUnreadableFile = apperror.New(apperror.KindInvalid, "unreadable_file_content")
 )
+
+var fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN]+`)
 
 // FileStore is the part of the drive that tools use.
 type FileStore interface {
@@ -66,6 +69,10 @@ func (w *Workspace) OpenFile(ctx context.Context, fileID string) (*drive.Content
 // SaveFile stores content in the user's drive. A full drive is an error for the user.
 func (w *Workspace) SaveFile(ctx context.Context, name string, content []byte) (api.DriveFile, error) {
 	return w.Files.SaveFile(ctx, w.OwnerID, name, content)
+}
+
+func formatFileName(title, extension string) string {
+	return strings.Trim(fileNameSeparatorPattern.ReplaceAllString(title, "_"), "_") + extension
 }
 
 // NewUnreadableFileError converts the error of a Read method of content to an error for the user.

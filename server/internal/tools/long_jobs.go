@@ -21,18 +21,10 @@ type longJobs struct {
 	limiter *programs.JobLimiter
 }
 
-func listStructureTools() []Tool {
-	// Long jobs get half of the CPUs, and at least one slot.
+// newLongJobs gives long jobs half of the CPUs, and at least one slot.
+func newLongJobs() longJobs {
 	slotCount := max(1, runtime.GOMAXPROCS(0)/2/programs.JobThreadCount)
-	jobs := longJobs{limiter: programs.NewJobLimiter(slotCount, jobQueueTimeout)}
-	return []Tool{
-		newAnalyzeStructureTool(),
-		newDockLigandTool(jobs),
-		newDockProteinsTool(jobs),
-		newPredictStructureTool(jobs),
-		newGenerateBackboneTool(),
-		newDesignSequenceTool(),
-	}
+	return longJobs{limiter: programs.NewJobLimiter(slotCount, jobQueueTimeout)}
 }
 
 // runLongJob calls run once a job slot is free.
