@@ -3,6 +3,7 @@ package main
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"path/filepath"
 	"regexp"
@@ -67,6 +68,9 @@ func evaluateMembraneHelices(_ context.Context, directory string) ([]metric, err
 				globular.addProtein(lines[1], lines[2])
 			}
 		}
+	}
+	if membrane.observed == 0 {
+		return nil, errors.New("no *.3line file has a labeled helix")
 	}
 	return []metric{
 		{"helix_recall", membrane.matched / membrane.observed},

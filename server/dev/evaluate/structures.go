@@ -2,7 +2,6 @@ package main
 
 import (
 	"bytes"
-	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -10,19 +9,20 @@ import (
 	"math"
 	"path/filepath"
 	"slices"
-	"strconv"
-	"strings"
 	"syscall"
 	"time"
 
 	"foldwell/server/internal/bio/affinity"
-	"foldwell/server/internal/bio/gor"
 	"foldwell/server/internal/bio/pocket"
 	"foldwell/server/internal/bio/structure"
 )
 
 // truePocketDistance is the customary limit from a pocket's center to the nearest ligand atom, in Å.
 const truePocketDistance = 4
+
+var ligandNamesByEntry = map[string]string{
+	"3ptb": "BEN", "1stp": "BTN", "1iep": "STI", "1aku": "FMN", "1bju": "GP6", "1vsn": "NFT", "3o5r": "FK5",
+}
 
 // structureEvaluation holds the files that expected.json lists, and collects metrics.
 // A measurement whose file or program is absent is left out.
@@ -119,8 +119,7 @@ func (e *structureEvaluation) readStructures(directory string) error {
 
 // measurePockets adds the rank of the pocket that holds the ligand, or 0 if none does.
 func (e *structureEvaluation) measurePockets(context.Context) error {
-	for _, site := range [][2]string{{"3ptb", "BEN"}, {"1stp", "BTN"}, {"1iep", "STI"}, {"1aku", "FMN"}, {"1bju", "GP6"}, {"1vsn", "NFT"}, {"3o5r", "FK5"}} {
-		entry, ligandName := site[0], site[1]
+	for _, entry := range slices.Sorted(maps.Keys(ligandNamesByEntry)) {
 		parsed := e.structures[entry+".pdb"]
 		if parsed == nil {
 			continue
@@ -131,7 +130,7 @@ func (e *structureEvaluation) measurePockets(context.Context) error {
 			return err
 		}
 		stopTimer()
-		ligandIndex := structure.NewNeighborIndex(structure.ListPositions(filterLigands(parsed, ligandName)...), truePocketDistance)
+		ligandIndex := structure.NewNeighborIndex(structure.ListPositions(filterLigands(parsed, ligandNamesByEntry[entry])...), truePocketDistance)
 		index := slices.IndexFunc(pockets, func(p pocket.Pocket) bool { return ligandIndex.HasNeighbor(structure.ComputeCentroid(p.Points)) })
 		e.addMetric("pocket_"+entry+"_rank", float64(index+1))
 	}
@@ -146,52 +145,4 @@ func (e *structureEvaluation) measureAffinity() {
 	if contact, isFound := affinity.AnalyzeInterface(e.findChain("2oob", "A").Residues, e.findChain("2oob", "B").Residues); isFound {
 		e.addMetric("affinity_2oob_kcal_per_mol", contact.FreeEnergy)
 	}
-}
-
-// measureSecondaryStructure adds Q3 over the first chain of each file with HELIX or SHEET records.
-func (e *structureEvaluation) measureSecondaryStructure() {
-	var correctCount, residueCount float64
-	for name, parsed := range e.structures {
-		if len(parsed.Chains) == 0 || filepath.Ext(name) != ".pdb" {
-			continue
-		}
-		chain := parsed.Chains[0]
-		annotatedStates := readAnnotatedStates(e.contents[name], chain.ID)
-		if len(annotatedStates) == 0 {
-			continue
-		}
-		predictedStates := gor.PredictStates(chain.Sequence()).States
-		for index, residue := range chain.AminoAcids() {
-			residueCount++
-			if predictedStates[index] == cmp.Or(annotatedStates[residue.Number], gor.Coil) {
-				correctCount++
-			}
-		}
-	}
-	if residueCount > 0 {
-		e.addMetric("secondary_structure_q3", correctCount/residueCount)
-	}
-}
-
-// readAnnotatedStates maps residue numbers to states. The wwPDB's HELIX records include one flanking
-// residue at each end that DSSP does not count as helix.
-func readAnnotatedStates(content []byte, chainID string) map[int]byte {
-	states := map[int]byte{}
-	fillRange := func(state byte, firstText, lastText string, flankLength int) {
-		first, _ := strconv.Atoi(strings.TrimSpace(firstText))
-		last, _ := strconv.Atoi(strings.TrimSpace(lastText))
-		for number := first + flankLength; number <= last-flankLength; number++ {
-			states[number] = state
-		}
-	}
-	for line := range strings.Lines(string(content)) {
-		switch {
-		case len(line) < 38:
-		case line[:6] == "HELIX " && line[19:20] == chainID:
-			fillRange(gor.Helix, line[21:25], line[33:37], 1)
-		case line[:6] == "SHEET " && line[21:22] == chainID:
-			fillRange(gor.Strand, line[22:26], line[33:37], 0)
-		}
-	}
-	return states
 }

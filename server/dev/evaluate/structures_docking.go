@@ -27,7 +27,11 @@ func (e *structureEvaluation) measureLigandDocking(ctx context.Context) error {
 		if parsed == nil || !programs.Vina.IsInstalled() || !programs.OpenBabel.IsInstalled() {
 			continue
 		}
-		boundLigand := filterLigands(parsed, redocking.ligandName)[0]
+		boundLigands := filterLigands(parsed, redocking.ligandName)
+		if len(boundLigands) == 0 {
+			return fmt.Errorf("%s.pdb has no ligand %s", redocking.entry, redocking.ligandName)
+		}
+		boundLigand := boundLigands[0]
 		stopTimer := e.startTimer("ligand_docking_" + redocking.entry)
 		ligand, err := programs.ParseLigand(ctx, redocking.smiles)
 		if err != nil {
@@ -48,7 +52,7 @@ func (e *structureEvaluation) measureLigandDocking(ctx context.Context) error {
 }
 
 // measureProteinDocking adds the rank of the first pose within 5 Å of the native one, or 0 if there
-// is none. The ligand is rotated first, so that its input coordinates give nothing away.
+// is none. The ligand is rotated first, so that the search does not start from the native pose.
 func (e *structureEvaluation) measureProteinDocking(ctx context.Context) error {
 	for _, pair := range []struct {
 		name             string
