@@ -27,6 +27,7 @@ func TestReadDelimitedTableReadsAnySpreadsheetExport(t *testing.T) {
 			rapid.SampledFrom([]string{"", "Round 2\n", "Round 2||\n||\n", "Exported|today\n\n"}).Draw(t, "title") +
 			"variant|活性|note\nA23V|1.5|\"a, b; c\"\n||\nK7R|0.25|x\nG9S|2|\nL4P|0|y\n"
 		text = strings.ReplaceAll(text, "|", rapid.SampledFrom([]string{",", ";", "\t", "|"}).Draw(t, "delimiter"))
+		// Spreadsheets write no space after a closing quote, in UTF-8 or UTF-16.
 		text = strings.NewReplacer("\" \n", "\"\n", "\"\x00 \x00\n", "\"\x00\n").Replace(drawSavedText(t, text))
 
 		table := readTableText(t, text, 10)

@@ -21,10 +21,10 @@ const (
 	measurementHeader = "accession,name,organism,ec_number,optimum_ph,kcat_per_second,sequence\n"
 )
 
-// formatEntry returns a flat file entry with an optimum pH of 7.
-func formatEntry(accession, name string) string {
+// formatEntry returns a flat file entry of six lines, with an optimum pH of 7, plus annotationLines.
+func formatEntry(accession, name string, annotationLines ...string) string {
 	return fmt.Sprintf("ID   TEST Reviewed; 76 AA.\nAC   %s;\nDE   RecName: Full=%s;\n"+
-		"CC   -!- BIOPHYSICOCHEMICAL PROPERTIES: Optimum pH is 7.\n     %s\n//\n", accession, name, ubiquitin)
+		"CC   -!- BIOPHYSICOCHEMICAL PROPERTIES: Optimum pH is 7.\n%s     %s\n//\n", accession, name, strings.Join(annotationLines, ""), ubiquitin)
 }
 
 type testCatalog struct {

@@ -24,6 +24,7 @@ func getPosition(residue structure.Residue, atomName string) r3.Vec {
 	return atom.Position
 }
 
+// The expected lengths are those of an ideal N–Cα bond, peptide bond and i to i+4 hydrogen bond, in Å.
 func TestBackboneHasPeptideBondsAndHelicalHydrogenBonds(t *testing.T) {
 	for helixCount := MinHelixCount; helixCount <= MaxHelixCount; helixCount++ {
 		residues := generateChains(t, helixCount)[1].Residues
@@ -64,6 +65,6 @@ func TestGenerateBackboneRejectsCountsOutsideLimits(t *testing.T) {
 	for _, counts := range [][2]int{{1, 28}, {5, 28}, {2, MinResidueCount - 1}, {2, MaxResidueCount + 1}} {
 		_, err := GenerateBackbone(counts[0], counts[1])
 
-		assert.Error(t, err, "%v", counts)
+		assert.ErrorContains(t, err, "is outside", "%v", counts)
 	}
 }

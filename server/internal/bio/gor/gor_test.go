@@ -21,7 +21,7 @@ func TestPredictStatesFindsDominantStateOfKnownFolds(t *testing.T) {
 func TestPredictStatesGivesProbabilitiesForEachResidue(t *testing.T) {
 	prediction := PredictStates("MXUKV")
 
-	require.Len(t, prediction.States, 5)
+	require.Len(t, prediction.HelixProbabilities, 5)
 	for _, helixProbability := range prediction.HelixProbabilities {
 		assert.Positive(t, helixProbability)
 		assert.Less(t, helixProbability, 1.0)

@@ -45,6 +45,7 @@ func TestSearchRanksHomologsFromSeveralShards(t *testing.T) {
 	query := generateSequence(0, 200)
 	var database homology.Database
 	database.AddSequence("remote", mutateSequence(query, 3))
+	// A shard holds 2²⁰ residues, so these put the second homolog in another one.
 	for index := range uint64(1100) {
 		database.AddSequence(strconv.FormatUint(index, 10), generateSequence(index+1, 1000))
 	}

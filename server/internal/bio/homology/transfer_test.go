@@ -22,7 +22,8 @@ func estimateFromHomolog(t *testing.T, property homology.Property, query, homolo
 
 func TestEstimateWeightsByCubedIdentityAndShrinksToMean(t *testing.T) {
 	query := generateSequence(1, 200)
-	const expected = (0.729*4 + 0.05*7) / (0.729 + 0.05)
+	const weight, priorWeight, mean = 0.9 * 0.9 * 0.9, 0.05, 7
+	const expected = (weight*4 + priorWeight*mean) / (weight + priorWeight)
 
 	estimate := estimateFromHomolog(t, homology.OptimumPH, query, mutateSequence(query, 10))
 

@@ -40,14 +40,18 @@ func TestCrossValidationFindsNoSignalInNoise(t *testing.T) {
 	assert.Less(t, model.CrossValidatedSpearman, 0.25)
 }
 
-func TestTrainModelRefusesUninformativeData(t *testing.T) {
-	measurements := simulateScan(func(int) float64 { return 1 })
+func TestTrainModelRefusesConstantValues(t *testing.T) {
+	_, err := mutation.TrainModel(newFamilyProfile(t), simulateScan(func(int) float64 { return 1 }))
 
-	_, constantErr := mutation.TrainModel(newFamilyProfile(t), measurements)
-	_, countErr := mutation.TrainModel(newFamilyProfile(t), measurements[:mutation.MinTrainingCount-1])
+	assert.ErrorIs(t, err, mutation.ErrConstantValues)
+}
 
-	assert.ErrorIs(t, constantErr, mutation.ErrConstantValues)
-	assert.ErrorIs(t, countErr, mutation.ErrTrainingCount)
+func TestTrainModelRefusesTooFewMeasurements(t *testing.T) {
+	measurements := simulateScan(func(position int) float64 { return float64(position) })
+
+	_, err := mutation.TrainModel(newFamilyProfile(t), measurements[:mutation.MinTrainingCount-1])
+
+	assert.ErrorIs(t, err, mutation.ErrTrainingCount)
 }
 
 func BenchmarkTrainLargestModel(b *testing.B) {

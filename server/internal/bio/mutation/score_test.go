@@ -59,6 +59,7 @@ func TestStabilityGoalRewardsHydropathy(t *testing.T) {
 
 	bonus := profile.ScoreSubstitution(substitution, mutation.GoalStability) - profile.ScoreSubstitution(substitution, mutation.GoalActivity)
 
+	// Kyte–Doolittle hydropathy is 1.8 for alanine and −0.8 for serine.
 	assert.InDelta(t, 0.4*(1.8+0.8), bonus, 1e-9)
 }
 
@@ -81,15 +82,22 @@ func TestRankingSkipsLockedAndUnknownResidues(t *testing.T) {
 	}
 }
 
-func TestSuggestionsSkipRepeatedPositionsCysteinesAndUnsupportedChanges(t *testing.T) {
-	var candidates []mutation.Candidate
-	for _, text := range []string{"K6R", "K6Q", "A28C", "Q2L", "I3V"} {
-		candidates = append(candidates, mutation.Candidate{Substitution: parseVariant(t, text)[0]})
+func TestSuggestionsSkipUnsuitableCandidates(t *testing.T) {
+	newCandidate := func(wildType byte, position int, mutant byte, homologFrequency float64) mutation.Candidate {
+		substitution := mutation.Substitution{WildType: wildType, Position: position, Mutant: mutant}
+		return mutation.Candidate{Substitution: substitution, HomologFrequency: homologFrequency}
 	}
-	candidates[2].HomologFrequency = 0.5
-	candidates = append(candidates, mutation.Candidate{Substitution: mutation.Substitution{WildType: 'C', Position: 77, Mutant: 'V'}, HomologFrequency: 0.5})
+	first, last := newCandidate('K', 6, 'R', 0), newCandidate('I', 3, 'V', 0)
+	for name, unsuitable := range map[string]mutation.Candidate{
+		"repeated position":                  newCandidate('K', 6, 'Q', 0.5),
+		"new cysteine":                       newCandidate('A', 28, 'C', 0.5),
+		"replaced cysteine":                  newCandidate('C', 77, 'V', 0.5),
+		"dissimilar residue without homolog": newCandidate('Q', 2, 'L', 0),
+	} {
+		actual := mutation.SelectSuggestions([]mutation.Candidate{first, unsuitable, last}, 3)
 
-	assert.Equal(t, []mutation.Candidate{candidates[0], candidates[4]}, mutation.SelectSuggestions(candidates, 5))
+		assert.Equal(t, []mutation.Candidate{first, last}, actual, name)
+	}
 }
 
 func TestProjectAlignmentAllowsTagOnQuery(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"foldwell/server/internal/bio/protein"
 )
@@ -63,15 +64,14 @@ func TestPredictSolubilityAssignsBands(t *testing.T) {
 }
 
 // UniProt P02724 annotates a signal peptide at 1–19 and a transmembrane helix at 92–114.
-func TestPredictMembraneHelicesOfGlycophorin(t *testing.T) {
+func TestPredictMembraneHelicesFindsBothSegmentsOfGlycophorin(t *testing.T) {
 	helices := protein.PredictMembraneHelices("MYGKIIFVLLLSEIVSISASSTTGVAMHTSTSSSVTKSYISSQTNDTHKRDTYAATPRAHEVSEISVRTVYPPEEE" +
 		"TGERVQLAHHFSEPEITLIIFGVMAGVIGTILLISYGIRRLIKKSPSDVKPLPSPDTDVPLSSVEIENPETSDQ")
 
-	if assert.Len(t, helices, 2) {
-		assert.True(t, helices[0].MayBeSignalPeptide())
-		assert.InDelta(t, 92, helices[1].Start, 4)
-		assert.InDelta(t, 114, helices[1].End, 4)
-	}
+	require.Len(t, helices, 2)
+	assert.True(t, helices[0].MayBeSignalPeptide())
+	assert.InDelta(t, 92, helices[1].Start, 4)
+	assert.InDelta(t, 114, helices[1].End, 4)
 }
 
 func TestPredictMembraneHelicesFindsNoneInOtherSequences(t *testing.T) {

@@ -9,7 +9,7 @@ import (
 	"foldwell/server/internal/bio/statistics"
 )
 
-func TestComputeMedian(t *testing.T) {
+func TestComputeMedianAveragesTheMiddleOfSortedValues(t *testing.T) {
 	assert.Equal(t, 2.0, statistics.ComputeMedian([]float64{9, 1, 2}))
 	assert.Equal(t, 2.5, statistics.ComputeMedian([]float64{9, 3, 1, 2}))
 }

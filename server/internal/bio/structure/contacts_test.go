@@ -1,12 +1,9 @@
 package structure_test
 
 import (
-	"bytes"
-	"math"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"foldwell/server/dev/samplestructures"
 	"foldwell/server/internal/bio/structure"
@@ -32,13 +29,4 @@ func TestFindResiduesNearReturnsCatalyticAspartatesAroundInhibitor(t *testing.T)
 	}
 
 	assert.Equal(t, []string{"A25", "B25"}, actual)
-}
-
-func BenchmarkRead(b *testing.B) {
-	content := samplestructures.Trypsin.MustRead()
-	b.SetBytes(int64(len(content)))
-	for b.Loop() {
-		_, err := structure.Read(bytes.NewReader(content), math.MaxInt)
-		require.NoError(b, err)
-	}
 }

@@ -95,14 +95,25 @@ func TestReadParsesHeader(t *testing.T) {
 	assert.InDelta(t, 1.7, actual.Resolution, 1e-9)
 }
 
-func TestReadKeepsFirstModelAndFirstAlternateLocation(t *testing.T) {
+func TestReadKeepsOnlyFirstModel(t *testing.T) {
 	actual := readText(t, examplePDB)
 
 	require.Len(t, actual.Chains, 1)
 	assert.Equal(t, "GMSK", actual.Chains[0].Sequence())
-	assert.Equal(t, "2A", actual.Chains[0].Residues[2].ID())
-	assert.Len(t, ListPositions(actual.Chains[0].Residues...), 6)
 	assert.True(t, actual.HasMoreModels)
+}
+
+func TestReadKeepsOnlyFirstAlternateLocation(t *testing.T) {
+	residue := readText(t, examplePDB).Chains[0].Residues[2]
+
+	assert.Equal(t, "SER2A", residue.Name+residue.ID())
+	assert.Equal(t, []r3.Vec{{X: 7.6}}, ListPositions(residue))
+}
+
+func TestReadOmitsHydrogen(t *testing.T) {
+	glycine := readText(t, examplePDB).Chains[0].Residues[0]
+
+	assert.Equal(t, []r3.Vec{{X: 0}, {X: 1.5}}, ListPositions(glycine))
 }
 
 func TestReadListsFreeAminoAcidAndIonAsLigands(t *testing.T) {
