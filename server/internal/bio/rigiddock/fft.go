@@ -58,6 +58,7 @@ func (g *complexGrid) transformInverse() {
 	}
 }
 
+//go:norace
 func transposePlane(plane []sample) {
 	for row := range gridSize {
 		for column := range row {
@@ -81,6 +82,8 @@ func transformRowsInverse(values []sample) {
 }
 
 // butterflyFunc applies a 4-point transform to each column of four rows. w1 is 1 only if all are.
+// The race detector skips the butterflies and transposePlane, which it would slow down severalfold.
+// It still sees the accesses of their callers to the same grid.
 type butterflyFunc func(row0, row1, row2, row3 []sample, w1, w2, w3 sample)
 
 func applyStage(values []sample, quarter int, twiddles *[gridSize]sample, applyButterflies butterflyFunc) {
@@ -95,6 +98,7 @@ func applyStage(values []sample, quarter int, twiddles *[gridSize]sample, applyB
 	}
 }
 
+//go:norace
 func applyForwardButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample) {
 	row1, row2, row3 = row1[:len(row0)], row2[:len(row0)], row3[:len(row0)]
 	hasTwiddles := w1 != sample{re: 1}
@@ -111,6 +115,7 @@ func applyForwardButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample)
 	}
 }
 
+//go:norace
 func applyInverseButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample) {
 	row1, row2, row3 = row1[:len(row0)], row2[:len(row0)], row3[:len(row0)]
 	hasTwiddles := w1 != sample{re: 1}
