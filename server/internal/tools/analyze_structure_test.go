@@ -27,6 +27,7 @@ func analyzePeptideComplex(t *testing.T, title string) toolstest.Outcome {
 }
 
 func TestAnalyzeStructureFindsSpecificityPocketAndDisulfidesOfTrypsin(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 
 	outcome := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": addSampleStructure(t, workspace, samplestructures.Trypsin)})
@@ -40,6 +41,7 @@ func TestAnalyzeStructureFindsSpecificityPocketAndDisulfidesOfTrypsin(t *testing
 }
 
 func TestAnalyzeStructureNamesLigandInPocket(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 
 	outcome := workspace.RunTool(t, "analyze_structure", map[string]any{"fileId": addSampleStructure(t, workspace, samplestructures.HIVProtease)})
@@ -50,6 +52,7 @@ func TestAnalyzeStructureNamesLigandInPocket(t *testing.T) {
 }
 
 func TestAnalyzeStructureEstimatesAffinityOfSuppliedComplex(t *testing.T) {
+	t.Parallel()
 	outcome := analyzePeptideComplex(t, "PEPTIDE COMPLEX")
 
 	assert.Regexp(t, `Estimated Kd, 25 °C \| ≈ \d+ [µn]M`, blocks.FormatMarkdown(outcome.Blocks))
@@ -57,6 +60,7 @@ func TestAnalyzeStructureEstimatesAffinityOfSuppliedComplex(t *testing.T) {
 }
 
 func TestAnalyzeStructureGivesNoAffinityForDockedPose(t *testing.T) {
+	t.Parallel()
 	outcome := analyzePeptideComplex(t, "FOLDWELL CANDIDATE DOCKED POSES")
 
 	assert.Zero(t, outcome.Data.(tools.StructureAnalysis).Interface.FreeEnergy)
@@ -64,6 +68,7 @@ func TestAnalyzeStructureGivesNoAffinityForDockedPose(t *testing.T) {
 }
 
 func TestAnalyzeStructureScoresHomodimerOnlyWhenItsChainsAreNamed(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	fileID := addSampleStructure(t, workspace, samplestructures.HIVProtease)
 
@@ -75,6 +80,7 @@ func TestAnalyzeStructureScoresHomodimerOnlyWhenItsChainsAreNamed(t *testing.T) 
 }
 
 func TestAnalyzeStructureRefusesPartnersThatDoNotTouch(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	chains := slices.Concat(samplestructures.Trypsin.MustParse().Chains, samplestructures.BPTI.MustParse().Chains)
 	fileID := addStructure(t, workspace, "apart.pdb", &structure.Structure{Chains: chains})
@@ -85,6 +91,7 @@ func TestAnalyzeStructureRefusesPartnersThatDoNotTouch(t *testing.T) {
 }
 
 func TestAnalyzeStructureTranslatesExperimentalMethod(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	workspace.Language = api.LanguageZh
 

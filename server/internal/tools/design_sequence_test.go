@@ -15,6 +15,7 @@ import (
 )
 
 func TestDesignSequenceReturnsThreeNestedVariants(t *testing.T) {
+	t.Parallel()
 	workspace, parent := newEmptyCatalogWorkspace(t), samplestructures.Trypsin.MustParse().Chains[0].Sequence()
 	fileID := addSampleStructure(t, workspace, samplestructures.Trypsin)
 
@@ -35,6 +36,7 @@ func TestDesignSequenceReturnsThreeNestedVariants(t *testing.T) {
 }
 
 func TestDesignSequenceWithoutHomologsLeadsWithExpertReview(t *testing.T) {
+	t.Parallel()
 	workspace := newEmptyCatalogWorkspace(t)
 
 	outcome := workspace.RunTool(t, "design_sequence", map[string]any{"sequence": workspace.AddProtein("APPI", kunitzDomain)})
@@ -45,6 +47,7 @@ func TestDesignSequenceWithoutHomologsLeadsWithExpertReview(t *testing.T) {
 }
 
 func TestDesignSequenceWarnsWhenParentChainHasUnidentifiedResidues(t *testing.T) {
+	t.Parallel()
 	workspace := newEmptyCatalogWorkspace(t)
 
 	outcome := workspace.RunTool(t, "design_sequence", map[string]any{"sequence": addGappedInhibitor(t, workspace)})
@@ -54,6 +57,7 @@ func TestDesignSequenceWarnsWhenParentChainHasUnidentifiedResidues(t *testing.T)
 }
 
 func TestDesignSequenceRefusesStructureOfAnotherProtein(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 
 	outcome := workspace.RunTool(t, "design_sequence", map[string]any{

@@ -20,6 +20,7 @@ import (
 )
 
 func TestDockLigandRefusesInvalidInputBeforeDocking(t *testing.T) {
+	t.Parallel()
 	programstest.SkipUnlessInstalled(t, programs.Vina, programs.OpenBabel)
 	testCases := map[string]struct {
 		arguments       map[string]any

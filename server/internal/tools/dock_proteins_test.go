@@ -11,6 +11,7 @@ import (
 )
 
 func TestDockProteinsRefusesPartnersThatExceedTheGrid(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	fileID := addSampleStructure(t, workspace, samplestructures.HIVProtease)
 
@@ -21,6 +22,7 @@ func TestDockProteinsRefusesPartnersThatExceedTheGrid(t *testing.T) {
 }
 
 func TestDockProteinsRefusesBackboneWithoutSideChains(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	fileID := workspace.RunTool(t, "generate_backbone", map[string]any{}).Data.(tools.GeneratedBackbone).File.FileID
 

@@ -23,8 +23,6 @@ import (
 )
 
 const (
-	flavodoxinAccession = "P0A3E0"
-	// The sample catalog has no homolog of ubiquitin.
 	humanUbiquitin = "MQIFVKTLTGKTITLEVEPSDTIENVKAKIQDKEGIPPDQQRLIFAGKQLEDGRTLSDYNIQKESTLHLVLRLRGG"
 	henLysozyme    = "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVS" +
 		"DGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
@@ -132,4 +130,12 @@ func assertInvalidInput(t *testing.T, outcome toolstest.Outcome, expected error)
 	t.Helper()
 	assert.ErrorIs(t, outcome.Err, expected)
 	assert.True(t, tools.IsInvalidInput(outcome.Err), "%v is not classified as invalid input", outcome.Err)
+}
+
+func findOrderTarget(outcome toolstest.Outcome) *api.NamedSequence {
+	index := slices.IndexFunc(outcome.NextSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder })
+	if index < 0 {
+		return nil
+	}
+	return outcome.NextSteps[index].Sequence
 }

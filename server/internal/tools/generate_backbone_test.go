@@ -12,6 +12,7 @@ import (
 )
 
 func TestGenerateBackboneSavesRequestedCoiledCoil(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 
 	outcome := workspace.RunTool(t, "generate_backbone", map[string]any{"helixCount": 4, "helixLength": 35})
@@ -23,6 +24,7 @@ func TestGenerateBackboneSavesRequestedCoiledCoil(t *testing.T) {
 }
 
 func TestGenerateBackboneNamesItsLimits(t *testing.T) {
+	t.Parallel()
 	outcome := toolstest.NewWorkspace().RunTool(t, "generate_backbone", map[string]any{"helixCount": 6})
 
 	assertInvalidInput(t, outcome, tools.ErrBackboneSize)

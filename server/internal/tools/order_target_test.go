@@ -16,14 +16,6 @@ import (
 	"foldwell/server/internal/tools/toolstest"
 )
 
-func findOrderTarget(outcome toolstest.Outcome) *api.NamedSequence {
-	index := slices.IndexFunc(outcome.NextSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder })
-	if index < 0 {
-		return nil
-	}
-	return outcome.NextSteps[index].Sequence
-}
-
 func TestOrderOfPrecursorCarriesItsMatureChain(t *testing.T) {
 	t.Parallel()
 	proteins := openCatalog(t, lysozymeEntry)

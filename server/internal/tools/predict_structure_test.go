@@ -38,6 +38,7 @@ func TestPredictStructureBuildsModelInNumberingOfSequence(t *testing.T) {
 }
 
 func TestPredictStructureWithoutTemplateSaysThatNoModelWasBuilt(t *testing.T) {
+	t.Parallel()
 	outcome := predictKunitzDomain(t, toolstest.NewWorkspace(), "")
 
 	assert.Regexp(t, `^No 3D model\. About \d+% helix`, outcome.Summary)
@@ -46,6 +47,7 @@ func TestPredictStructureWithoutTemplateSaysThatNoModelWasBuilt(t *testing.T) {
 }
 
 func TestPredictStructureRefusesDistantTemplate(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 
 	outcome := predictKunitzDomain(t, workspace, addSampleStructure(t, workspace, samplestructures.Trypsin))

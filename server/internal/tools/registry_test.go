@@ -30,6 +30,7 @@ func preparePanickingCall(arguments string) (*tools.Call, error) {
 }
 
 func TestSchemaFollowsTheInputTags(t *testing.T) {
+	t.Parallel()
 	assert.JSONEq(t, `{
 		"type": "object", "required": ["goal"], "additionalProperties": false,
 		"properties": {
@@ -40,6 +41,7 @@ func TestSchemaFollowsTheInputTags(t *testing.T) {
 }
 
 func TestPrepareCallValidatesArguments(t *testing.T) {
+	t.Parallel()
 	for arguments, isValid := range map[string]bool{
 		`{"goal":"activity","count":20}`:               true,
 		`{"goal":"activity","count":"","chains":null}`: true,
@@ -58,6 +60,7 @@ func TestPrepareCallValidatesArguments(t *testing.T) {
 }
 
 func TestPanicBecomesAGeneralFailureOnTheCard(t *testing.T) {
+	t.Parallel()
 	call, err := preparePanickingCall(`{"goal":"activity"}`)
 	require.NoError(t, err)
 	var card api.ToolCall

@@ -12,6 +12,7 @@ import (
 )
 
 func TestResolveSequenceAcceptsLabelsAndFileRecords(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	workspace.AddProtein("Pasted", "MKVLW")
 	fileID := workspace.AddFile(t, "pair.fasta", []byte(">light\nMEELF\n>heavy\nMQQPF\n"))
@@ -25,6 +26,7 @@ func TestResolveSequenceAcceptsLabelsAndFileRecords(t *testing.T) {
 }
 
 func TestResolveSequenceSelectsAChain(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	fileID := workspace.AddFile(t, "pair.pdb", []byte(""+
 		"ATOM      1  CA  MET A   1       0.000   0.000   0.000  1.00  0.00           C\n"+
@@ -37,6 +39,7 @@ func TestResolveSequenceSelectsAChain(t *testing.T) {
 }
 
 func TestResolveSequenceNamesTheCauseOfAFileFailure(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 
 	for reference, expected := range map[string]error{
@@ -52,6 +55,7 @@ func TestResolveSequenceNamesTheCauseOfAFileFailure(t *testing.T) {
 }
 
 func TestLabelsAreStableAcrossTurns(t *testing.T) {
+	t.Parallel()
 	firstTurn, secondTurn := toolstest.NewWorkspace(), toolstest.NewWorkspace()
 	for _, residues := range []string{"MKV", "MEE", "MKV"} {
 		firstTurn.AddProtein("", residues)
@@ -62,4 +66,13 @@ func TestLabelsAreStableAcrossTurns(t *testing.T) {
 	assert.Equal(t, firstTurn.Sequences, secondTurn.Sequences)
 	assert.Equal(t, "seq2", secondTurn.AddProtein("", "MEE"))
 	assert.Equal(t, "seq3", secondTurn.AddProtein("", "MQQ"))
+}
+
+func TestGeneNameIsNotASequenceReference(t *testing.T) {
+	t.Parallel()
+	workspace := newCatalogWorkspace(openCatalog(t, formatEntry("X1", "Ubiquitin", humanUbiquitin, "GN   Name=UBB;")))
+
+	outcome := workspace.RunTool(t, "analyze_sequence", map[string]any{"sequence": "UBB"})
+
+	assertInvalidInput(t, outcome, tools.ErrUnknownSequence)
 }

@@ -15,6 +15,7 @@ import (
 const glycineRecord = "ATOM      1  CA  GLY A   1       0.000   0.000   0.000\n"
 
 func TestUnusableStructureFileGivesErrorThatNamesTheCause(t *testing.T) {
+	t.Parallel()
 	twoResidues := glycineRecord + strings.Replace(glycineRecord, "A   1", "A   2", 1)
 	testCases := map[string]struct {
 		content         string
@@ -44,6 +45,7 @@ func TestUnusableStructureFileGivesErrorThatNamesTheCause(t *testing.T) {
 }
 
 func TestFullDriveFailsToolThatSavesStructure(t *testing.T) {
+	t.Parallel()
 	workspace := toolstest.NewWorkspace()
 	workspace.Drive.SaveError = drive.ErrQuotaExceeded
 
