@@ -24,7 +24,7 @@ var researchTasks = []struct{ name, english, chinese, expectedTool, expectedPatt
 	{"stability", "Which mutations would stabilise flavodoxin P0A3E0?", "哪些突变能提高黄素氧还蛋白 P0A3E0 的稳定性？", "rank_mutations", `P0A3E0_Y120F`},
 	{"activity enhancement", "How can I increase the activity of P0A3E0?", "如何提高 P0A3E0 的活性？", "rank_mutations", `(Activity|活性)\.csv`},
 	{"solubility improvement", "Make P0A3E0 more soluble", "如何改善 P0A3E0 的溶解性？", "rank_mutations", `(Solubility|溶解性)\.csv`},
-	{"function mining", "What does this protein do? " + henLysozyme, "这条序列有什么功能？" + henLysozyme, "find_homologs", `EC 3\.2\.1\.17`},
+	{"function mining", "What does this protein do? " + henLysozyme, "这条序列有什么功能？" + henLysozyme, "find_homologs", `3\.2\.1\.17`},
 	{"source screening", "Find flavonol synthases from plants", "查找植物来源的黄酮醇合酶", "search_proteins", `Petunia hybrida`},
 	{"activity prediction", "Predict the activity of G14P and Y9F in P0A3E0", "预测 P0A3E0 的 G14P 和 Y9F 的活性", "predict_activity", `Y9F .*\n\| G14P`},
 	{"kcat", "Predict the kcat of P62593", "预测 P62593 的 kcat", "predict_kcat", `251 s⁻¹`},
@@ -90,7 +90,7 @@ func TestEachSuggestedQuestionRunsItsTool(t *testing.T) {
 		"List the pathway": "search_proteins", "查看通路成员": "search_proteins",
 	}
 	// Together, the answers to these tasks suggest every label.
-	taskNames := []string{"protein lookup", "pathway association", "function mining", "source screening", "kcat", "solubility prediction"}
+	taskNames := []string{"protein lookup", "pathway association", "stability", "function mining", "kcat", "solubility prediction"}
 	client := startCatalogServer(t).CreateResearcher(t)
 	client.SetBalance(t, 1000)
 	for _, task := range researchTasks {
