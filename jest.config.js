@@ -20,6 +20,13 @@ module.exports = {
   preset: "jest-expo",
   roots: ["<rootDir>/app", "<rootDir>/dev"],
   resolver: "react-native-worklets/jest/resolver.js",
+  // Metro loads this package's source. In the CommonJS build that Jest would load, the worklets
+  // Babel plugin does not recognize `_.Gesture.Pan()` and leaves the swipe callbacks untransformed.
+  moduleNameMapper: {
+    "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   setupFilesAfterEnv: ["<rootDir>/dev/testing/setUpJest.ts"],
   transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [
