@@ -1,13 +1,18 @@
 import { randomUUID } from "expo-crypto"
 
-import { api, isApiError, type Message, type NewMessage, type Turn } from "@/services/api"
+import {
+  api,
+  isConflict,
+  isRefusal,
+  type Message,
+  type NewMessage,
+  type Turn,
+} from "@/services/api"
 
 import { draftIdempotencyKeyChanged, draftSent, NEW_CHAT_KEY, selectChatDraft } from "./chatDrafts"
 
 import type { AppThunk } from "."
 
-const HTTP_CONFLICT = 409
-const HTTP_SERVER_ERROR = 500
 /** No component reads these mutations' states, so the store does not keep them. */
 const UNTRACKED = { track: false }
 
@@ -151,12 +156,4 @@ export function stopTurn(message: Message): AppThunk<Promise<void>> {
       if (!isConflict(cancelError)) throw cancelError
     })
   }
-}
-
-function isRefusal(error: unknown): boolean {
-  return isApiError(error) && error.status !== null && error.status < HTTP_SERVER_ERROR
-}
-
-function isConflict(error: unknown): boolean {
-  return isApiError(error) && error.status === HTTP_CONFLICT
 }

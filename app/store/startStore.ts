@@ -4,7 +4,7 @@ import { setupListeners } from "@reduxjs/toolkit/query"
 import { type Persistor, persistStore } from "redux-persist"
 
 import { i18n } from "@/i18n"
-import { isApiError } from "@/services/api"
+import { isApiError, isRefusal } from "@/services/api"
 import { tokenRejected } from "@/services/api/baseQuery"
 import { monitorConnectivity } from "@/services/connectivity"
 
@@ -23,8 +23,7 @@ function applyPreferences(): AppThunk {
 }
 
 function isServerFailure(action: UnknownAction): boolean {
-  if (!isRejectedWithValue(action) || !isApiError(action.payload)) return false
-  return action.payload.status === null || action.payload.status >= 500
+  return isRejectedWithValue(action) && isApiError(action.payload) && !isRefusal(action.payload)
 }
 
 /** Reports connectivity and app focus to the store and to RTK Query. */

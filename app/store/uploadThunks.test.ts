@@ -29,7 +29,7 @@ it("sends a file in chunks and then releases the local copy", async () => {
   expect(await startUpload()).toMatchObject({ name: "run.csv" })
 
   expect(getSentOffsets()).toEqual([0, CHUNK_BYTES, 2 * CHUNK_BYTES])
-  expect(fakeApi.drive.uploads[0]?.content.equals(content)).toBe(true)
+  expect(fakeApi.drive.uploads[0].content.equals(content)).toBe(true)
   expect(device.files.contents.size).toBe(0)
 })
 
@@ -37,7 +37,7 @@ it("resumes once from the server's offset after a lost response", async () => {
   const { store, fakeApi, startUpload, getSentOffsets } = await setUpUpload()
   fakeApi.failRoute(CHUNK_ROUTE)
   await startUpload()
-  for (const upload of fakeApi.drive.uploads) upload.content = content.subarray(0, CHUNK_BYTES)
+  fakeApi.drive.uploads[0].content = content.subarray(0, CHUNK_BYTES)
   fakeApi.restoreRoute(CHUNK_ROUTE)
 
   await Promise.all([
@@ -46,7 +46,20 @@ it("resumes once from the server's offset after a lost response", async () => {
   ])
 
   expect(getSentOffsets()).toEqual([0, CHUNK_BYTES, 2 * CHUNK_BYTES])
-  expect(fakeApi.drive.uploads[0]?.content.equals(content)).toBe(true)
+  expect(fakeApi.drive.uploads[0].content.equals(content)).toBe(true)
+})
+
+it("continues from the server's offset when a chunk was already stored", async () => {
+  const { fakeApi, startUpload, getSentOffsets } = await setUpUpload()
+  const releaseRequests = fakeApi.delayRoute(CHUNK_ROUTE)
+  const result = startUpload()
+  await waitFor(() => expect(getSentOffsets()).toEqual([0]))
+
+  fakeApi.drive.uploads[0].content = content.subarray(0, CHUNK_BYTES)
+  releaseRequests()
+
+  expect(await result).toMatchObject({ name: "run.csv" })
+  expect(fakeApi.drive.uploads[0].content.equals(content)).toBe(true)
 })
 
 it("sends no bytes of a refused file and does not retry it automatically", async () => {

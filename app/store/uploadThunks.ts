@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto"
 
-import { api, type DriveFile, isApiError } from "@/services/api"
+import { api, type DriveFile, isApiError, isRefusal } from "@/services/api"
 import { transferFile } from "@/services/api/fileTransfer"
 import type { PickedFile } from "@/services/device"
 
@@ -24,8 +24,7 @@ const runningTransfers = new Map<string, { controller: AbortController; result: 
 
 function classifyFailure(error: unknown): UploadFailure {
   if (!isApiError(error)) return { kind: "unreadable" }
-  const isRefusal = error.status !== null && error.status < 500
-  return isRefusal ? { kind: "refused", error } : { kind: "interrupted" }
+  return isRefusal(error) ? { kind: "refused", error } : { kind: "interrupted" }
 }
 
 /** Releases the reserved quota. If the request fails, the server expires the upload after a day. */

@@ -43,6 +43,15 @@ export function isApiError(error: unknown): error is ApiError {
   return hasCodeAndMessage(error) && "status" in error
 }
 
+/** Returns true for a 4xx response, which proves that the request had no effect. */
+export function isRefusal(error: unknown): boolean {
+  return isApiError(error) && error.status !== null && error.status < 500
+}
+
+export function isConflict(error: unknown): boolean {
+  return isApiError(error) && error.status === 409
+}
+
 /** Returns text for the user. The message of an error that is not an ApiError is never shown. */
 export function getErrorMessage(error: unknown): string {
   return isApiError(error) ? error.message : i18n.t("common.errors.unexpected")

@@ -1,7 +1,6 @@
-import type { ApiRequest } from "./baseQuery"
-import { apiClient, getRequestHeaders } from "./client"
-import { convertErrorResponse, createClientError, isApiError } from "./errors"
+import { createClientError, isConflict } from "./errors"
 import type { DriveFile, NewUpload, Upload } from "./generated"
+import { type ApiRequest, sendRequest } from "./sendRequest"
 
 export const CHUNK_BYTES = 1024 * 1024
 
@@ -13,20 +12,11 @@ interface FileTransfer {
   signal: AbortSignal
 }
 
-async function sendUploadRequest(
-  { body, headers, ...request }: ApiRequest,
-  signal?: AbortSignal,
-): Promise<Upload> {
-  const response = await apiClient.any<Upload>({
-    ...request,
-    signal,
-    data: body,
-    headers: { ...getRequestHeaders(), ...headers },
-  })
-  if (!response.ok) throw convertErrorResponse(response)
-  // A captive portal answers 200 with HTML.
-  if (!response.data?.id) throw createClientError("unreachable")
-  return response.data
+async function sendUploadRequest(request: ApiRequest, signal?: AbortSignal): Promise<Upload> {
+  const result = await sendRequest<Upload>(request, signal)
+  if (result.error) throw result.error
+  if (result.data === null) throw createClientError("unreachable")
+  return result.data
 }
 
 /**
@@ -60,7 +50,7 @@ export async function transferFile({
         signal,
       )
     } catch (error) {
-      if (!isApiError(error) || error.status !== 409) throw error
+      if (!isConflict(error)) throw error
       // The network layer repeated a chunk that the server had already stored.
       upload = await openUpload()
       if (upload.offset === offset) throw error

@@ -1,5 +1,5 @@
 export { getApiUrl, getRequestHeaders } from "./client"
-export { type ApiError, getErrorMessage, isApiError } from "./errors"
+export { type ApiError, getErrorMessage, isApiError, isConflict, isRefusal } from "./errors"
 export * from "./generated"
 export * from "./pagedApi"
 export { pagedApi as api } from "./pagedApi"

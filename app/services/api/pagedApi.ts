@@ -1,6 +1,6 @@
-import type { ApiRequest } from "./baseQuery"
 import type * as Schema from "./generated"
 import { generatedApi } from "./generated"
+import type { ApiRequest } from "./sendRequest"
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null }
 
