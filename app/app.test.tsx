@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { screen, userEvent, waitFor } from "@testing-library/react-native"
+import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native"
 
-import { createFakeApi } from "@dev/fakeApi"
+import { createFakeApi, type FakeApi } from "@dev/fakeApi"
 import { createPointsEntry, createUser } from "@dev/fakeApi/routes/account"
 import { GFP_DNA } from "@dev/fixtures/orders"
 import { createFakeDevice } from "@dev/testing/createFakeDevice"
-import { fillField, pressButton, signInWithPassword } from "@dev/testing/interactions"
-import { advanceSteps, renderOrderForm, submitOrder } from "@dev/testing/orderForm"
+import { fillField, pressButton, pressControl, signInWithPassword } from "@dev/testing/interactions"
+import { advanceSteps, renderOrderForm } from "@dev/testing/orderForm"
 import { getCurrentRoute, renderApp } from "@dev/testing/renderApp"
 
 import { TOKEN_STORAGE_KEY } from "./store/sessionThunks"
@@ -19,7 +19,8 @@ async function closeAppAndReadStorage(): Promise<string> {
 async function signOutFromMeTab() {
   await pressButton("Account")
   await pressButton("Sign out")
-  await userEvent.press(screen.getAllByRole("button", { name: "Sign out" })[1])
+  const sheet = within(screen.getByLabelText("Sign out?"))
+  await fireEventAsync.press(sheet.getByRole("button", { name: "Sign out" }))
   await screen.findByRole("button", { name: "Sign in" })
 }
 
@@ -87,7 +88,10 @@ describe("session", () => {
   })
 
   it("is revoked on reconnection after an offline sign-out and a restart", async () => {
-    const { fakeApi, restartApp, setOnline } = await renderApp({ initialTab: "Me", isOnline: false })
+    const { fakeApi, restartApp, setOnline } = await renderApp({
+      initialTab: "Me",
+      isOnline: false,
+    })
     await signOutFromMeTab()
     await restartApp({ isOnline: false })
 
@@ -107,7 +111,7 @@ describe("a session that the server ends", () => {
     await fillField("Sequence", GFP_DNA)
     await advanceSteps(4)
     app.fakeApi.refuseRoute("POST /orders", { status: 401, message: "Sign in again." })
-    await submitOrder()
+    await pressButton("Submit order")
     await screen.findByRole("button", { name: "Sign in" })
     return app
   }
@@ -126,20 +130,20 @@ describe("a session that the server ends", () => {
 
     await restartApp()
     await signInWithPassword(fakeApi.account.user.email, fakeApi.account.password)
-    await userEvent.press(await screen.findByRole("tab", { name: "Lab" }))
+    await pressControl("tab", "Lab")
 
     expect(await screen.findByText("Gene synthesis, step 5 of 5")).toBeOnTheScreen()
   })
 })
 
 describe("a second account on the same phone", () => {
-  async function switchAccount({ account }: ReturnType<typeof createFakeApi>) {
+  async function switchAccount({ account }: FakeApi) {
     await pressButton("Back")
     await signOutFromMeTab()
     account.user = createUser({ id: "user-2", email: "second@example.edu" })
     account.token = "token-2"
     await signInWithPassword(account.user.email, account.password)
-    await userEvent.press(await screen.findByRole("tab", { name: "Me" }))
+    await pressControl("tab", "Me")
   }
 
   it("does not see the cached data of the first", async () => {
@@ -156,7 +160,7 @@ describe("a second account on the same phone", () => {
 
   it("does not see the drafts of the first", async () => {
     const { fakeApi } = await renderApp({ initialRoute: { name: "Feedback", params: {} } })
-    await userEvent.paste(screen.getByLabelText("Your message"), "An unpublished result")
+    await fillField("Your message", "An unpublished result")
 
     await switchAccount(fakeApi)
     await pressButton("Send feedback")

@@ -40,3 +40,9 @@ it("attaches files from several folders together with a new upload", async () =>
 
   expect(screen.getAllByLabelText(/^Remove (a|nested|new)\.fasta$/)).toHaveLength(3)
 })
+
+it("says in a chat which files the AI cannot read", async () => {
+  await openPicker()
+
+  expect(screen.getByText(/^The AI cannot read PDFs/)).toBeOnTheScreen()
+})

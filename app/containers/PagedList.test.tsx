@@ -7,7 +7,7 @@ import { createPointsEntry } from "@dev/fakeApi/routes/account"
 import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
-// The points ledger stands for every list. The fake API's pages hold 30 items.
+// These tests use the points ledger as the list. The fake API's pages hold 30 items.
 const initialRoute = { name: "Points" } as const
 
 const createEntry = (delta: number) => createPointsEntry({ id: `entry-${delta}`, delta })

@@ -41,12 +41,23 @@ describe("consultSchema", () => {
 })
 
 describe("meetingSchema", () => {
+  function listErrors(minuteOffset: number, meetingLink: string) {
+    const { error } = meetingSchema.safeParse({ meetingAt: createSlot(minuteOffset), meetingLink })
+    return error?.issues.map(({ message }) => message) ?? []
+  }
+
+  it("accepts a future time with an https link", () => {
+    expect(listErrors(60, "https://meet.example.org")).toEqual([])
+  })
+
+  it("rejects a past time", () => {
+    expect(listErrors(-1, "https://meet.example.org")).toEqual(["staff.meeting.timeRequired"])
+  })
+
   it.each(["", "meet.example.org", "http://meet.example.org", "https://"])(
     "rejects the link %j",
     (meetingLink) => {
-      expect(meetingSchema.safeParse({ meetingAt: createSlot(60), meetingLink }).success).toBe(
-        false,
-      )
+      expect(listErrors(60, meetingLink)).toEqual(["staff.meeting.linkNotHttps"])
     },
   )
 })

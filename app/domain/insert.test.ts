@@ -48,7 +48,7 @@ describe("extractInsert", () => {
     ["after an ATG", `ATG GGATCC${GFP_DNA}`],
     ["overlapping the ATG", `ATGGATCCG${GFP_DNA}`],
     ["after base 12", `CGCGCGCGCGCG GGATCC${GFP_DNA}`],
-  ])("does not take a site %s as the 5′ flank", (_description, dna) => {
+  ])("does not treat a site %s as the 5′ flank", (_description, dna) => {
     expect(getInsert(dna, "BamHI", "XhoI")?.fivePrimeFlank).toBeNull()
   })
 
@@ -56,7 +56,7 @@ describe("extractInsert", () => {
     ["before the stop codon", `${OPEN_GFP_DNA}CTCGAG TAA`],
     ["inside a gene that follows an untranslated region", `CCCTAAC${OPEN_GFP_DNA}CTCGAG GGCGGCTAA`],
     ["between two genes", `${GFP_DNA}CTCGAG${GFP_DNA}`],
-  ])("does not take a site %s as the 3′ flank", (_description, dna) => {
+  ])("does not treat a site %s as the 3′ flank", (_description, dna) => {
     expect(getInsert(dna, "BamHI", "XhoI")?.threePrimeFlank).toBeNull()
   })
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 
 import { pressButton } from "@dev/testing/interactions"
 import { getCurrentRoute, renderApp } from "@dev/testing/renderApp"
@@ -21,13 +21,12 @@ it("opens the order from the banner of a foreground push", async () => {
 
 it("refetches the visible orders on a push", async () => {
   const { device, fakeApi } = await renderApp({ initialTab: "Lab" })
+  await screen.findByText("No orders yet")
   const initialRequestCount = fakeApi.getRequests("GET /orders").length
 
   await act(async () => device.notifications.receivePush(orderPush))
 
-  await waitFor(() =>
-    expect(fakeApi.getRequests("GET /orders")).toHaveLength(initialRequestCount + 1),
-  )
+  expect(fakeApi.getRequests("GET /orders")).toHaveLength(initialRequestCount + 1)
 })
 
 it.each([
@@ -43,7 +42,9 @@ it.each([
 })
 
 it("does not ask for permission at start-up", async () => {
-  const { device } = await renderApp({ initialTab: "Me" })
+  const { device } = await renderApp({ initialTab: "Lab" })
+
+  await screen.findByText("No orders yet")
 
   expect(device.notifications.permission).toBe("undetermined")
 })

@@ -6,9 +6,6 @@ import { addConsultRoutes } from "./routes/consults"
 import { addDriveRoutes } from "./routes/drive"
 import { addOrderRoutes } from "./routes/orders"
 
-export { createPage } from "./createPage"
-export { FakeEventStream, Refusal } from "./FakeServer"
-
 /** Creates an empty fake API and sends all requests to it. Each area exposes its mutable state. */
 export function createFakeApi() {
   const server = new FakeServer()

@@ -1,7 +1,15 @@
-import { fireEventAsync, screen, userEvent } from "@testing-library/react-native"
+import { fireEventAsync, screen } from "@testing-library/react-native"
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }))
+type Role = Parameters<typeof screen.findByRole>[0]
+
+/** Waits until the control is enabled, since a press on a disabled one is silently ignored. */
+export async function pressControl(role: Role, name?: string | RegExp): Promise<void> {
+  // userEvent.press would sleep for 130 ms.
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }))
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl("button", name)
 }
 
 /** Replaces the text of the input labelled `label`. */

@@ -1,5 +1,3 @@
-import "@/i18n"
-
 import { fireEvent, render, screen } from "@testing-library/react-native"
 
 import { DOUBLE_PRESS_INTERVAL_MS, InputBar } from "./InputBar"

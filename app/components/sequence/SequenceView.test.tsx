@@ -1,8 +1,7 @@
-import "@/i18n"
-
 import { createRef } from "react"
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
 
+import { VIEWPORT_LINE_COUNT } from "./LineViewport"
 import type { SequenceHighlight } from "./sequenceLayout"
 import { SequenceView, type SequenceViewHandle } from "./SequenceView"
 
@@ -33,7 +32,7 @@ it("expands to reveal a position past the collapsed lines", () => {
   expect(screen.getByText(/WWW/)).toBeOnTheScreen()
 })
 
-it("mounts a bounded number of lines for 10,000 letters with 10,000 highlights", () => {
+it("mounts three viewports of lines for 10,000 letters with 10,000 highlights", () => {
   const highlights = Array.from(LONG_SEQUENCE, (_, index): SequenceHighlight => ({
     start: index + 1,
     end: index + 1,
@@ -42,5 +41,5 @@ it("mounts a bounded number of lines for 10,000 letters with 10,000 highlights",
 
   render(<SequenceView sequence={LONG_SEQUENCE} highlights={highlights} isExpanded />)
 
-  expect(screen.getAllByText(/^\d+$/)).toHaveLength(42)
+  expect(screen.getAllByText(/^\d+$/)).toHaveLength(3 * VIEWPORT_LINE_COUNT)
 })

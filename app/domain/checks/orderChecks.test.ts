@@ -26,7 +26,7 @@ const getWarnings = (overrides: Partial<OrderValues>) =>
   runChecks(overrides).filter(({ severity }) => severity === "warning")
 
 describe("checkOrder", () => {
-  it("lists each passed check of a sound purification order", () => {
+  it("lists each passed check of a valid purification order", () => {
     expect(getKinds({})).toEqual([
       "frameIntact",
       "synthesizable",

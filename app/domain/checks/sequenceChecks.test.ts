@@ -102,7 +102,7 @@ describe("coding sequence", () => {
   })
 })
 
-describe("doubtful input", () => {
+describe("ambiguous input", () => {
   it.each<[string, Partial<OrderValues>]>([
     ["unknownBases", { sequenceText: insertIntoGfp("NNN") }],
     ["unknownResidues", { sequenceText: `${GFP_PROTEIN}X`, seqType: "protein" }],
@@ -111,7 +111,7 @@ describe("doubtful input", () => {
     expect(getKinds(overrides)).toContain(expectedKind)
   })
 
-  it("takes N in a protein as asparagine", () => {
+  it("reads N in a protein as asparagine", () => {
     expect(getKinds({ sequenceText: GFP_PROTEIN, seqType: "protein" })).toEqual(["residuesValid"])
   })
 })
@@ -165,7 +165,7 @@ describe("synthesizability", () => {
     ])
   })
 
-  it("does not take a run of N as a repeat or a GC extreme", () => {
+  it("does not report a run of N as a repeat or a GC extreme", () => {
     expect(checkSynthesizability(insertIntoGfp("N".repeat(60)))).toMatchObject([
       { kind: "synthesizable" },
     ])

@@ -94,7 +94,7 @@ describe("sites in the target", () => {
     },
   )
 
-  it("takes the 3′ enzyme at the 5′ end as a cut", () => {
+  it("reports the 3′ enzyme at the 5′ end as a cut", () => {
     expect(getWarningKinds("BamHI", "XhoI", { sequenceText: `CTCGAG${GFP_DNA}` })).toEqual([
       "siteCutsInsert",
     ])

@@ -1,13 +1,13 @@
-import { screen, userEvent } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 
 import { createFakeApi } from "@dev/fakeApi"
-import { fillField, pressButton, signInWithPassword } from "@dev/testing/interactions"
+import { fillField, pressButton, pressControl, signInWithPassword } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
 const EMAIL = "mei.lin@example.edu"
 
 async function requestCode() {
-  await userEvent.press(screen.getByRole("tab", { name: "E-mail code" }))
+  await pressControl("tab", "E-mail code")
   await fillField("E-mail", EMAIL)
   await pressButton("Send code")
 }

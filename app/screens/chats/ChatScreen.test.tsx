@@ -5,7 +5,9 @@ import * as textModule from "@/components/base/Text"
 import type { Message } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
 import { createParagraph } from "@dev/fakeApi/routes/chats"
+import { createAttachment } from "@dev/fakeApi/routes/drive"
 import { pressButton } from "@dev/testing/interactions"
+import { renderApp } from "@dev/testing/renderApp"
 import { renderChat } from "@dev/testing/renderChat"
 
 function createAnswers(count: number): Partial<Message>[] {
@@ -14,7 +16,24 @@ function createAnswers(count: number): Partial<Message>[] {
   }))
 }
 
-afterEach(() => jest.mocked(textModule.Text).mockRestore?.())
+it("shows the server's prices in the header", async () => {
+  const fakeApi = createFakeApi()
+  fakeApi.account.prices.toolCostPoints = 7
+
+  await renderChat([{}], fakeApi)
+
+  expect(await screen.findByText("1 point a turn + 7 for each tool")).toBeOnTheScreen()
+})
+
+it("shows a deleted attachment as deleted", async () => {
+  const fakeApi = createFakeApi()
+  const { id: conversationId } = fakeApi.chats.addConversation()
+  fakeApi.chats.addTurn(conversationId, { attachments: [createAttachment({ isDeleted: true })] })
+
+  await renderApp({ fakeApi, initialRoute: { name: "Chat", params: { conversationId } } })
+
+  expect(await screen.findByRole("button", { name: "gfp.fasta (deleted)" })).toBeDisabled()
+})
 
 it("replaces the streamed text with the final answer and updates the balance", async () => {
   const { fakeApi, answerIds } = await renderChat([{ status: "running" }])
@@ -78,23 +97,32 @@ it("loads earlier messages above the newest page", async () => {
   expect(screen.getAllByText(/^Answer \d+$/)[0]).toHaveTextContent("Answer 1")
 })
 
-it("re-renders only the running message's text for a token in a chat of 500", async () => {
-  const renderText = jest.spyOn(textModule, "Text")
-  const fakeApi = createFakeApi()
-  fakeApi.chats.messagePageSize = 500
-  const { answerIds } = await renderChat([...createAnswers(249), { status: "running" }], fakeApi)
-  const stream = fakeApi.chats.getStream(answerIds[249])
-  stream.sendEvent("block", createParagraph("Lysozyme is small."))
-  stream.sendEvent("token", { text: "It is " })
-  await screen.findByText(/It is/)
-  expect(screen.getAllByText(/^Answer \d+$/).length).toBe(249)
-  renderText.mockClear()
+describe("in a chat of 500 messages", () => {
+  const FINISHED_TURN_COUNT = 249
 
-  stream.sendEvent("token", { text: "basic" })
-  await screen.findByText(/It is basic/)
+  afterEach(() => jest.mocked(textModule.Text).mockRestore())
 
-  const renderedTexts = renderText.mock.calls.flatMap(([{ children }]) =>
-    Children.toArray(children).filter((child) => typeof child === "string"),
-  )
-  expect(renderedTexts).toEqual(["It is basic", "\u00a0●"])
+  it("re-renders only the running message's text for a token", async () => {
+    const renderText = jest.spyOn(textModule, "Text")
+    const fakeApi = createFakeApi()
+    fakeApi.chats.messagePageSize = 500
+    const { answerIds } = await renderChat(
+      [...createAnswers(FINISHED_TURN_COUNT), { status: "running" }],
+      fakeApi,
+    )
+    const stream = fakeApi.chats.getStream(answerIds[FINISHED_TURN_COUNT])
+    stream.sendEvent("block", createParagraph("Lysozyme is small."))
+    stream.sendEvent("token", { text: "It is " })
+    await screen.findByText(/It is/)
+    expect(screen.getAllByText(/^Answer \d+$/)).toHaveLength(FINISHED_TURN_COUNT)
+    renderText.mockClear()
+
+    stream.sendEvent("token", { text: "basic" })
+    await screen.findByText(/It is basic/)
+
+    const renderedTexts = renderText.mock.calls.flatMap(([{ children }]) =>
+      Children.toArray(children).filter((child) => typeof child === "string"),
+    )
+    expect(renderedTexts).toEqual(["It is basic", "\u00a0●"])
+  })
 })

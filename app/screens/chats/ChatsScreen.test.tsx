@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native"
 
 import type { Conversation } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
-import { pressButton } from "@dev/testing/interactions"
+import { fillField, pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 import { getMessageInput } from "@dev/testing/renderChat"
 
@@ -38,7 +38,7 @@ it("marks a conversation that is answering and has a queue", async () => {
 it("shows no results, not the starters, for a search without a match", async () => {
   await renderChats({ title: "GFP plan" })
 
-  fireEvent.changeText(screen.getByLabelText("Search chats"), "trypsin")
+  await fillField("Search chats", "trypsin")
 
   expect(await screen.findByText("No results")).toBeOnTheScreen()
   expect(screen.getByLabelText("Search chats")).toHaveDisplayValue("trypsin")
@@ -48,7 +48,7 @@ it("renames a conversation", async () => {
   await renderChats({ title: "GFP plan" })
   await runRowAction("rename")
 
-  fireEvent.changeText(screen.getByLabelText("Title"), " sfGFP purification ")
+  await fillField("Title", " sfGFP purification ")
   await pressButton("Save")
 
   expect(await screen.findByRole("button", { name: /sfGFP purification/ })).toBeOnTheScreen()
@@ -59,7 +59,7 @@ it("keeps the typed title when the rename fails", async () => {
   fakeApi.failRoute("PATCH /conversations/:id")
   await runRowAction("rename")
 
-  fireEvent.changeText(screen.getByLabelText("Title"), "sfGFP purification")
+  await fillField("Title", "sfGFP purification")
   await pressButton("Save")
 
   expect(await screen.findByText("The server had a problem.")).toBeOnTheScreen()

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
 import type { DriveFile, FilePreview, User } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
 import { createDriveFile, createPreview } from "@dev/fakeApi/routes/drive"
-import { pressButton } from "@dev/testing/interactions"
+import { pressButton, pressControl } from "@dev/testing/interactions"
 import { getCurrentRoute, renderApp } from "@dev/testing/renderApp"
 
 type Options = { file?: Partial<DriveFile>; preview?: Partial<FilePreview>; role?: User["role"] }
@@ -16,26 +16,33 @@ function renderFileDetail({ file, preview, role = "researcher" }: Options = {}) 
   return renderApp({ fakeApi, initialRoute: { name: "FileDetail", params: { fileId: "file-1" } } })
 }
 
-it("shows a structure with its chains", async () => {
-  await renderFileDetail({
-    preview: {
-      kind: "structure",
-      sequences: [{ name: "1aki_A", sequence: "KV", seqType: "protein" }],
-      structure: {
-        chainCount: 1,
-        residueCount: 2,
-        resolutionAngstrom: 1.5,
-        traces: [{ chainId: "A", coordinates: [0, 0, 0, 3.8, 0, 0] }],
-        ligands: [],
-      },
+describe("a structure", () => {
+  const preview: Partial<FilePreview> = {
+    kind: "structure",
+    sequences: [{ name: "1aki_A", sequence: "KV", seqType: "protein" }],
+    structure: {
+      chainCount: 1,
+      residueCount: 2,
+      resolutionAngstrom: 1.5,
+      traces: [{ chainId: "A", coordinates: [0, 0, 0, 3.8, 0, 0] }],
+      ligands: [],
     },
+  }
+
+  it("shows its backbone trace and resolution", async () => {
+    await renderFileDetail({ preview })
+
+    expect(await screen.findByText("1.5 Å")).toBeOnTheScreen()
+    expect(screen.getByLabelText("Backbone trace")).toBeOnTheScreen()
   })
-  expect(await screen.findByText("1.5 Å")).toBeOnTheScreen()
 
-  fireEvent.press(screen.getByRole("tab", { name: "Sequence" }))
+  it("lists its chains on the Sequence tab", async () => {
+    await renderFileDetail({ preview })
 
-  expect(screen.getByLabelText("Backbone trace")).toBeOnTheScreen()
-  expect(screen.getByText("Protein · 2 aa")).toBeOnTheScreen()
+    await pressControl("tab", "Sequence")
+
+    expect(screen.getByText("Protein · 2 aa")).toBeOnTheScreen()
+  })
 })
 
 it.each<[string, Partial<FilePreview>]>([
@@ -77,7 +84,7 @@ it("attaches the file to a new chat", async () => {
 it.each([
   ["Use in order", { name: "OrderForm", params: { prefill: { file: { id: "file-1" } } } }],
   ["Use in consult", { name: "ConsultForm", params: { attachments: [{ id: "file-1" }] } }],
-])("passes the file on with %s", async (buttonName, expectedRoute) => {
+])("pre-fills a form with the file on %s", async (buttonName, expectedRoute) => {
   await renderFileDetail()
 
   await pressButton(buttonName)

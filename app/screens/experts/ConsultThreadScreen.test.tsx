@@ -1,21 +1,28 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
+import type { Consultation } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
-import { pressButton } from "@dev/testing/interactions"
+import { fillField, pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
-async function renderThreadWithReply(reply: string) {
+async function renderThread(status: Consultation["status"] = "open") {
   const fakeApi = createFakeApi()
   const consultation = fakeApi.consults.addConsultation({
     topic: "protocol",
     mode: "message",
     question: "Which assay?",
   })
+  consultation.status = status
   await renderApp({
     fakeApi,
     initialRoute: { name: "ConsultThread", params: { consultationId: consultation.id } },
   })
-  fireEvent.changeText(await screen.findByLabelText("Write a reply"), reply)
+  return consultation
+}
+
+async function renderThreadWithReply(reply: string) {
+  const consultation = await renderThread()
+  await fillField("Write a reply", reply)
   return consultation
 }
 
@@ -37,6 +44,13 @@ describe("ConsultThreadScreen", () => {
 
     expect(await screen.findByText(/your reply was not sent/)).toBeOnTheScreen()
     expect(screen.getByLabelText("Write a reply")).toHaveDisplayValue("One more thing.")
+  })
+
+  it("has no input bar when the consultation is closed", async () => {
+    await renderThread("closed")
+
+    expect(await screen.findByText("This consultation is closed")).toBeOnTheScreen()
+    expect(screen.queryByLabelText("Write a reply")).not.toBeOnTheScreen()
   })
 
   it("blocks a reply of 4,001 characters", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native"
 
 import { createFakeApi } from "@dev/fakeApi"
 import { buildOrder } from "@dev/fixtures/orders"
@@ -16,17 +16,27 @@ async function renderOrderHistory() {
 }
 
 describe("LabScreen", () => {
-  it("invites a first order", async () => {
+  it("shows the empty state without orders", async () => {
     await renderApp({ initialTab: "Lab" })
 
     expect(await screen.findByText("No orders yet")).toBeOnTheScreen()
   })
 
-  it("filters by status and offers the way back", async () => {
+  it("lists only the orders with the selected status", async () => {
     await renderOrderHistory()
+    const filters = within(screen.getByLabelText("Filter by status"))
 
+    await fireEventAsync.press(filters.getByRole("button", { name: "Shipped" }))
+
+    await waitFor(() => expect(screen.queryByText("gfp")).not.toBeOnTheScreen())
+    expect(screen.getByText("xynA")).toBeOnTheScreen()
+  })
+
+  it("clears a filter without results through Show all orders", async () => {
+    await renderOrderHistory()
     await pressButton("Completed")
-    expect(await screen.findByText("No orders with this status")).toBeOnTheScreen()
+    await screen.findByText("No orders with this status")
+
     await pressButton("Show all orders")
 
     expect(await screen.findByText("xynA")).toBeOnTheScreen()

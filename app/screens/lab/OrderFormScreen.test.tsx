@@ -3,13 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native"
 import type { OrderService } from "@/services/api"
 import { GFP_DNA, GFP_PROTEIN } from "@dev/fixtures/orders"
 import { fillField, pressButton } from "@dev/testing/interactions"
-import {
-  advanceSteps,
-  renderOrderForm,
-  selectOption,
-  submitOrder,
-  waitForSubmitButton,
-} from "@dev/testing/orderForm"
+import { advanceSteps, renderOrderForm, selectOption } from "@dev/testing/orderForm"
 
 async function openStep(service: OrderService, stepNumber: number, text = `>gfp\n${GFP_DNA}`) {
   const app = await renderOrderForm({ service })
@@ -67,22 +61,28 @@ describe("sequence step", () => {
 })
 
 describe("later steps", () => {
-  it("warns of a cut without blocking, and offers another site", async () => {
+  it("warns of a cut without blocking the step", async () => {
     await openStep("expression", 3)
     await selectOption("5′ end", /^NdeI/)
+
     expect(screen.getByText("NdeI also cuts inside your sequence")).toBeOnTheScreen()
     expect(getNextButton()).toBeEnabled()
+  })
+
+  it("replaces a site that cuts with the suggested one", async () => {
+    await openStep("expression", 3)
+    await selectOption("5′ end", /^NdeI/)
 
     await pressButton("Use BamHI")
 
     expect(screen.getByText("BamHI does not cut your sequence")).toBeOnTheScreen()
   })
 
-  it("stays on a step with an invalid number until it is corrected", async () => {
+  it("clears the error that blocked a step when its field is corrected", async () => {
     await openStep("expression", 4)
     await fillField("Temperature", "95")
     await advanceSteps(1)
-    expect(screen.getByText("Enter a number from 4 to 45.")).toBeOnTheScreen()
+    await screen.findByText("Enter a number from 4 to 45.")
 
     await fillField("Temperature", "25")
 
@@ -113,10 +113,10 @@ describe("submission", () => {
     ["synthesis", 5],
     ["expression", 6],
     ["purification", 7],
-  ] as const)("submits a %s order in %i steps and opens it", async (service, stepCount) => {
+  ] as const)("submits an order for %s in %i steps and opens it", async (service, stepCount) => {
     const { fakeApi, store } = await openStep(service, stepCount)
 
-    await submitOrder()
+    await pressButton("Submit order")
 
     expect(await screen.findByRole("button", { name: "Cancel order" })).toBeOnTheScreen()
     expect(fakeApi.orders.orders).toMatchObject([{ service, name: "gfp", sequence: GFP_DNA }])
@@ -127,7 +127,7 @@ describe("submission", () => {
     const { device } = await openStep("synthesis", 5)
     expect(device.notifications.permission).toBe("undetermined")
 
-    await submitOrder()
+    await pressButton("Submit order")
 
     await waitFor(() => expect(device.notifications.permission).toBe("granted"))
   })
@@ -136,7 +136,7 @@ describe("submission", () => {
     const { fakeApi, store } = await openStep("synthesis", 5)
     fakeApi.refuseRoute("POST /orders", { message: "The deadline is in the past." })
 
-    await submitOrder()
+    await pressButton("Submit order")
 
     expect(await screen.findByText("The deadline is in the past.")).toBeOnTheScreen()
     expect(store.getState().orderDrafts).toHaveProperty("synthesis")
@@ -144,7 +144,7 @@ describe("submission", () => {
 
   it("is disabled offline", async () => {
     const { setOnline } = await openStep("synthesis", 5)
-    await waitForSubmitButton()
+    await screen.findByRole("button", { name: "Submit order", disabled: false })
 
     await setOnline(false)
 

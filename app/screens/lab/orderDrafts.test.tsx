@@ -3,9 +3,9 @@ import { act, screen } from "@testing-library/react-native"
 import { convertValuesToRequest } from "@/domain/orderValues"
 import { navigationRef } from "@/navigators/navigationRef"
 import type { OrderPrefill } from "@/navigators/routes"
-import type { Attachment, FilePreview, NamedSequence } from "@/services/api"
+import type { FilePreview, NamedSequence } from "@/services/api"
 import { createFakeApi } from "@dev/fakeApi"
-import { createDriveFile, createPreview } from "@dev/fakeApi/routes/drive"
+import { createAttachment, createDriveFile, createPreview } from "@dev/fakeApi/routes/drive"
 import {
   buildOrderFromRequest,
   GFP_DNA,
@@ -14,17 +14,11 @@ import {
   orderOptions,
 } from "@dev/fixtures/orders"
 import { fillField, pressButton } from "@dev/testing/interactions"
-import { advanceSteps, renderOrderForm, submitOrder } from "@dev/testing/orderForm"
+import { advanceSteps, renderOrderForm } from "@dev/testing/orderForm"
 
 const LYSOZYME: NamedSequence = { name: "Lysozyme", sequence: LYSOZYME_PROTEIN, seqType: "protein" }
 const CHAT_PREFILL: OrderPrefill = { kind: "sequence", sequence: LYSOZYME }
-const FILE: Attachment = {
-  id: "file-1",
-  name: "targets.fasta",
-  category: "sequence",
-  sizeBytes: 400,
-  isDeleted: false,
-}
+const FILE = createAttachment({ name: "targets.fasta" })
 
 async function createDraft() {
   const app = await renderOrderForm({ service: "expression" })
@@ -94,11 +88,19 @@ describe("drafts", () => {
     expect(await screen.findByLabelText("Sequence")).toHaveDisplayValue(expectedText)
   })
 
-  it("restores a discarded draft on Undo", async () => {
+  it("removes a discarded draft", async () => {
     const { store } = await createDraft()
     await pressButton("Close the order form")
+
     await pressButton("Discard the draft")
+
     expect(store.getState().orderDrafts).toEqual({})
+  })
+
+  it("restores a discarded draft on Undo", async () => {
+    await createDraft()
+    await pressButton("Close the order form")
+    await pressButton("Discard the draft")
 
     await pressButton("Undo")
 
@@ -107,10 +109,10 @@ describe("drafts", () => {
 })
 
 describe("retrying after a lost response", () => {
-  it("makes one order", async () => {
+  it("creates one order", async () => {
     const { fakeApi } = await createDraftWithLostResponse()
 
-    await submitOrder()
+    await pressButton("Submit order")
 
     expect(await screen.findByText("Order FW-1038 submitted")).toBeOnTheScreen()
     expect(fakeApi.orders.orders).toHaveLength(1)
@@ -122,7 +124,7 @@ describe("retrying after a lost response", () => {
     await fillField("Notes (optional)", "Keep on ice.")
     await pressButton("Back to review")
 
-    await submitOrder()
+    await pressButton("Submit order")
 
     expect(await screen.findByText(/submitted before your last changes/)).toBeOnTheScreen()
     expect(store.getState().orderDrafts.expression?.values.notes).toBe("Keep on ice.")
@@ -130,7 +132,7 @@ describe("retrying after a lost response", () => {
 })
 
 describe("pre-fills", () => {
-  it("asks for the service and rules out synthesis for a protein", async () => {
+  it("asks for the service and disables synthesis for a protein", async () => {
     await renderOrderForm({ prefill: CHAT_PREFILL })
     expect(await screen.findByRole("button", { name: /Needs a DNA sequence/ })).toBeDisabled()
 

@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
 import { createFakeDevice } from "@dev/testing/createFakeDevice"
-import { pressButton } from "@dev/testing/interactions"
+import { pressButton, pressControl } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
 const initialRoute = { name: "Settings" } as const
@@ -15,7 +15,7 @@ function renderWithPermission(permission: "granted" | "denied") {
 it("relabels the screen when the language changes", async () => {
   await renderApp({ initialRoute, language: "zh" })
 
-  await userEvent.press(screen.getByRole("tab", { name: "English" }))
+  await pressControl("tab", "English")
 
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen()
 })
@@ -23,7 +23,7 @@ it("relabels the screen when the language changes", async () => {
 it("sends the language to the server", async () => {
   const { fakeApi } = await renderApp({ initialRoute })
 
-  await userEvent.press(screen.getByRole("tab", { name: "中文" }))
+  await pressControl("tab", "中文")
 
   await waitFor(() =>
     expect(fakeApi.getRequests("PATCH /account")).toMatchObject([
@@ -34,8 +34,8 @@ it("sends the language to the server", async () => {
 
 it("remembers the theme and the language", async () => {
   const { device, restartApp } = await renderApp({ initialRoute })
-  await userEvent.press(screen.getByRole("tab", { name: "Dark" }))
-  await userEvent.press(screen.getByRole("tab", { name: "中文" }))
+  await pressControl("tab", "Dark")
+  await pressControl("tab", "中文")
 
   await restartApp({ initialRoute })
 
@@ -46,7 +46,7 @@ it("remembers the theme and the language", async () => {
 it("registers the phone when notifications are switched on", async () => {
   const { fakeApi } = await renderApp({ initialRoute })
 
-  await userEvent.press(screen.getByRole("switch"))
+  await pressControl("switch")
 
   await waitFor(() => expect(fakeApi.account.pushToken).toBe("ExponentPushToken[fake]"))
 })
@@ -56,7 +56,7 @@ it("unregisters the phone on reconnection when notifications were switched off o
   await waitFor(() => expect(fakeApi.account.pushToken).not.toBeNull())
   await setOnline(false)
 
-  await userEvent.press(screen.getByRole("switch"))
+  await pressControl("switch")
   await setOnline(true)
 
   await waitFor(() => expect(fakeApi.account.pushToken).toBeNull())

@@ -1,4 +1,5 @@
 import type {
+  Attachment,
   DriveFile,
   FileLink,
   FilePreview,
@@ -30,6 +31,11 @@ export function createDriveFile(overrides: Partial<DriveFile> = {}): DriveFile {
     createdAt: "2027-01-04T09:00:00Z",
     ...overrides,
   }
+}
+
+export function createAttachment(overrides: Partial<Attachment> = {}): Attachment {
+  const { id, name, category, sizeBytes } = createDriveFile()
+  return { id, name, category, sizeBytes, isDeleted: false, ...overrides }
 }
 
 export function createFolder(overrides: Partial<Folder> = {}): Folder {

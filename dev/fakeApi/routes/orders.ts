@@ -4,6 +4,7 @@ import { buildOrderFromRequest, orderOptions } from "@dev/fixtures/orders"
 import { createPage } from "../createPage"
 import { type FakeServer, Refusal } from "../FakeServer"
 import { getById } from "../getById"
+import { createAttachment } from "./drive"
 
 export function summarizeOrder(order: Order): OrderSummary {
   return { ...order, sequenceLength: order.sequence.length, deadline: order.delivery.deadline }
@@ -32,13 +33,7 @@ export function addOrderRoutes(server: FakeServer) {
   // The fixture takes the idempotency key as the order's id.
   server.on<NewOrder>("POST /orders", ({ body }) => {
     const order = buildOrderFromRequest(body)
-    order.attachments = order.attachmentFileIds.map((id) => ({
-      id,
-      name: id,
-      category: "other",
-      sizeBytes: 0,
-      isDeleted: false,
-    }))
+    order.attachments = order.attachmentFileIds.map((id) => createAttachment({ id }))
     if (!state.orders.some(({ id }) => id === order.id)) state.orders.unshift(order)
     return getOrder(order.id)
   })

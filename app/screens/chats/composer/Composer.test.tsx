@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { createFakeApi } from "@dev/fakeApi"
+import { createAttachment } from "@dev/fakeApi/routes/drive"
 import { pressButton } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 import { getMessageInput, renderChat, sendQuestion } from "@dev/testing/renderChat"
@@ -29,19 +30,15 @@ describe("sending", () => {
   })
 
   it("sends a file that arrives from the drive without text", async () => {
-    const attachment = {
-      id: "file-1",
-      name: "1aki.pdb",
-      category: "structure",
-      sizeBytes: 80,
-      isDeleted: false,
-    } as const
+    const attachment = createAttachment()
     const { fakeApi } = await renderApp({ initialRoute: { name: "Chat", params: { attachment } } })
 
     await pressButton("Send")
 
     await screen.findByText("Thinking")
-    expect(fakeApi.getRequests(SEND_ROUTE)[0].body).toMatchObject({ attachmentFileIds: ["file-1"] })
+    expect(fakeApi.getRequests(SEND_ROUTE)[0].body).toMatchObject({
+      attachmentFileIds: [attachment.id],
+    })
   })
 
   it("keeps the draft and offers points when the balance is too low", async () => {

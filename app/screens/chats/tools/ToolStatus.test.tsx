@@ -1,6 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native"
 
-import "@/i18n"
 import type { ToolCall } from "@/services/api"
 
 import { ToolStatus } from "./ToolStatus"
