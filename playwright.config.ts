@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os"
 import { defineConfig } from "@playwright/test"
 
 import {
@@ -14,6 +15,8 @@ const STARTUP_TIMEOUT_MS = 900_000
 
 export default defineConfig({
   fullyParallel: true,
+  // The tests mostly wait. The default, half of the cores, runs them serially on two cores.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 120_000,

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import type { Page } from "@playwright/test"
 
 import type { FilePage, PointsPage, User } from "@/services/api"
@@ -7,7 +6,6 @@ import {
   createEmail,
   createResearcher,
   expect,
-  getEmailCode,
   openApp,
   openTab,
   pickFiles,
@@ -15,6 +13,7 @@ import {
   test,
 } from "./support"
 import { apiUrl } from "./support/environment"
+import { signUp } from "./support/signUp"
 
 async function fillCredentials(
   page: Page,
@@ -29,24 +28,24 @@ async function openMeRow(page: Page, name: string | RegExp) {
   await tapButton(page, name)
 }
 
+async function signOut(page: Page) {
+  await openMeRow(page, "Account")
+  await tapButton(page, "Sign out")
+  await tapButton(page.getByRole("dialog"), "Sign out")
+}
+
 function readStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify(localStorage))
 }
 
-test("acceptance 1: a new account has 100 points and one sign-up entry", async ({ page }) => {
-  const email = createEmail()
-  await openApp(page)
+test("acceptance 1: a new account has 100 points and one sign-up entry", async ({ page, t }) => {
+  await signUp(page, t, createEmail())
 
-  await tapButton(page, "Create an account")
-  await fillCredentials(page, { email, password: randomUUID() })
-  await tapButton(page, "Send code")
-  await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible()
-  await page.getByLabel("6-digit code").fill(await getEmailCode(email))
-  await tapButton(page, "Accept and continue")
   await openTab(page, "Me")
+  const balanceCard = page.getByRole("button", { name: "See usage" })
+  await expect(balanceCard).toHaveAccessibleName(/^Points balance 100 /)
   const ledgerResponse = page.waitForResponse("**/points")
-  await tapButton(page, /^Points balance 100 See usage/)
-
+  await balanceCard.tap()
   await expect(page.getByText("Sign-up bonus")).toHaveCount(1)
   await expect(page.getByText(/^[+−]\d+$/)).toHaveText(["+100"])
   const ledger: PointsPage = await (await ledgerResponse).json()
@@ -56,9 +55,14 @@ test("acceptance 1: a new account has 100 points and one sign-up entry", async (
 test.describe("on a Chinese phone", () => {
   test.use({ locale: "zh-CN" })
 
-  test("acceptance 10: switching to English relabels all tabs", async ({ page, researcher }) => {
+  test("acceptance 10: switching to English relabels all tabs without a restart", async ({
+    page,
+    researcher,
+  }) => {
     await openApp(page, researcher)
     await expect(page.getByRole("tab")).toHaveText(["对话", "云盘", "实验", "专家", "我的"])
+    const getPageLoadTime = () => page.evaluate(() => performance.timeOrigin)
+    const initialLoadTime = await getPageLoadTime()
 
     await openTab(page, "我的")
     await tapButton(page, "设置")
@@ -66,6 +70,7 @@ test.describe("on a Chinese phone", () => {
     await tapButton(page, "Back")
 
     await expect(page.getByRole("tab")).toHaveText(["Chats", "Drive", "Lab", "Experts", "Me"])
+    expect(await getPageLoadTime()).toBe(initialLoadTime)
   })
 
   test("the account takes the app's language", async ({ page, researcher }) => {
@@ -88,9 +93,7 @@ test("a second account on the same phone sees nothing of the first", async ({
   await expect.poll(() => readStorage(page)).toContain("unpublished.fasta")
   await tapButton(page, "Back")
 
-  await tapButton(page, "Account")
-  await tapButton(page, "Sign out")
-  await tapButton(page.getByRole("dialog"), "Sign out")
+  await signOut(page)
   await fillCredentials(page, secondResearcher)
   await tapButton(page, "Sign in")
   await openTab(page, "Drive")
@@ -98,10 +101,27 @@ test("a second account on the same phone sees nothing of the first", async ({
 
   await expect(page.getByLabel("Your message")).toBeEmpty()
   await expect(page.getByText("unpublished")).toHaveCount(0)
-  for (const trace of ["unpublished", researcher.email, researcher.user.id, researcher.token]) {
-    await expect.poll(() => readStorage(page)).not.toContain(trace)
+  for (const text of ["unpublished", researcher.email, researcher.user.id, researcher.token]) {
+    await expect.poll(() => readStorage(page)).not.toContain(text)
   }
-  await expect(researcher.api.get("/account")).rejects.toThrow("401")
+})
+
+test("an offline sign-out revokes the session on reconnection", async ({
+  page,
+  context,
+  researcher,
+}) => {
+  await openApp(page, researcher)
+  await openTab(page, "Me")
+  await context.setOffline(true)
+  await signOut(page)
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeDisabled()
+
+  await context.setOffline(false)
+
+  await expect(() =>
+    expect(researcher.api.get("/account")).rejects.toThrow("returned 401"),
+  ).toPass()
 })
 
 test("a session that was revoked elsewhere returns to sign-in", async ({ page, researcher }) => {
@@ -158,7 +178,7 @@ test("a deleted account cannot sign in", async ({ page, researcher }) => {
   expect((await signInResponse).status()).toBe(401)
 })
 
-test("an unreachable server counts as offline, and the cache survives a restart", async ({
+test("a restart with the server unreachable shows the cached ledger as offline", async ({
   page,
   researcher,
 }) => {

@@ -9,10 +9,13 @@ import {
   createChat,
   createControlledQuestion,
   getChatRow,
+  getStreamingCursor,
   waitForAnswers,
 } from "./support/chats"
 
+/** More than one page of messages. */
 const TURN_COUNT = 30
+const MAX_QUEUED_COUNT = 5
 
 const getTurnList = (page: Page) => page.getByTestId("turn-list")
 
@@ -30,7 +33,7 @@ test("a reply does not move the list after the user scrolls up", async ({ page, 
   await openApp(page, researcher)
   await getChatRow(page).tap()
   await expect(page.getByRole("button", { name: "Solubility prediction" })).toBeInViewport()
-  await expect(page.getByText("●")).toBeInViewport()
+  await expect(getStreamingCursor(page)).toBeInViewport()
 
   await scrollToTop(page)
   await expect(page.getByRole("button", { name: "Jump to the latest message" })).toBeVisible()
@@ -50,7 +53,7 @@ test("earlier messages load without moving the visible ones", async ({ page, res
     await api.post(`/conversations/${conversation.id}/messages`, {
       text: `${question} ${turnNumber}`,
     })
-    if (turnNumber % 5 === 0) await waitForAnswers(researcher, conversation)
+    if (turnNumber % MAX_QUEUED_COUNT === 0) await waitForAnswers(researcher, conversation)
   }
   const { items, nextCursor } = await api.get<MessagePage>(
     `/conversations/${conversation.id}/messages`,

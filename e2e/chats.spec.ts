@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 
 import type { ConversationPage, Message, PointsPage } from "@/services/api"
+import { LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
 
 import {
   type Account,
@@ -18,9 +19,13 @@ import {
   createChat,
   createControlledQuestion,
   getChatRow,
-  LYSOZYME_SEQUENCE,
+  getStreamingCursor,
   waitForAnswers,
 } from "./support/chats"
+
+const SIGN_UP_POINTS = 100
+/** 1 point for the turn and 2 for its tool call. */
+const ONE_TOOL_TURN_POINTS = 3
 
 const getToolCard = (page: Page) => page.getByRole("button", { name: "Sequence properties" })
 const getAnswerActions = (page: Page) =>
@@ -47,7 +52,7 @@ async function openHeldReply(page: Page, researcher: Account) {
   const conversation = await createChat(researcher, CHAT_TITLE, [question])
   await openApp(page, researcher)
   await getChatRow(page).tap()
-  await expect(page.getByText("●")).toBeVisible()
+  await expect(getStreamingCursor(page)).toBeVisible()
 
   async function finishReplies() {
     await releaseModel()
@@ -75,12 +80,14 @@ test("acceptance 2: a sequence question gets a structured answer with a tool car
   await openApp(page, researcher)
   await expect(page.getByText("Start your first research question")).toBeVisible()
   await tapButton(page, "New chat")
+  await expectBalance(page, SIGN_UP_POINTS)
 
-  await sendQuestion(page, `What are its properties? ${LYSOZYME_SEQUENCE.slice(0, 120)}`)
+  await sendQuestion(page, `What are its properties? ${LYSOZYME_PROTEIN.slice(0, 120)}`)
 
-  await expect(page.getByText(/^3 points · /)).toBeInViewport()
+  await expect(page.getByText(`${ONE_TOOL_TURN_POINTS} points · `)).toBeInViewport()
   await expect(page.getByRole("row", { name: "Isoelectric point" })).toBeVisible()
-  await expectBalance(page, 97)
+  await expectBalance(page, SIGN_UP_POINTS - ONE_TOOL_TURN_POINTS)
+  await expect(getToolCard(page)).toHaveAttribute("aria-expanded", "false")
   await getToolCard(page).tap()
   await expect(getToolCard(page)).toHaveAttribute("aria-expanded", "true")
   await expect(page.getByText(/^KVFG.* · 120 aa$/)).toBeVisible()
@@ -92,6 +99,7 @@ test("acceptance 3: queued messages run in order and a cancelled one is free", a
 }) => {
   const { finishReplies } = await openHeldReply(page, researcher)
   const queuedRows = page.getByRole("list", { name: "Queued messages" }).getByRole("listitem")
+  // With the second one cancelled, the first and the third show the order of execution.
   const questions = ["Is it soluble?", "Find its homologs", "Draft an experiment plan for it"]
   for (const [index, question] of questions.entries()) {
     await sendQuestion(page, question)
@@ -105,10 +113,12 @@ test("acceptance 3: queued messages run in order and a cancelled one is free", a
 
   expect(answers.map(({ status }) => status)).toEqual(["done", "done", "cancelled", "done"])
   await expect(page.getByTestId("turn-list")).toContainText("Cancelled · no charge")
-  await expectBalance(page, 100 - 3 - 3 - answers[3].pointsCharged)
+  const completedAnswers = answers.filter(({ status }) => status === "done")
+  const chargedPoints = completedAnswers.reduce((sum, answer) => sum + answer.pointsCharged, 0)
+  await expectBalance(page, SIGN_UP_POINTS - chargedPoints)
   const { items: ledger } = await researcher.api.get<PointsPage>("/points")
   const settledIds = ledger.filter(({ reason }) => reason === "chat").map(({ refId }) => refId)
-  expect(settledIds.reverse()).toEqual([answers[0].id, answers[1].id, answers[3].id])
+  expect(settledIds.reverse()).toEqual(completedAnswers.map(({ id }) => id))
 })
 
 test("acceptance 4: a send at zero balance is blocked", async ({ page, researcher }) => {
@@ -140,7 +150,7 @@ test("a reply resumes after the app restarts", async ({ page, researcher }) => {
 
   await page.reload()
   await getChatRow(page).tap()
-  await expect(page.getByText("●")).toBeVisible()
+  await expect(getStreamingCursor(page)).toBeVisible()
   const [answer] = await finishReplies()
 
   await expectWholeAnswerOnce(page, answer)
@@ -155,7 +165,7 @@ test("a reply that finishes while offline is shown once", async ({ page, context
   await context.setOffline(false)
 
   await expectWholeAnswerOnce(page, answer)
-  await expectBalance(page, 97)
+  await expectBalance(page, SIGN_UP_POINTS - ONE_TOOL_TURN_POINTS)
 })
 
 test("a long press saves an answer to the drive", async ({ page, researcher }) => {

@@ -2,7 +2,9 @@ import { randomBytes } from "node:crypto"
 import { readFile } from "node:fs/promises"
 
 import { expect, openApp, openTab, pickFiles, swipeLeft, tapButton, test } from "./support"
-import { createHelixBundlePdb } from "./support/createHelixBundlePdb"
+import { readSampleStructure } from "./support/readSampleStructure"
+
+const CHUNK_BYTES = 1024 * 1024
 
 test("acceptance 5: an uploaded PDB file is categorized, found and attached in a chat", async ({
   page,
@@ -14,29 +16,29 @@ test("acceptance 5: an uploaded PDB file is categorized, found and attached in a
 
   await pickFiles(page.getByRole("button", { name: "Upload" }), [
     {
-      name: "helix_bundle.pdb",
+      name: "trypsin.pdb",
       mimeType: "text/plain",
-      buffer: Buffer.from(createHelixBundlePdb()),
+      buffer: readSampleStructure("trypsin.pdb"),
     },
     { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("Induce at 18 °C") },
   ])
   await expect(page.getByRole("button", { name: /^notes\.txt/ })).toBeVisible()
-  await page.getByRole("searchbox", { name: "Search by name or tag" }).fill("bund")
+  await page.getByRole("searchbox", { name: "Search by name or tag" }).fill("ryps")
   await expect(page.getByRole("button", { name: /^notes\.txt/ })).toBeHidden()
-  await expect(page.getByRole("button", { name: /^helix_bundle\.pdb, Structure/ })).toBeVisible()
+  await expect(page.getByRole("button", { name: /^trypsin\.pdb, Structure/ })).toBeVisible()
 
   await openTab(page, "Chats")
   await tapButton(page, "New chat")
   await tapButton(page, "Attach from drive")
-  await page.getByRole("checkbox", { name: /^helix_bundle\.pdb/ }).tap()
+  await page.getByRole("checkbox", { name: /^trypsin\.pdb/ }).tap()
   await tapButton(page, "Attach")
   await expect(page.getByRole("dialog")).toBeHidden()
   await page.getByRole("textbox").fill("Analyse this protein")
   await tapButton(page, "Send")
 
-  // The mass of ELAAIKQ repeated to 130 residues, in daltons.
-  await expect(page.getByRole("table").first()).toContainText("13,972")
-  await tapButton(page, "helix_bundle.pdb")
+  // The average mass of bovine trypsin's 223 residues, in daltons.
+  await expect(page.getByRole("table").first()).toContainText("23,305")
+  await tapButton(page, "trypsin.pdb")
   await expect(page.getByRole("img", { name: "Backbone trace" })).toBeVisible()
 })
 
@@ -62,9 +64,9 @@ test("an interrupted upload resumes after an app restart to identical bytes", as
   page,
   researcher,
 }) => {
-  const buffer = randomBytes(3 * 1024 * 1024 + 17)
-  const thirdChunk = /offset=2097152$/
-  await page.route(thirdChunk, (route) => route.abort())
+  const buffer = randomBytes(3 * CHUNK_BYTES + 1)
+  const thirdChunkUrl = new RegExp(`offset=${2 * CHUNK_BYTES}$`)
+  await page.route(thirdChunkUrl, (route) => route.abort())
   await openApp(page, researcher)
   await openTab(page, "Drive")
   await pickFiles(page.getByRole("button", { name: "Upload" }), {
@@ -74,7 +76,8 @@ test("an interrupted upload resumes after an app restart to identical bytes", as
   })
   await expect(page.getByRole("button", { name: "Resume" })).toBeVisible()
 
-  await page.unroute(thirdChunk)
+  await page.unroute(thirdChunkUrl)
+  // An upload that started again from offset 0 would fail.
   await page.route(/offset=0$/, (route) => route.abort())
   await page.reload()
   await openTab(page, "Drive")
@@ -84,14 +87,11 @@ test("an interrupted upload resumes after an app restart to identical bytes", as
   expect(buffer.equals(await readFile(await download.path()))).toBe(true)
 })
 
-test("the backbone trace rotates under the finger and can be reset", async ({
-  page,
-  researcher,
-}) => {
-  await researcher.api.uploadFile("bundle.pdb", createHelixBundlePdb())
+test("Reset view undoes a swipe's rotation of the backbone trace", async ({ page, researcher }) => {
+  await researcher.api.uploadFile("trypsin.pdb", readSampleStructure("trypsin.pdb"))
   await openApp(page, researcher)
   await openTab(page, "Drive")
-  await tapButton(page, /^bundle\.pdb/)
+  await tapButton(page, /^trypsin\.pdb/)
   const trace = page.getByRole("img", { name: "Backbone trace" })
   const initialDrawing = await trace.innerHTML()
 

@@ -1,26 +1,15 @@
-import { randomUUID } from "node:crypto"
 import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
 import { ORDER_STEPS } from "@/domain/orderSteps"
 
-import { createEmail, expect, getEmailCode, openApp, openTab, tapButton, test } from "./support"
-import { openQueueItem } from "./support/staff"
+import { createEmail, expect, openApp, openTab, tapButton, test } from "./support"
+import { signUp } from "./support/signUp"
+import { advanceOrder, openQueueItem } from "./support/staff"
 
 const REPLIES_BY_LOCALE = {
   "en-GB": "Test each mutation alone before you combine them.",
   "zh-CN": "建议先逐个验证单点突变，再进行组合。",
-}
-
-async function signUp(page: Page, t: TFunction, email: string): Promise<void> {
-  await openApp(page)
-  await tapButton(page, t("auth.createAccount.title"))
-  await page.getByRole("textbox", { name: t("auth.email") }).fill(email)
-  await page.getByRole("textbox", { name: t("auth.password") }).fill(randomUUID())
-  await tapButton(page, t("auth.sendCode"))
-  await expect(page.getByRole("heading", { name: t("auth.code.title") })).toBeVisible()
-  await page.getByLabel(t("auth.code.label")).fill(await getEmailCode(email))
-  await tapButton(page, t("auth.agreement.accept"))
 }
 
 async function requestMutations(page: Page, t: TFunction): Promise<void> {
@@ -52,9 +41,7 @@ async function requestReview(page: Page, t: TFunction): Promise<void> {
 async function completeOrder(page: Page, t: TFunction, orderNumber: string): Promise<void> {
   await openQueueItem(page, orderNumber)
   for (const status of ["accepted", "in_progress", "shipped", "completed"] as const) {
-    await tapButton(page, t("staff.order.update"))
-    await tapButton(page, t(`staff.order.actions.${status}`))
-    await expect(page.getByRole("dialog")).toBeHidden()
+    await advanceOrder(page, t, status)
   }
   await tapButton(page, t("components.back"))
 }

@@ -49,9 +49,10 @@ test("acceptance 6: a Z is highlighted at its position and blocks submission", a
 
 test("acceptance 7: acceptance reaches the timeline, notifies and removes Cancel", async ({
   page,
-  secondPage,
+  secondPage: staffPage,
   researcher,
   staff,
+  t,
 }) => {
   await openOrderForm(page, researcher, /^Gene synthesis/)
   await pasteSequence(page, `>gfp\n${GFP_DNA}`)
@@ -61,12 +62,12 @@ test("acceptance 7: acceptance reaches the timeline, notifies and removes Cancel
   await submitSynthesisOrder(page)
   await registration
   const order = await getOnlyOrder(researcher)
-  await openApp(secondPage, staff)
-  await openQueueItem(secondPage, order.orderNumber)
+  await openApp(staffPage, staff)
+  await openQueueItem(staffPage, order.orderNumber)
 
   // The banner dismisses itself, so the assertion starts together with the change.
   await Promise.all([
-    advanceOrder(secondPage, "Accept order", "Synthesis starts tomorrow."),
+    advanceOrder(staffPage, t, "accepted", "Synthesis starts tomorrow."),
     expect(page.getByRole("alert", { name: "Notification" })).toContainText(order.orderNumber),
   ])
 
@@ -91,9 +92,11 @@ test("acceptance 11: an order opens its attachment after the file is deleted fro
   await openTab(page, "Drive")
   await tapButton(page, "More actions for gfp.fasta")
   await tapButton(page, "Delete")
-  const warning = page.getByRole("dialog").filter({ hasText: orderNumber })
+  const warning = page.getByRole("dialog", { name: "Delete gfp.fasta?" })
+  await expect(warning).toContainText("The order keeps its own copy.")
+  await expect(warning).toContainText(orderNumber)
   await tapButton(warning, /^Delete/)
-  await expect(page.getByRole("button", { name: /^gfp\.fasta/ })).toBeHidden()
+  await expect(page.getByRole("heading", { name: "Keep your research files here" })).toBeVisible()
 
   await openTab(page, "Lab")
   await tapButton(page, /^gfp, Submitted/)
@@ -102,7 +105,7 @@ test("acceptance 11: an order opens its attachment after the file is deleted fro
   await expect(page.getByText(/ATGAGTAAAG\sGAGAAGAACT/).filter({ visible: true })).toBeVisible()
 })
 
-test("an expression order from one record of a file is made once on a double tap", async ({
+test("an expression order from one record of a file is created once on a double tap", async ({
   page,
   researcher,
 }) => {

@@ -2,18 +2,22 @@ import { randomInt } from "node:crypto"
 import { expect, type Locator, type Page } from "@playwright/test"
 
 import type { Conversation, Message, MessagePage } from "@/services/api"
+import { LYSOZYME_PROTEIN } from "@dev/fixtures/orders"
 
 import type { Account } from "./accounts"
 
-/** The mature chain of hen egg-white lysozyme, UniProt P00698. */
-export const LYSOZYME_SEQUENCE =
-  "KVFGRCELAAAMKRHGLDNYRGYSLGNWVCAAKFESNFNTQATNRNTDGSTDYGILQINSRWWCNDGRTPGSRNLCNIPCSALLSSDITASVNCAKKIVSDGNGMNAWVAWRNRCKGTDVQAWIRGCRL"
+const POLLING_INTERVAL_MS = 100
 
-export const ANALYSIS_QUESTION = `Analyse hen lysozyme: ${LYSOZYME_SEQUENCE}`
+export const ANALYSIS_QUESTION = `Analyse hen lysozyme: ${LYSOZYME_PROTEIN}`
 export const CHAT_TITLE = "Lysozyme properties"
 
 export function getChatRow(page: Page): Locator {
   return page.getByRole("button", { name: CHAT_TITLE })
+}
+
+/** Locates the mark that follows the text of a running reply. */
+export function getStreamingCursor(page: Page): Locator {
+  return page.getByText("●")
 }
 
 /** Returns a unique form of `text` for which the fake model has `behavior` until it is released. */
@@ -43,7 +47,7 @@ export async function createChat(
   return conversation
 }
 
-export async function listAnswers({ api }: Account, { id }: Conversation): Promise<Message[]> {
+async function listAnswers({ api }: Account, { id }: Conversation): Promise<Message[]> {
   const { items } = await api.get<MessagePage>(`/conversations/${id}/messages`)
   return items.filter(({ role }) => role === "assistant")
 }
@@ -53,7 +57,10 @@ export async function waitForAnswers(
   conversation: Conversation,
 ): Promise<Message[]> {
   await expect
-    .poll(async () => (await listAnswers(account, conversation)).map(({ status }) => status).join())
+    .poll(
+      async () => (await listAnswers(account, conversation)).map(({ status }) => status).join(),
+      { intervals: [POLLING_INTERVAL_MS] },
+    )
     .not.toMatch(/queued|running/)
   return listAnswers(account, conversation)
 }

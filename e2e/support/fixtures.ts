@@ -13,6 +13,14 @@ type TestFixtures = {
   t: TFunction
 }
 
+/** Fails the test if `page` throws an uncaught error during it. */
+async function providePage(page: Page, provide: (page: Page) => Promise<void>): Promise<void> {
+  const uncaughtErrors: Error[] = []
+  page.on("pageerror", (error) => uncaughtErrors.push(error))
+  await provide(page)
+  baseTest.expect(uncaughtErrors).toEqual([])
+}
+
 export const test = baseTest.extend<TestFixtures, { staff: Account }>({
   researcher: async ({}, provide) => provide(await createResearcher()),
 
@@ -20,16 +28,10 @@ export const test = baseTest.extend<TestFixtures, { staff: Account }>({
 
   t: async ({ locale }, provide) => provide(await createTranslator(locale)),
 
-  page: async ({ page }, provide) => {
-    const uncaughtErrors: Error[] = []
-    page.on("pageerror", (error) => uncaughtErrors.push(error))
-    await provide(page)
-    baseTest.expect(uncaughtErrors).toEqual([])
-  },
+  page: ({ page }, provide) => providePage(page, provide),
 
   secondPage: async ({ browser }, provide) => {
     const context = await browser.newContext()
-    await provide(await context.newPage())
-    await context.close()
+    await providePage(await context.newPage(), provide).finally(() => context.close())
   },
 })

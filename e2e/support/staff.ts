@@ -1,4 +1,7 @@
 import { expect, type Page } from "@playwright/test"
+import type { TFunction } from "i18next"
+
+import type { OrderStatus } from "@/services/api"
 
 import { tapButton } from "./actions"
 
@@ -15,10 +18,14 @@ export async function openQueueItem(page: Page, name: string): Promise<void> {
   await card.tap()
 }
 
-/** Advances the open order with the sheet's button `actionLabel`. */
-export async function advanceOrder(page: Page, actionLabel: string, note = ""): Promise<void> {
-  await tapButton(page, "Update")
-  await page.getByRole("textbox", { name: "Note to the researcher" }).fill(note)
-  await tapButton(page, actionLabel)
+export async function advanceOrder(
+  page: Page,
+  t: TFunction,
+  status: Exclude<OrderStatus, "submitted" | "cancelled">,
+  note = "",
+): Promise<void> {
+  await tapButton(page, t("staff.order.update"))
+  await page.getByRole("textbox", { name: t("staff.order.note") }).fill(note)
+  await tapButton(page, t(`staff.order.actions.${status}`))
   await expect(page.getByRole("dialog")).toBeHidden()
 }
