@@ -3,8 +3,8 @@ package fakemodel
 import "foldwell/server/internal/tools"
 
 var optimumPHIntent = Intent{
-	Matches: newKeywordMatcher(`\b(optim\w+|best|ideal|what|which)[ -](\w+ )?pH|pH.*\b(optim|best|prefer|profile|active)`,
-		`(最适|最佳|最优|什么|哪个|多少).{0,4}(pH|酸碱)|pH.*(最[适佳高好]|合适)`),
+	Matches: newKeywordMatcher(`\b(optim\w+|best|ideal|what|which)[ -](\w+ )?pH|pH.*\b(optim|best|prefer|profile|active)|(acidic|basic|alkaline) (condition|buffer)`,
+		`(最适|最佳|最优|什么|哪个|多少).{0,4}(pH|酸碱)|pH.*(最[适佳高好]|合适)|[酸碱]性(条件|环境)`),
 	Tool:           "predict_optimum_ph",
 	TakesSequence:  true,
 	BuildArguments: buildSequenceArguments,
@@ -20,7 +20,7 @@ var optimumPHIntent = Intent{
 
 var kcatIntent = Intent{
 	Matches: newKeywordMatcher(`k_?cat|turnover|how (fast|quickly|active)|per second|(catalytic|reaction) (rate|constant)|kinetic`,
-		`转换数|周转数|催化(常数|速[率度])|反应速[率度]|多快|动力学`),
+		`转换数|周转数|催化(常数|速[率度])|反应速[率度]|多快|每秒|动力学`),
 	Tool:           "predict_kcat",
 	TakesSequence:  true,
 	BuildArguments: buildSequenceArguments,

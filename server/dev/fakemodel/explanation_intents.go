@@ -13,10 +13,10 @@ import (
 var (
 	meaningPattern = compileKeywords(`\b(does|do)\b.*\bmean\b|meaning|interpret|\bread (th|it)|stands? for|tell (me|us)\W*$`,
 		`意思|含义|意味|(说明|代表|表示)了?什么|(怎么|如何)(看|理解|解读)|解读`)
-	reliabilityPattern = compileKeywords(`reliab|trust|confiden|accura|\bsure\b|how .*\b(comput|calculat|deriv)|(what|which) method`,
-		`可靠|可信|靠谱|置信|准确|准吗|准不准|(怎么|如何)计?算|什么方法`)
+	reliabilityPattern = compileKeywords(`reliab|trust|believ|confiden|accura|\bsure\b|how .*\b(comput|calculat|deriv)|(what|which) method`,
+		`可靠|可信|把握|靠谱|置信|准确|准吗|准不准|(怎么|如何)(计?算|得[出到]|来的)|什么方法`)
 	// dockingDetailPattern matches what a docking result has already answered, or cannot answer.
-	dockingDetailPattern = compileKeywords(`score|kcal|\bKd\b|affinity|strong|tight|touch|contact|hydrogen bond|which residues`, `[得打]分|亲和力|接触|氢键|哪些残基`)
+	dockingDetailPattern = compileKeywords(`score|kcal|\bKd\b|affinity|strong|tight|touch|contact|hydrogen bond|which residues|\bit (\w+ )?binds?\b`, `[得打]分|亲和力|接触|氢键|哪些残基|(到底|所以).*结合`)
 	reasonPattern        = compileKeywords(`\b(why|explain|good|bad|scores?|results?)\b`, `为什么|为何|解释|[得打]分|结果|算[好高低]`)
 	whatIsPattern        = compileKeywords(`\bwhat('s|’s| is)\b`, `是什么|什么是`)
 

@@ -8,6 +8,12 @@ var (
 	acknowledgmentPattern = compileKeywords(`^[^?？]*(\b(thanks?|cheers|bye|goodbye|got it)\b|谢|再见|明白了|辛苦)[^?？]*$|^\s*(ok|okay|great|好的?|收到)\PL*$`)
 )
 
+var acknowledgmentIntent = newFixedAnswerIntent(
+	func(question Question) bool {
+		return question.HasKeyword(acknowledgmentPattern) && !question.HasNewInput()
+	},
+	Text{"You are welcome. Ask whenever you have another question.", "不客气，有其他问题可以随时提问。"})
+
 var capabilitiesText = Text{
 	"I am the development stand-in for the AI model. I recognise keywords and answer from the research tools’ real output. You can ask me to:\n\n" +
 		"- Look up a protein, its pathways or its ligands\n" +
@@ -29,9 +35,6 @@ var capabilitiesText = Text{
 
 // writeHelp answers a message that matches no intent.
 func writeHelp(question Question) string {
-	if question.HasKeyword(acknowledgmentPattern) {
-		return question.Localize(Text{"You are welcome. Ask whenever you have another question.", "不客气，有其他问题可以随时提问。"})
-	}
 	heading := Text{"## I did not understand that", "## 我没有理解这个问题"}
 	if question.HasKeyword(greetingPattern) {
 		heading = Text{"## What are you working on?", "## 你好，想研究什么？"}

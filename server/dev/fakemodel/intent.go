@@ -39,3 +39,8 @@ func newAnswerWriter[Output any](write func(question Question, output Output) st
 func buildSequenceArguments(question Question) any {
 	return toolArguments{"sequence": question.Subject.Label}
 }
+
+// newFixedAnswerIntent returns an intent without a tool.
+func newFixedAnswerIntent(matches func(question Question) bool, answer Text) Intent {
+	return Intent{Matches: matches, WriteDirectAnswer: func(question Question) string { return question.Localize(answer) }}
+}

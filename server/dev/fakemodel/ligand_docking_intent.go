@@ -20,9 +20,9 @@ var ligandDockingIntent = Intent{
 	Matches: func(question Question) bool {
 		name, smiles := findLigand(question.Text)
 		// Without a structure, a question such as "Does ABL1 bind ATP?" is one for the catalog.
-		isAboutStructure := len(listStructures(question)) > 0 || name == "" || question.HasKeyword(ownProteinPattern)
-		return question.HasKeyword(dockingPattern) || question.HasKeyword(proteinLigandPattern) ||
-			smiles != "" && (isAboutStructure && question.HasKeyword(ligandBindingPattern) || question.FindLatestResult().Tool == ligandDockingToolName)
+		asksAboutBinding := question.HasKeyword(ligandBindingPattern) && (name == "" || question.HasKeyword(ownProteinPattern))
+		hasStructure := len(listStructures(question)) > 0 && !question.HasKeyword(sequenceTaskPattern) && !question.HasKeyword(searchPattern)
+		return question.HasKeyword(dockingPattern) || question.HasKeyword(proteinLigandPattern) || smiles != "" && (asksAboutBinding || hasStructure)
 	},
 	WriteDirectAnswer: writeMissingDockingInput,
 	Tool:              ligandDockingToolName,

@@ -9,13 +9,13 @@ import (
 const mutationToolName = "rank_mutations"
 
 var (
-	mutationPattern = compileKeywords(`mutat|mutagenesis|substitutions|stabili[sz]|(residues?|positions?) .*(change|replace|swap)`, `突变|改造`)
+	mutationPattern = compileKeywords(`mutat|mutagenesis|substitutions|stabili[sz]|(residues?|positions?) .*(change|replace|swap)`, `突变|改造|[改换].{0,4}(位点|残基|氨基酸)`)
 	// improvementPattern asks for mutations only together with a goal.
-	improvementPattern = compileKeywords(`improv|increas|enhanc|rais[ei]|boost|engineer|optimi[sz]|reduc[ei]|prevent|\b(stop|fix|poor|too low)\b|`+
-		`\bmak(e|ing) (it|this|the|my)\b|(mak(e|ing)|design|suggest|need|want|get) .*\b(more|less|higher|better|faster)\b`,
+	improvementPattern = compileKeywords(`improv|increas|speed .*up|enhanc|rais[ei]|boost|engineer|optimi[sz]|reduc[ei]|prevent|\b(stop|fix|poor|too low|changes)\b|`+
+		`\bmak(e|ing) (it|this|the|my)\b|(mak(e|ing)|design|suggest|need|want|like|get) .*\b(more|less|higher|better|faster|longer)\b`,
 		`提高|提升|增强|增加|改善|优化|减少|避免|解决|太[差低]|不够|(^|[让使变想要得].*)更`)
-	stabilityGoalPattern = compileKeywords(`stab[il]|melting|\bTm\b|heat|therm[oa]|denatur|surviv|half.life`, `稳定|耐热|高温|熔|变性|半衰期`)
-	activityGoalPattern  = compileKeywords(`activity|more active|kcat|cataly|turnover|faster|efficien`, `活性|活力|酶活|催化|更快`)
+	stabilityGoalPattern = compileKeywords(`stab[il]|melting|\bTm\b|heat|therm[oa]|denatur|surviv|withstand|robust|lasts?\b|half.life`, `稳定|耐热|高温|熔|变性|半衰期`)
+	activityGoalPattern  = compileKeywords(`activity|more active|kcat|cataly|turnover|faster|speed|efficien`, `活性|活力|酶活|催化|更快`)
 )
 
 var mutationIntent = Intent{

@@ -17,7 +17,7 @@ const (
 
 var planIntent = Intent{
 	Matches: newKeywordMatcher(
-		`\b(?:^|an?|the|experiment\w*|expression|purification)\W*plan\b|protocol|workflow|do next|next steps?|design an experiment|`+
+		`\b(?:^|an?|the|experiment\w*|expression|purification)\W*plan\b|protocol|workflow|procedure|step.by.step|pure protein|do next|next steps?|design an experiment|`+
 			`how (\S+ ){1,3}(express|produce|clone)|(what|which) (\S+ )?(host|strain|vector|experiments?)\b`,
 		`下一步|接下来.{0,4}做|实验(方案|计划|设计|流程|步骤)|(表达|纯化)的?(方案|流程|条件)|设计.{0,12}实验|(怎么|如何|怎样).{0,6}表达|(什么|哪[个种]).{0,2}(宿主|菌株|载体)`),
 	Tool:                tools.AnalyzeSequenceToolName,

@@ -11,7 +11,7 @@ const proteinDockingToolName = "dock_proteins"
 
 var (
 	proteinPairPattern     = compileKeywords(`protein.protein|\b(proteins|structures|chains)\b`, `蛋白质?.?蛋白|两个(蛋白|结构)|两条链`)
-	pairInteractionPattern = compileKeywords(`\b(these|they|the two|both)\b.*(interact|bind|complex|together)|complex (of|between)`, `(两个|两者|它们).*(相互作用|互作|结合|复合物)`)
+	pairInteractionPattern = compileKeywords(`interact|\bbinds?\b|complex (of|between)|form a complex|together`, `相互作用|互作|结合([^位口]|$)|形成复合物`)
 	smallMoleculePattern   = compileKeywords(`ligand|molecule|compound|drug`, `配体|小分子|化合物|药物`)
 )
 
@@ -21,7 +21,7 @@ var proteinDockingIntent = Intent{
 			return false
 		}
 		return question.HasKeyword(dockingPattern) && (hasTwoProteins(question) || question.HasKeyword(proteinPairPattern)) ||
-			question.HasKeyword(pairInteractionPattern) && len(listDockingPartners(question)) > 1
+			question.HasKeyword(pairInteractionPattern) && !question.HasKeyword(receptorQuestionPattern) && len(listDockingPartners(question)) > 1
 	},
 	WriteDirectAnswer: func(question Question) string {
 		if hasTwoProteins(question) {

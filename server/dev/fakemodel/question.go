@@ -146,6 +146,7 @@ func listAttachments(turns ...chatTurn) []prompt.File {
 // extractTexts returns the Text and the KeywordText of a question of this conversation.
 func (q Question) extractTexts(rawText string) (text, keywordText string) {
 	_, text = paste.ExtractSequences(rawText)
+	text = spelledSubstitutionPattern.ReplaceAllString(text, "$1$2")
 	for _, file := range slices.Concat(listSavedStructures(q), q.Files) {
 		text = removePhrase(text, file.Name)
 	}

@@ -13,6 +13,8 @@ const (
 
 var (
 	variantPattern = compileKeywords(substitutionExpression + `(?:[/:+]` + substitutionExpression + `)*`)
+	// spelledSubstitutionPattern matches "L28 to F", which stands for L28F.
+	spelledSubstitutionPattern = regexp.MustCompile(`\b([A-Z]\d+) ?(?:to|with|→|->|替?换[成为]|突?变[成为]|改[成为]) ?([A-Z])\b`)
 	// siteResiduePattern matches Asp189, B:Asp189 and D189, but not a mutation such as D189S.
 	siteResiduePattern = regexp.MustCompile(`\b(?:[A-Z]:)?(?:` + residueNameExpression + `\d{1,4}[A-Z]?|[AC-IK-NP-TVWY]\d{2,4})\b`)
 	chainListPattern   = regexp.MustCompile(`(?:[Cc]hains? |链 ?)[A-Z]\b(?:(?:, ?| and | ?[和与、] ?)[A-Z]\b)*|\b[A-Z] ?链`)

@@ -1,6 +1,7 @@
 package fakemodel
 
 import (
+	"regexp"
 	"slices"
 
 	"foldwell/server/internal/api"
@@ -15,7 +16,7 @@ var (
 		activityIntent, mutationIntent, receptorIntent, searchIntent,
 	}
 	predictionIntents = []Intent{homologIntent, kcatIntent, optimumPHIntent, solubilityIntent, analysisIntent}
-	generalIntents    = []Intent{unsupportedTaskIntent, pathwayIntent, lookupIntent, reasonIntent, unreadableFileIntent}
+	generalIntents    = []Intent{unsupportedTaskIntent, pathwayIntent, lookupIntent, acknowledgmentIntent, reasonIntent, unreadableFileIntent}
 )
 
 var (
@@ -26,6 +27,21 @@ var (
 	inputRequestPattern = compileKeywords(`^## (Which |What should |请提供|请说明)`)
 )
 
+// topics are words that suggest a task only if nothing more specific matches.
+var topics = []struct {
+	keywords *regexp.Regexp
+	intent   Intent
+}{
+	{compileKeywords(`coiled.coil|bundle|backbone`, `卷曲螺旋|螺旋束|骨架`), backboneIntent},
+	{compileKeywords(`synthesi[sz]e|gene synthesis`, `合成.*基因|基因合成`), orderingIntent},
+	{compileKeywords(`\b(lab|bench)\b|experiment|express|clon[ei]`, `实验|表达|克隆`), planIntent},
+	{compileKeywords(`unfold|denatur|\bheat|engineer|improve|mutants`, `变性|失活|耐热|改良|改进|改一|优化`), mutationIntent},
+	{compileKeywords(`heli[xc]|strand|sheet|\bfold|structure`, `螺旋|折叠|结构([^域]|$)`), structurePredictionIntent},
+	{compileKeywords(`cataly`, `催化`), kcatIntent},
+	{compileKeywords(`\bpH\b`), optimumPHIntent},
+	{compileKeywords(`signall?ing|cascade|processes`, `信号[转传]导`), pathwayIntent},
+}
+
 // selectIntents returns the intents of question, and question with any request that it continues.
 func selectIntents(question Question) ([]Intent, Question) {
 	if intents := matchIntents(question); len(intents) > 0 {
@@ -33,6 +49,11 @@ func selectIntents(question Question) ([]Intent, Question) {
 	}
 	if intents, continued := continueEarlierRequest(question); len(intents) > 0 {
 		return intents, continued
+	}
+	for _, topic := range topics {
+		if question.HasKeyword(topic.keywords) {
+			return []Intent{topic.intent}, question
+		}
 	}
 	return []Intent{selectDefaultIntent(question)}, question
 }
@@ -54,9 +75,6 @@ func matchIntents(question Question) []Intent {
 // continueEarlierRequest matches the keywords of earlier questions, the newest first, for a question
 // such as "What about dopamine?" and for one that only supplies an input that an answer asked for.
 func continueEarlierRequest(question Question) ([]Intent, Question) {
-	if question.HasKeyword(acknowledgmentPattern) && !question.HasNewInput() {
-		return nil, question
-	}
 	for _, turn := range slices.Backward(question.EarlierTurns) {
 		text, keywordText := question.extractTexts(turn.rawText)
 		switch {
@@ -91,8 +109,6 @@ func selectDefaultIntent(question Question) Intent {
 		return activityIntent
 	case len(question.NewFiles) > 0:
 		return analysisIntent
-	case proteinClassPattern.MatchString(findProteinName(question.Text)):
-		return searchIntent
 	case findProteinName(question.Text) != "" || findOrdinalAccession(question) != "":
 		return lookupIntent
 	default:

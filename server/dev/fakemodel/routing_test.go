@@ -9,25 +9,36 @@ import (
 	"foldwell/server/internal/locale"
 )
 
+func TestStarterQuestionSelectsToolAndArguments(t *testing.T) {
+	t.Parallel()
+	assertRequestedCalls(t, newConversation(nil), map[string]string{
+		"Analyse E. coli flavodoxin:\n>FldA\n" + acidicProtein: "analyze_sequence[sequence:seq1]",
+		"分析大肠杆菌黄素氧还蛋白：\n>FldA\n" + acidicProtein:               "analyze_sequence[sequence:seq1]",
+		"Find flavonol synthases from plants":                  "search_proteins[keywords:flavonol synthases organism:plants]",
+		"查找植物来源的黄酮醇合酶":                                         "search_proteins[keywords:flavonol synthase organism:plants]",
+		"Which mutations would stabilise flavodoxin P0A3E0?":   "rank_mutations[goal:stability sequence:P0A3E0]",
+		"哪些突变能提高黄素氧还蛋白 P0A3E0 的稳定性？":                           "rank_mutations[goal:stability sequence:P0A3E0]",
+		"Which receptors bind serotonin?":                      "match_receptors[ligand:serotonin]",
+		"血清素的受体有哪些？":                                           "match_receptors[ligand:serotonin]",
+	})
+}
+
 func TestCatalogQuestionSelectsToolAndArguments(t *testing.T) {
 	t.Parallel()
 	assertRequestedCalls(t, newConversation(nil), map[string]string{
-		"ABL1":                                "get_protein[name:ABL1]",
-		"What does A2M do?":                   "get_protein[name:A2M]",
-		"What do we know about p53?":          "get_protein[name:p53]",
-		"介绍一下人血红蛋白":                           "get_protein[name:hemoglobin organism:human]",
-		"Which signalling pathway has EGFR?":  "get_protein[name:EGFR section:pathways]",
-		"Find flavonol synthases from plants": "search_proteins[keywords:flavonol synthases organism:plants]",
-		"Which bacteria produce amylase?":     "search_proteins[keywords:amylase organism:bacteria]",
-		"查找植物来源的漆黄素合酶":                        "search_proteins[keywords:漆黄素合酶 organism:plants]",
-		"Find EC 3.2.1 enzymes, pH below 6":   "search_proteins[ecNumber:3.2.1 maxOptimumPh:6]",
-		"Find lipases that work at 60-70 °C":  "search_proteins[keywords:lipases maxOptimumCelsius:70 minOptimumCelsius:60]",
-		"I need a thermostable xylanase":      "search_proteins[keywords:xylanase minOptimumCelsius:55]",
-		"类黄酮生物合成通路有哪些蛋白？":                     "search_proteins[pathway:flavonoid biosynthesis]",
-		"有没有人源的跨膜蛋白？":                         "search_proteins[isMembrane:true organism:human]",
-		"Which receptors bind serotonin?":     "match_receptors[ligand:serotonin]",
-		"血清素的受体有哪些？":                          "match_receptors[ligand:serotonin]",
-		"What does HTR1A bind?":               "match_receptors[receptor:HTR1A]",
+		"ABL1":                               "get_protein[name:ABL1]",
+		"What does A2M do?":                  "get_protein[name:A2M]",
+		"What do we know about p53?":         "get_protein[name:p53]",
+		"介绍一下人血红蛋白":                          "get_protein[name:hemoglobin organism:human]",
+		"Which signalling pathway has EGFR?": "get_protein[name:EGFR section:pathways]",
+		"Which bacteria produce amylase?":    "search_proteins[keywords:amylase organism:bacteria]",
+		"查找植物来源的漆黄素合酶":                       "search_proteins[keywords:漆黄素合酶 organism:plants]",
+		"Find EC 3.2.1 enzymes, pH below 6":  "search_proteins[ecNumber:3.2.1 maxOptimumPh:6]",
+		"Find lipases that work at 60-70 °C": "search_proteins[keywords:lipases maxOptimumCelsius:70 minOptimumCelsius:60]",
+		"I need a thermostable xylanase":     "search_proteins[keywords:xylanase minOptimumCelsius:55]",
+		"类黄酮生物合成通路有哪些蛋白？":                    "search_proteins[pathway:flavonoid biosynthesis]",
+		"有没有人源的跨膜蛋白？":                        "search_proteins[isMembrane:true organism:human]",
+		"What does HTR1A bind?":              "match_receptors[receptor:HTR1A]",
 	})
 }
 
@@ -57,6 +68,8 @@ func TestSequenceQuestionSelectsToolAndArguments(t *testing.T) {
 		"Stabilise it, keep Y9, 50-52":      "rank_mutations[goal:stability keptPositions:[9 50 51 52] sequence:seq1]",
 		"让它更耐热，保留第 9 位和第 50 位":              "rank_mutations[goal:stability keptPositions:[9 50] sequence:seq1]",
 		"K2R 和 S4A 会影响酶活吗？":                 "predict_activity[sequence:seq1 variants:[K2R S4A]]",
+		"如果把 K2 换成 R 会怎样":                   "predict_activity[sequence:seq1 variants:[K2R]]",
+		"How much of it is helix?":          "predict_structure[sequence:seq1]",
 		"Combine the best mutations":        "design_sequence[goal:stability sequence:seq1]",
 		"Run AlphaFold on it":               "predict_structure[sequence:seq1]",
 		"能预测一下三维结构吗":                        "predict_structure[sequence:seq1]",

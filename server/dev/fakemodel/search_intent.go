@@ -8,16 +8,17 @@ var (
 	searchPattern = compileKeywords(
 		`\b(find|search|list|screen|looking for|candidates?|sources?)\b|\b(need|want|after|recommend|suggest|there|know) (\S+ )?(an?|any|some) (\S+ ){0,2}\w{3,}(ase|zyme)s?\b|`+
 			`\b(which|what|any|there|(show|give) me) (\S+ ){0,3}(\w{3,}ases|enzymes|proteins|transporters|channels|GPCRs|\w*organisms|species|bacteria|fungi|plants|microbes)\b`,
-		`找|搜|检索|筛选|列出|来源|(哪[些种]|有没有|推荐|需要一).*(酶|蛋白|物种)|(酶|蛋白|GPCR ?)有哪些`)
+		`找|搜|检索|筛选|列出|来源|(哪[些种]|有没有|有什么|推荐|需要一).*(酶|蛋白|物种)|(酶|蛋白|GPCR ?)有哪些`)
 	// singleProteinPattern matches a question about a property or the pathways of one protein.
-	singleProteinPattern = compileKeywords(`\b(this|its)\b|find out|(kcat|pH|pI|solubility|function|weight|sequence) of [a-z]|interact|partner|pathways`,
+	singleProteinPattern = compileKeywords(`\b(this|its|(of|is|does|will) it)\b|find out|(kcat|pH|pI|solubility|function|weight|sequence) of [a-z]|interact|partner|pathways`,
 		`它|这[个条段]|该(蛋白|酶|序列)|互作|相互作用|的 ?(kcat|最适 ?pH|溶解性|功能|序列)\PL*$|(的|哪些).{0,2}通路`)
 )
 
 var searchIntent = Intent{
 	Matches: func(question Question) bool {
 		isAboutOneProtein := len(listExplicitSequences(question)) > 0 || question.HasKeyword(singleProteinPattern) || question.HasKeyword(homologPattern)
-		return question.HasKeyword(searchPattern) && !isAboutOneProtein
+		namesProteinClass := proteinClassPattern.MatchString(findProteinName(question.Text)) && !question.HasNewInput()
+		return (question.HasKeyword(searchPattern) || namesProteinClass) && !isAboutOneProtein
 	},
 	WriteDirectAnswer: func(question Question) string {
 		if parseProteinQuery(question.Text) != (tools.ProteinQuery{}) {

@@ -21,7 +21,7 @@ const (
 
 var (
 	ecNumberPattern     = compileKeywords(`\bEC[ :]*(\d(?:\.[\d-]+){0,3})`)
-	membranePattern     = compileKeywords(`((?:trans)?membrane|膜蛋白|跨膜)`)
+	membranePattern     = compileKeywords(`((?:\w+-pass |integral )?(?:trans)?membrane|膜蛋白|跨膜)`)
 	pathwayPattern      = compileKeywords(`(pathways?|通路|途径)`)
 	thermostablePattern = compileKeywords(`(thermostable|thermophilic|heat.stable|耐热|耐高温|嗜热)`)
 	alkalinePattern     = compileKeywords(`(alkaline pH|high pH|alkaliphilic|耐碱|碱性)`)

@@ -9,7 +9,8 @@ import (
 )
 
 var (
-	sequenceDesignPattern   = compileKeywords(`\b(design|generate) (\S+ ){0,4}(sequence|variant)|sequence design|redesign|inverse fold|MPNN`, `序列设计|(设计|生成).{0,10}(序列|变体)|重新设计`)
+	sequenceDesignPattern = compileKeywords(`\b(design|generate) (\S+ ){0,4}(sequence|variant)|sequence design|redesign|inverse fold|MPNN|optimi[sz]ed sequences?`,
+		`序列设计|变体序列|(设计|生成).{0,10}(序列|变体)|重新设计|优化后?的?序列`)
 	combinationPattern      = compileKeywords(`\b(combin\w+|stack) .*(mutation|substitution|design|variant|them)|multi\S* mutant`, `组合.*(突变|设计)|突变.*(组合|叠加)|多点突变`)
 	pointMutationPattern    = compileKeywords(`mutation`, `突变`)
 	structureMentionPattern = compileKeywords(`structure|backbone`, `结构|骨架`)

@@ -13,7 +13,7 @@ var (
 	pocketPattern           = compileKeywords(`pocket|cavit|druggab|where .*\b(drug|molecule|ligand)s? .*bind`, `口袋|空腔`)
 	interfacePattern        = compileKeywords(`interface|affinity|\bKd\b|complex|dimer`, `界面|亲和力|复合物|二聚`)
 	structureFeaturePattern = compileKeywords(`structure|\bchains\b|\bbound\b|ligands? (\S+ ){0,3}(file|pdb)|resolution`,
-		`结构([^域]|$)|几条链|文件.{0,8}配体|分辨率`)
+		`结构([^域]|$)|几条链|(文件|里面).{0,8}(配体|分子)|分辨率`)
 	disulfidePattern = compileKeywords(`disul(f|ph)ide`, `二硫键`)
 	// sequenceTaskPattern matches a question for a sequence tool, even if it says "this structure".
 	sequenceTaskPattern = compileKeywords(`mutat|solub|stab[il]|activity|k_?cat|\bpH\b|homolog`, `突变|溶解|可溶|稳定|活性[^位中口]|同源`)
@@ -54,11 +54,8 @@ func writeStructureAnswer(question Question, analysis tools.StructureAnalysis) s
 		heading = question.Localize(Text{"## %d chains, %d residues in all", "## %d 条链，共 %d 个残基"}, analysis.ChainCount, analysis.ResidueCount)
 	}
 	sections := []string{heading, describeLargestPocket(question, analysis.Pockets)}
-	if contact := analysis.Interface; contact != nil && contact.DissociationConstant != "" {
-		sections = append(sections, question.Localize(Text{
-			"The contacts between %s and %s suggest a Kd of the order of **%s**. Measure it by SPR, BLI or ITC before you rely on it.",
-			"根据 %s 与 %s 之间的接触，Kd 约在 **%s** 量级。使用前请用 SPR、BLI 或 ITC 实测。",
-		}, contact.Partners[0], contact.Partners[1], contact.DissociationConstant))
+	if analysis.Interface != nil {
+		sections = append(sections, describeInterface(question, *analysis.Interface))
 		if question.HasKeyword(interfacePattern) {
 			sections[1], sections[2] = sections[2], sections[1]
 		}
@@ -74,6 +71,18 @@ func writeStructureAnswer(question Question, analysis tools.StructureAnalysis) s
 		}))
 	}
 	return strings.Join(sections, "\n\n")
+}
+
+func describeInterface(question Question, contact tools.InterfaceSummary) string {
+	description := question.Localize(Text{"The interface of %s with %s buries **%s Å²**.", "%s 与 %s 之间的界面埋藏面积为 **%s Å²**。"},
+		contact.Partners[0], contact.Partners[1], formatNumber(contact.BuriedArea))
+	if contact.DissociationConstant == "" {
+		return description
+	}
+	return description + question.Localize(Text{
+		" Its contacts suggest a Kd of the order of **%s**. Measure it by SPR, BLI or ITC before you rely on it.",
+		"根据界面接触估计，Kd 约在 **%s** 量级，请以 SPR、BLI 或 ITC 的实测值为准。",
+	}, contact.DissociationConstant)
 }
 
 func describeLargestPocket(question Question, pockets []tools.PocketSummary) string {

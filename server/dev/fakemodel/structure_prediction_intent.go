@@ -11,7 +11,7 @@ var structurePredictionIntent = Intent{
 	Matches: newKeywordMatcher(
 		`\b(predict|model) (\S+ ){0,3}(structure|fold)\b|structure prediction|(homology|3D|build a) model|secondary structure|in 3D|`+
 			`(run|use|with) (alpha|esm)fold|\bfold (this|it|my)\b|\b(it|this) folds?\b|(as|on) (a |the |this )?template`,
-		`预测(.{0,60}的)?(一下|其|蛋白质?|三[维级]|3D|空间|\s)*结构([^的域]|$)|结构预测|建模|二级结构|三维模型|为模板|[用跑] ?(alpha|esm)fold`),
+		`预测(.{0,60}的)?(一下|其|蛋白质?|三[维级]|3D|空间|\s)*结构([^的域]|$)|结构预测|建模|二级结构|三维模型|折叠成|(怎么|如何)折叠|为模板|[用跑] ?(alpha|esm)fold`),
 	Tool:           "predict_structure",
 	TakesSequence:  true,
 	BuildArguments: buildStructurePredictionArguments,

@@ -14,6 +14,7 @@ var (
 		`(?i:\b(humans?|mouse|rat|yeast|plants?|animals?|mammals?|mammalian|fish|insects?|bacterial?|fungi|fungal|archaeal?|` +
 		`E\. ?coli|Arabidopsis|Bacillus|Drosophila|Gallus)\b)`)
 	expressionHostPattern = compileKeywords(`(solub|express|aggregat|bodies)\w* (\w+ )?in \S+( coli)?`, `在.{2,6}[中里内].{0,3}(表达|溶|包涵体)`)
+	contractionPattern    = regexp.MustCompile(`['’](s|d|m|re|ve|ll)\b`)
 	// proteinNamePattern matches a phrase up to its last gene symbol or word with the ending of a
 	// protein's name, and any number or letter after it, as in "carbonic anhydrase 2".
 	proteinNamePattern = regexp.MustCompile(`^.*(\b([A-Za-z]+[A-Z\d]\w+|[A-Za-z]{2,}[A-Z\d]|\w{3,}(ase|zyme|feron)s?|\w{2,}[^aeh\W]ins?|` +
@@ -26,7 +27,7 @@ var (
 type subjectText string
 
 func newSubjectText(text string) *subjectText {
-	return new(subjectText(glossaryReplacer.Replace(strings.ReplaceAll(text, "’", "'"))))
+	return new(subjectText(glossaryReplacer.Replace(contractionPattern.ReplaceAllString(text, ""))))
 }
 
 func newSubjectTextWithoutOrganism(text string) *subjectText {
@@ -51,7 +52,7 @@ func (t *subjectText) listPhrases() []string {
 	var phrases, words []string
 	for _, match := range wordPattern.FindAllStringSubmatch(chineseStopWordPattern.ReplaceAllString(string(*t), ",")+",", -1) {
 		if word := match[1]; word != "" && !slices.Contains(stopWords, strings.ToLower(word)) {
-			words = append(words, strings.TrimSuffix(word, "'s"))
+			words = append(words, word)
 		} else if len(words) > 0 {
 			phrases, words = append(phrases, strings.Join(words, " ")), nil
 		}

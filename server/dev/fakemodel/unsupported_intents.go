@@ -11,7 +11,7 @@ var binderDesignPattern = compileKeywords(
 	`\b(design|generate|create|make|develop|need|want)\w* (\S+ ){0,4}\S*(binder|nanobod|antibod|inhibitor|(protein|peptide)s? (that|to) (bind|block))|binder design`,
 	`(设计|生成|开发).{0,30}(结合蛋白|结合肽|抗体|抑制剂|binder)|(设计|生成).{0,8}(结合|靶向).{0,20}(蛋白|肽)`)
 
-var binderDesignIntent = newUnsupportedIntent(
+var binderDesignIntent = newFixedAnswerIntent(
 	func(question Question) bool {
 		return question.HasKeyword(binderDesignPattern) && !isMutationQuestion(question) && !question.HasKeyword(dockingPattern)
 	},
@@ -28,14 +28,14 @@ var binderDesignIntent = newUnsupportedIntent(
 			"具体的设计请**咨询专家**。",
 	})
 
-var simulationIntent = newUnsupportedIntent(
+var simulationIntent = newFixedAnswerIntent(
 	newKeywordMatcher(`molecular dynamics|\bMD\b|simulat|gromacs`, `分子动力学|动力学模拟`),
 	Text{
 		"## Molecular dynamics needs an expert\n\nThe chat cannot run a simulation. On the **Experts** tab, choose **Molecular dynamics** and attach your structure.",
 		"## 分子动力学请咨询专家\n\n对话中无法运行模拟。请在**专家**页选择**分子动力学**，并附上结构文件。",
 	})
 
-var unsupportedTaskIntent = newUnsupportedIntent(
+var unsupportedTaskIntent = newFixedAnswerIntent(
 	newKeywordMatcher(`\b(Km|Ki|Tm|[EI]C50)\b|melting|temperature|half.life|immunogen|toxicity|glycosylat|primer|codon|\byield\b|literature|\bpapers\b`,
 		`米氏常数|温度|半衰期|免疫原性|毒性|糖基化|引物|密码子|产量|文献`),
 	Text{
@@ -45,7 +45,7 @@ var unsupportedTaskIntent = newUnsupportedIntent(
 			"也可以为突变排序。其他问题请**咨询专家**。",
 	})
 
-var unreadableFileIntent = newUnsupportedIntent(
+var unreadableFileIntent = newFixedAnswerIntent(
 	func(question Question) bool {
 		hasToolInput := len(question.PastedRecords) > 0 || len(question.Results) > 0 || findAssayFileID(question.NewFiles) != "" ||
 			slices.ContainsFunc(question.NewFiles, func(file prompt.File) bool {
@@ -58,8 +58,3 @@ var unreadableFileIntent = newUnsupportedIntent(
 			"measured variants. An expert can read it in a consultation.",
 		"## 我无法解读这个文件\n\n我是开发环境中的模拟模型，只能处理序列、结构和突变体的实测数据表。你可以通过专家咨询请专家查看。",
 	})
-
-// newUnsupportedIntent returns an intent for a request that no tool serves.
-func newUnsupportedIntent(matches func(question Question) bool, answer Text) Intent {
-	return Intent{Matches: matches, WriteDirectAnswer: func(question Question) string { return question.Localize(answer) }}
-}

@@ -27,20 +27,20 @@ var glossaryReplacer = strings.NewReplacer(glossary...)
 // words, words of a request, and words of a research task.
 var stopWords = strings.Fields(`
 	a about after again against all also am an and any anything are as at be been between both but by can could did do does each for from
-	had has have here how i i'd i'm i've if in instead into is it it's its just let's me might more most much my now of ok on one ones or
-	other our out same should so some something than that the their them then there these they this those to too up us was we were
-	what what's when where whether which who why will with within would you your
+	had has have here how i if in instead into is it its just let me might more most much my no not now of ok on one ones or
+	other our out same should so some something than that the their them then there these they this those through to too under up us via
+	was we were what when where whether which who why will with within would you your
 
-	able available best better candidate candidates check compare describe details explain find get give good hello help hey hi idea
+	able available best better buy candidate candidates check compare describe details explain find get give good got hello help hey hi idea
 	identify info information interested know known like likely list look looking lookup make need new overview please possible
-	recommend right run screen search see show suggest summarise summarize take tell thank thanks think try use used using want
+	recommend right run screen screening search see shortlist show suggest summarise summarize take tell thank thanks think try use used using want
 
-	3d activity active analyse analyze assay associated belong bind binding binds bl21 blast boost break down catalog catalogue code contain
+	3d activate activates activity active analyse analyze assay associated belong bind binding binds bl21 blast boost break down catalog catalogue clone code contain
 	database decrease degrade degrading design disease dna enhance entry enzyme enzymes estimate express fasta function functions gene
 	gravy higher homolog homologs homologue homologues improve increase interact interacts involved iptg kcat ligand ligands
 	localised localized located makes match melting members membrane microbes microorganisms mine mining mutant mutation mutations
 	optimal optimise optimize optimum orf organism organisms origin part participate partners pathway pathways pbs pdb ph pi point
-	predict produce produces properties protein proteins purify raise related sequence sequences signaling signalling similar site
+	predict produce produces properties protein proteins purify raise related sequence sequences signal signaling signalling similar site
 	solubility soluble source sources species stabilise stabilize stability stable strains target targets thermostability uniprot
 	unknown variant variants work works`)
 
