@@ -70,13 +70,14 @@ func writeLookupAnswer(question Question, record tools.ProteinRecord) string {
 	}
 	answer := question.Localize(Text{"## %s\n\nEntry **%s** has %s residues. %s", "## %s\n\n条目 **%s** 共有 %s 个残基。%s"},
 		record.Name, record.Accession, formatNumber(record.Length), annotation)
-	if len(record.OtherMatches) > 0 {
-		answer += question.Localize(Text{"\n\nOther entries match too:\n", "\n\n其他匹配的条目：\n"})
+	if len(record.OtherMatches) == 0 {
+		return answer
 	}
+	lines := []string{answer, question.Localize(Text{"\nOther entries match too:\n", "\n其他匹配的条目：\n"})}
 	for _, match := range record.OtherMatches {
-		answer += "\n- " + describeProtein(question, match)
+		lines = append(lines, "- "+describeProtein(question, match))
 	}
-	return answer
+	return strings.Join(lines, "\n")
 }
 
 func describeFunction(question Question, function string, goFunctions []string) string {
