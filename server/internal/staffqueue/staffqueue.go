@@ -75,7 +75,8 @@ func selectQueue(db *gorm.DB, terms []string) *gorm.DB {
 	requests := db.Table("(? UNION ALL ?) AS requests", openOrders, openConsultations).
 		Joins("LEFT JOIN users ON users.id = owner_id").
 		Select("requests.*, request_text || ' ' || lower(concat_ws(' ', display_name, org, email)) AS search_text")
-	queue := db.Table("(?) AS queue", requests).Select("id, kind, owner_id, created_at")
+	// Without OFFSET 0, PostgreSQL inlines the subquery and computes search_text again for each term.
+	queue := db.Table("(? OFFSET 0) AS queue", requests).Select("id, kind, owner_id, created_at")
 	return database.FilterByTerms(queue, "search_text", terms)
 }
 
