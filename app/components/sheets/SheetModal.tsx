@@ -12,6 +12,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { createStyles, spacing } from "@/theme"
 import { useAndroidBackButton } from "@/utils/useAndroidBackButton"
 
+import { useRegisterOpenSheet } from "./SheetProvider"
+
 const FULL_HEIGHT_SNAP_POINTS = ["92%"]
 /** The sheet takes only vertical drags, so that rows inside it can scroll horizontally. */
 const PAN_THRESHOLDS: [number, number] = [-10, 10]
@@ -40,6 +42,7 @@ export function SheetModal({
   const requestClose = useEffectEvent(onRequestClose)
   const screenNavigation = use(NavigationContext)
   useAndroidBackButton(onRequestClose, isOpen)
+  useRegisterOpenSheet(isOpen)
 
   // A sheet is drawn above all screens, so it would cover one that a notification opens.
   useEffect(() => {
