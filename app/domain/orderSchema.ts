@@ -7,6 +7,7 @@ import { ORDER_SERVICES, type OrderStep } from "./orderSteps"
 import type { Attachment, OrderOptions } from "./orderTypes"
 import { formatCalendarDate, type OrderValues } from "./orderValues"
 import { parseSequence } from "./sequence"
+import { MAX_LABEL_LENGTH } from "./sequenceRecords"
 
 export type OrderField = keyof OrderValues
 
@@ -22,7 +23,7 @@ export type FieldErrorCode =
   | "describeOther"
   | "tooManyFiles"
 
-export const MAX_TEXT_LENGTHS = { name: 120, buffer: 200, address: 500, notes: 2000 }
+export const MAX_TEXT_LENGTHS = { name: MAX_LABEL_LENGTH, buffer: 200, address: 500, notes: 2000 }
 
 /** The fields that must be valid before the form leaves each step. */
 export const STEP_FIELDS: Record<OrderStep, OrderField[]> = {

@@ -186,10 +186,15 @@ describe("detectSequenceType", () => {
 })
 
 describe("getRecordLabel", () => {
+  it("keeps a whole header that names a mutation and a range", () => {
+    const header = "Lysozyme C P00698 E53Q, mature chain 19–147 (precursor numbering)"
+
+    expect(getRecordLabel(header)).toBe(header)
+  })
+
   it.each([
-    ["Lysozyme H15L", "Lysozyme H15L"],
     ["sp|P42212|GFP_AEQVI Green fluorescent protein", "GFP_AEQVI"],
-    ["M62653.1 Aequorea victoria green-fluorescent protein mRNA", "M62653.1"],
+    [`M62653.1 ${"description ".repeat(10)}`, "M62653.1"],
   ])("labels %s as %s", (header, expectedLabel) => {
     expect(getRecordLabel(header)).toBe(expectedLabel)
   })

@@ -20,7 +20,7 @@ const FULL_WIDTH_OFFSET = 0xfee0
 const GENBANK_ANNOTATION = /^(LOCUS|DEFINITION|ACCESSION|FEATURES)\s/
 const GENBANK_LOCUS = /^LOCUS\s+(\S+)(?:\s+(\d+)\s+(?:bp|aa))?/
 const GENBANK_ORIGIN = /^ORIGIN\b|^\s*ORIGIN\s*$/
-const MAX_LABEL_LENGTH = 40
+export const MAX_LABEL_LENGTH = 120
 const NUMBERED_LINE = /^\d+\s+[A-Z]/
 
 /** Splits FASTA, GenBank or bare text into upper-case records without formatting characters. */
@@ -43,7 +43,7 @@ export function replaceRecordSequence(input: string, sequence: string): string {
   return formatFasta(readSequenceRecords(input).at(0)?.name ?? "", sequence)
 }
 
-/** Returns a short name for a record: the whole `header` if it is short, or else its identifier. */
+/** Returns the whole `header`, which may name a mutation, or the identifier of a database header. */
 export function getRecordLabel(header: string): string {
   if (header.length <= MAX_LABEL_LENGTH && !header.includes("|")) return header
   // UniProt and NCBI identifiers end with the entry name: sp|P42212|GFP_AEQVI.
