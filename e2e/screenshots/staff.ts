@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
-import { tapButton } from "../support"
+import { expect, tapButton } from "../support"
 import type { Account } from "../support/accounts"
 import { captureScreen } from "../support/captureScreen"
 import { createConsultation } from "../support/consults"
@@ -35,6 +35,20 @@ const staffScenario = { role: "staff", seed: seedRequests } as const
 
 captureScreen("staff-queue", { ...staffScenario, dataPath: /^\/staff\/queue$/ })
 captureScreen("staff-consultations", { ...staffScenario, open: openConsultations })
+captureScreen("staff-search", {
+  ...staffScenario,
+  async open({ page, t, data }) {
+    await page.getByPlaceholder(t("staff.search")).fill(data)
+    await expect(page.getByText(`${t("staff.kinds.order")} · 1`, { exact: true })).toBeVisible()
+  },
+})
+captureScreen("staff-no-results", {
+  ...staffScenario,
+  async open({ page, t }) {
+    await page.getByPlaceholder(t("staff.search")).fill("kinase")
+    await expect(page.getByText(t("common.list.noResultsTitle"))).toBeVisible()
+  },
+})
 captureScreen("staff-order", {
   ...staffScenario,
   open: openOrder,
