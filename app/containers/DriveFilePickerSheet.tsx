@@ -86,6 +86,7 @@ function FilePicker({
   return (
     <>
       <FileBrowser
+        note={showsUnreadableNote ? t("drive.picker.unreadableNote") : undefined}
         path={path}
         onPathChange={setPath}
         getRowState={(file) => ({
@@ -98,11 +99,6 @@ function FilePicker({
             : selectFiles([file])
         }
       />
-      {showsUnreadableNote && !isKeyboardVisible && (
-        <Text variant="small" color="muted">
-          {t("drive.picker.unreadableNote")}
-        </Text>
-      )}
       {isMultiple && !isKeyboardVisible && (
         <Text variant="label" aria-live="polite">
           {t("drive.picker.selectedCount", { count: selection.length, maxCount })}

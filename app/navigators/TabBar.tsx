@@ -1,7 +1,7 @@
 import { Pressable, View } from "react-native"
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 
-import { Text } from "@/components"
+import { BarFontScale, Text } from "@/components"
 import { createStyles, useTheme } from "@/theme"
 
 const ICON_SIZE = 22
@@ -38,14 +38,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 >
                   {tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
                 </View>
-                <Text
-                  variant="caption"
-                  color={isSelected ? "accent" : "muted"}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {title}
-                </Text>
+                <BarFontScale>
+                  <Text variant="caption" color={isSelected ? "accent" : "muted"} numberOfLines={1}>
+                    {title}
+                  </Text>
+                </BarFontScale>
               </>
             )}
           </Pressable>

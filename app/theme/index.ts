@@ -11,3 +11,4 @@ export {
   typography,
 } from "./typography"
 export { useNavigationTheme } from "./useNavigationTheme"
+export { useWidthClass } from "./useWidthClass"

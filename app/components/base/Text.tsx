@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 
 import { fonts, type TextVariant, useTheme } from "@/theme"
 
+import { useMaxFontScale } from "./fontScale"
 import { resolveTextColor, type TextColor } from "./textColor"
 
 type FontWeight = "regular" | "medium" | "semiBold"
@@ -14,8 +15,6 @@ export interface TextProps extends NativeTextProps {
   isItalic?: boolean
   align?: TextStyle["textAlign"]
 }
-
-export const MAX_FONT_SCALE = 2
 
 /** The capture group makes `split` return the runs at odd indexes. */
 const HAN_RUN = /([\u3000-\u9fff\uff01-\uff5e]+)/
@@ -37,6 +36,7 @@ export function Text({
 }: TextProps) {
   const theme = useTheme()
   const parentFamily = useContext(ParentFontContext)
+  const maxFontScale = useMaxFontScale(variant ?? "body")
   const isNested = parentFamily !== null
   const variantStyle = theme.typography[variant ?? "body"]
   const baseFamily = isNested && !variant ? parentFamily : variantStyle.fontFamily
@@ -44,7 +44,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
       {...props}
       style={[
         (variant || !isNested) && variantStyle,

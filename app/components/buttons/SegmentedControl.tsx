@@ -1,6 +1,6 @@
 import { View } from "react-native"
 
-import { createStyles } from "@/theme"
+import { createStyles, useWidthClass } from "@/theme"
 
 import { Icon, type IconComponent } from "../base/Icon"
 import { Text } from "../base/Text"
@@ -20,9 +20,10 @@ export function SegmentedControl<Value>({
   label,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles()
+  const isStacked = useWidthClass() === "stacked"
 
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} style={[styles.track, isStacked && styles.wrapping]}>
       {options.map((option) => {
         const isSelected = option.value === value
         const color = isSelected ? "text" : "muted"
@@ -33,7 +34,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            targetStyle={styles.target}
+            targetStyle={[styles.target, isStacked ? styles.labelWidth : styles.equalWidth]}
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon icon={option.icon} size={16} color={color} />}
@@ -49,7 +50,10 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   track: { flexDirection: "row", borderRadius: radii.md, backgroundColor: colors.field },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  wrapping: { flexWrap: "wrap" },
+  target: { minHeight: sizes.touchTarget, padding: 3 },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, maxWidth: "100%" },
   segment: {
     flexGrow: 1,
     flexDirection: "row",

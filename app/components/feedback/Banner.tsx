@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from "../base/Icon"
 import { Text } from "../base/Text"
 import type { ButtonAction } from "../buttons/Button"
 import { LinkButton } from "../buttons/LinkButton"
+import { AccessoryRow } from "../layout/AccessoryRow"
 import { Row } from "../layout/Flex"
 
 interface BannerProps {
@@ -28,17 +29,18 @@ export function Banner({ tone, icon, title, detail, action }: BannerProps) {
       style={[styles.banner, { backgroundColor: tones[tone].soft }]}
     >
       <Icon icon={icon} size={17} color={tone} />
-      <Row gap="none" isFlexible isWrapping>
-        <Text variant="label" color={tone === "accent" ? "text" : tone} style={styles.text}>
-          {title}
-        </Text>
-        {!!detail && (
-          <Text variant="small" style={styles.text}>
-            {detail}
+      <AccessoryRow isFlexible accessory={action && <LinkButton {...action} />}>
+        <Row gap="none" isWrapping>
+          <Text variant="label" color={tone === "accent" ? "text" : tone} style={styles.text}>
+            {title}
           </Text>
-        )}
-      </Row>
-      {action && <LinkButton {...action} />}
+          {!!detail && (
+            <Text variant="small" style={styles.text}>
+              {detail}
+            </Text>
+          )}
+        </Row>
+      </AccessoryRow>
     </Row>
   )
 }

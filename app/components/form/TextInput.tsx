@@ -9,7 +9,7 @@ import { useBottomSheetInternal } from "@gorhom/bottom-sheet"
 
 import { createStyles, useTheme } from "@/theme"
 
-import { MAX_FONT_SCALE } from "../base/Text"
+import { MAX_FONT_SCALE } from "../base/fontScale"
 
 /** Far above every field's limit, so a longer paste is still reported but cannot bloat a draft. */
 const MAX_INPUT_LENGTH = 250_000

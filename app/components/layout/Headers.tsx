@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next"
 import { spacing } from "@/theme"
 
 import { Column, Row } from "./Flex"
+import { BarFontScale } from "../base/fontScale"
 import { Text } from "../base/Text"
 import { IconButton } from "../buttons/IconButton"
 
@@ -16,12 +17,14 @@ interface HeaderProps {
 
 export function TabHeader({ title, trailing }: HeaderProps) {
   return (
-    <Row style={styles.tabHeader}>
-      <Text role="heading" variant="tabTitle" numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
-      {trailing}
-    </Row>
+    <BarFontScale>
+      <Row style={styles.tabHeader}>
+        <Text role="heading" variant="tabTitle" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {trailing}
+      </Row>
+    </BarFontScale>
   )
 }
 
@@ -34,20 +37,27 @@ export function StackHeader({
   const { t } = useTranslation()
 
   return (
-    <Row gap="none" style={styles.stackHeader}>
-      <IconButton icon={ChevronLeft} iconSize={26} label={t("components.back")} onPress={onBack} />
-      <Column gap="none" isFlexible style={styles.stackTitles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {subtitle}
+    <BarFontScale>
+      <Row gap="none" style={styles.stackHeader}>
+        <IconButton
+          icon={ChevronLeft}
+          iconSize={26}
+          label={t("components.back")}
+          onPress={onBack}
+        />
+        <Column gap="none" isFlexible style={styles.stackTitles}>
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
           </Text>
-        )}
-      </Column>
-      {trailing}
-    </Row>
+          {!!subtitle && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {trailing}
+      </Row>
+    </BarFontScale>
   )
 }
 

@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import Circle from "lucide-react-native/icons/circle"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 
-import { createStyles, type Tone } from "@/theme"
+import { createStyles, type Tone, useWidthClass } from "@/theme"
 
 import { Column } from "./Flex"
 import { type RowPosition, RowPositionContext } from "./ListGroup"
@@ -37,6 +37,7 @@ export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, trailing, action, onPress, isChecked, isDisabled } = props
   const styles = useStyles()
   const groupPosition = useContext(RowPositionContext)
+  const titleLineCount = useWidthClass() === "stacked" ? 4 : 2
   const isCheckbox = isChecked !== undefined
   const hasChevron = props.hasChevron ?? (!!onPress && !trailing && !action && !isCheckbox)
   const contentStyle = [
@@ -49,7 +50,7 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon ? <IconTile icon={icon} tone={props.tone} size={props.iconSize} /> : props.leading}
       <Column gap="xxs" isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {typeof subtitle === "string" ? (

@@ -84,7 +84,7 @@ export function InputBar({
             aria-hidden
             numberOfLines={MAX_LINE_COUNT}
             style={styles.measuringText}
-          >{`${value.slice(0, MAX_MEASURED_LENGTH)}\u200b`}</Text>
+          >{`${value.slice(0, MAX_MEASURED_LENGTH) || placeholder}\u200b`}</Text>
           <TextInput
             multiline
             aria-label={placeholder}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 
-import { Card, Column, Row, StepSegments, Text } from "@/components"
+import { AccessoryRow, Card, Column, Row, StepSegments, Text } from "@/components"
 import { PROGRESS_STATUSES } from "@/domain/orderTimeline"
 import type { OrderSummary } from "@/services/api"
 import { formatDay, formatShortDate } from "@/utils/formatDate"
@@ -36,15 +36,14 @@ export function OrderCard({ order, onPress, showsDeadline }: OrderCardProps) {
       <Column gap="md">
         <Row gap="md">
           <ServiceIcon service={order.service} />
-          <Column gap="none" isFlexible>
-            <Text variant="bodyStrong" numberOfLines={1}>
+          <AccessoryRow isFlexible accessory={<OrderStatusBadge status={order.status} />}>
+            <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
             <Text variant="small" color="muted">
               {subtitle}
             </Text>
-          </Column>
-          <OrderStatusBadge status={order.status} />
+          </AccessoryRow>
         </Row>
         {order.status !== "cancelled" && (
           <StepSegments

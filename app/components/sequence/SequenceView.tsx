@@ -12,7 +12,7 @@ import {
   type SequenceLetters,
 } from "./sequenceLayout"
 import { NUMBER_GAP, SequenceLine } from "./SequenceLine"
-import { MAX_FONT_SCALE } from "../base/Text"
+import { MAX_FONT_SCALE } from "../base/fontScale"
 import { LinkButton } from "../buttons/LinkButton"
 
 export interface SequenceViewHandle {

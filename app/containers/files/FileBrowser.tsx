@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
-import { Column, EmptyState, type RowPosition, SearchField } from "@/components"
+import { Column, EmptyState, type RowPosition, SearchField, Text } from "@/components"
 import { CategoryFilter, FileRow, FolderPathBar, FolderRow } from "@/components/files"
 import { type DriveEntry, isFolder, useDriveEntries } from "@/hooks/useDriveEntries"
 import { useDriveFilter } from "@/hooks/useDriveFilter"
@@ -14,6 +14,8 @@ import { SheetList } from "./SheetList"
 import { UploadList } from "./UploadList"
 
 interface FileBrowserProps {
+  /** Shown above the first row, and scrolls with the list. */
+  note?: string
   path: Folder[]
   onPathChange: (path: Folder[]) => void
   getRowState: (file: DriveFile) => { isChecked?: boolean; isDisabled: boolean }
@@ -21,7 +23,13 @@ interface FileBrowserProps {
 }
 
 /** The search field, category filter and list of the drive file picker. */
-export function FileBrowser({ path, onPathChange, getRowState, onFilePress }: FileBrowserProps) {
+export function FileBrowser({
+  note,
+  path,
+  onPathChange,
+  getRowState,
+  onFilePress,
+}: FileBrowserProps) {
   const { t } = useTranslation()
   const filter = useDriveFilter()
   const hasUploads = useAppSelector(selectHasUploads)
@@ -60,8 +68,13 @@ export function FileBrowser({ path, onPathChange, getRowState, onFilePress }: Fi
         items={entries}
         renderItem={renderEntry}
         header={
-          hasUploads ? (
-            <Column style={styles.uploads}>
+          note || hasUploads ? (
+            <Column style={styles.header}>
+              {!!note && (
+                <Text variant="small" color="muted">
+                  {note}
+                </Text>
+              )}
               <UploadList />
             </Column>
           ) : null
@@ -85,5 +98,5 @@ export function FileBrowser({ path, onPathChange, getRowState, onFilePress }: Fi
 }
 
 const styles = StyleSheet.create({
-  uploads: { paddingBottom: spacing.md },
+  header: { paddingBottom: spacing.md },
 })

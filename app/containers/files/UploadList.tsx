@@ -3,7 +3,17 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 
-import { Button, Card, Column, IconButton, IconTile, ProgressBar, Row, Text } from "@/components"
+import {
+  AccessoryRow,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  IconTile,
+  ProgressBar,
+  Row,
+  Text,
+} from "@/components"
 import { useIsOnline } from "@/hooks/useIsOnline"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { type PendingUpload, selectUploads, type UploadFailure } from "@/store/uploads"
@@ -31,14 +41,17 @@ function UploadCard({ upload }: { upload: PendingUpload }) {
       <Row gap="md">
         <IconTile icon={CloudUpload} tone={failure ? "danger" : "accent"} />
         <Column gap="xs" isFlexible>
-          <Row>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+          <AccessoryRow
+            accessory={
+              <Text variant="small" color="muted">
+                {upload.uploadId ? progressText : formatBytes(file.sizeBytes)}
+              </Text>
+            }
+          >
+            <Text variant="label" numberOfLines={1}>
               {file.name}
             </Text>
-            <Text variant="small" color="muted">
-              {upload.uploadId ? progressText : formatBytes(file.sizeBytes)}
-            </Text>
-          </Row>
+          </AccessoryRow>
           {failure ? (
             <FailureDetails upload={upload} failure={failure} />
           ) : (
@@ -89,6 +102,5 @@ function FailureDetails({ upload, failure }: { upload: PendingUpload; failure: U
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
   cancelButton: { marginHorizontal: -spacing.md, marginVertical: -spacing.xxs },
 })

@@ -38,7 +38,13 @@ export function SignInLayout({ children }: PropsWithChildren) {
         <View>
           <Logo size={52} isOnBrand />
         </View>
-        <Text role="heading" variant="tabTitle" color="onBrand" style={styles.appName}>
+        <Text
+          role="heading"
+          allowFontScaling={false}
+          variant="tabTitle"
+          color="onBrand"
+          style={styles.appName}
+        >
           {t("auth.appName")}
         </Text>
         <Text color="onBrandMuted">{t("auth.tagline")}</Text>

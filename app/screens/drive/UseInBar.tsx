@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 import FlaskConical from "lucide-react-native/icons/flask-conical"
 import GraduationCap from "lucide-react-native/icons/graduation-cap"
@@ -8,15 +8,12 @@ import { useTranslation } from "react-i18next"
 import { Button, Row, Text } from "@/components"
 import { convertToAttachment } from "@/components/files"
 import type { DriveFile } from "@/services/api"
-
-/** Below this window width, three buttons with icons do not fit in one row. */
-const MIN_WIDTH_WITH_ICONS = 360
+import { useWidthClass } from "@/theme"
 
 export function UseInBar({ file }: { file: DriveFile }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { width, fontScale } = useWindowDimensions()
-  const showsIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS
+  const showsIcons = useWidthClass() === "regular"
   const attachment = convertToAttachment(file)
 
   return (

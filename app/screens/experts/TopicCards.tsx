@@ -1,19 +1,16 @@
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
 import { BrandPanel, Card, Column, Icon, IconTile, Row, Text } from "@/components"
 import { CONSULT_TOPICS, TOPIC_APPEARANCE } from "@/components/consult"
 import type { ConsultTopic } from "@/services/api"
-import { spacing } from "@/theme"
+import { spacing, useWidthClass } from "@/theme"
 
 const [FEATURED_TOPIC, ...OTHER_TOPICS] = CONSULT_TOPICS
-/** Below this window width, a label no longer fits beside its icon. */
-const MIN_INLINE_WIDTH = 360
 
 export function TopicCards({ onSelect }: { onSelect: (topic: ConsultTopic) => void }) {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH
+  const widthClass = useWidthClass()
 
   return (
     <Column>
@@ -35,7 +32,11 @@ export function TopicCards({ onSelect }: { onSelect: (topic: ConsultTopic) => vo
           <Card
             key={topic}
             onPress={() => onSelect(topic)}
-            style={[styles.card, isInline && styles.inlineCard]}
+            style={[
+              styles.card,
+              widthClass !== "compact" && styles.inlineCard,
+              widthClass === "stacked" && styles.fullWidthCard,
+            ]}
           >
             <IconTile {...TOPIC_APPEARANCE[topic]} />
             <Text variant="bodyStrong" style={styles.label}>
@@ -51,5 +52,6 @@ export function TopicCards({ onSelect }: { onSelect: (topic: ConsultTopic) => vo
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: "40%", padding: spacing.md },
   inlineCard: { flexDirection: "row", alignItems: "center", gap: 10 },
+  fullWidthCard: { flexBasis: "100%" },
   label: { flexShrink: 1 },
 })

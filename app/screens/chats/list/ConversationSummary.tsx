@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native"
 import { useTranslation } from "react-i18next"
 
-import { Badge, Column, Row, Text } from "@/components"
+import { AccessoryRow, Badge, Column, Row, Text } from "@/components"
 import type { Conversation } from "@/services/api"
 import { spacing } from "@/theme"
 import { formatListTime } from "@/utils/formatDate"
@@ -12,14 +12,17 @@ export function ConversationSummary({ conversation }: { conversation: Conversati
 
   return (
     <Column gap="xxs">
-      <Row>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+      <AccessoryRow
+        accessory={
+          <Text variant="caption" color="muted">
+            {formatListTime(lastMessageAt)}
+          </Text>
+        }
+      >
+        <Text variant="bodyStrong" numberOfLines={1}>
           {title || t("chats.newChat")}
         </Text>
-        <Text variant="caption" color="muted">
-          {formatListTime(lastMessageAt)}
-        </Text>
-      </Row>
+      </AccessoryRow>
       {!!lastMessage && (
         <Text variant="small" color="muted" numberOfLines={2}>
           {lastMessage}
@@ -36,6 +39,5 @@ export function ConversationSummary({ conversation }: { conversation: Conversati
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
   badges: { marginTop: spacing.xs },
 })

@@ -5,7 +5,17 @@ import ChevronUp from "lucide-react-native/icons/chevron-up"
 import { useTranslation } from "react-i18next"
 import Animated, { FadeIn } from "react-native-reanimated"
 
-import { Badge, Card, Column, Divider, Icon, IconTile, Row, Text, Touchable } from "@/components"
+import {
+  AccessoryRow,
+  Badge,
+  Card,
+  Divider,
+  Icon,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+} from "@/components"
 import type { ToolCall } from "@/services/api"
 import { spacing, TRANSITION_DURATION_MS } from "@/theme"
 
@@ -30,7 +40,7 @@ export function ToolCard({ call }: { call: ToolCall }) {
           size="small"
           tone={call.status === "error" ? "muted" : "accent"}
         />
-        <Column gap="none" isFlexible>
+        <AccessoryRow isFlexible accessory={<ToolStatus call={call} />}>
           <Text variant="label">{call.title}</Text>
           {!!summary && !isExpanded && (
             <Text variant="caption" color="muted" numberOfLines={2}>
@@ -42,8 +52,7 @@ export function ToolCard({ call }: { call: ToolCall }) {
               <Badge isCompact tone="warning" label={t("chats.tool.confidence.low")} />
             </Row>
           )}
-        </Column>
-        <ToolStatus call={call} />
+        </AccessoryRow>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="muted" />
       </Touchable>
       {isExpanded && (

@@ -49,7 +49,7 @@ function Section({
 }: PropsWithChildren<{ title: string; trailing?: ReactNode }>) {
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping>
         <Text variant="caption" color="muted">
           {title}
         </Text>

@@ -7,14 +7,16 @@ import { formatCulture } from "@/components/order"
 import { containsFields } from "@/domain/orderChanges"
 import { getExpressionPresets } from "@/domain/orderOptions"
 import type { Host } from "@/services/api"
+import { useWidthClass } from "@/theme"
 
 import type { StepProps } from "./useOrderForm"
 
 export function PresetCards({ form, host }: StepProps & { host: Host }) {
   const { t } = useTranslation()
+  const isStacked = useWidthClass() === "stacked"
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" isWrapping>
       {getExpressionPresets(host).map((preset) => {
         const changes = {
           temperatureC: String(preset.temperatureC),
@@ -27,7 +29,7 @@ export function PresetCards({ form, host }: StepProps & { host: Host }) {
             key={preset.id}
             isSelected={isSelected}
             onPress={() => form.applyChanges(changes)}
-            style={styles.card}
+            style={[styles.card, isStacked && styles.fullWidthCard]}
           >
             <Row gap="xs">
               <Text variant="bodyStrong" style={styles.title}>
@@ -49,6 +51,7 @@ export function PresetCards({ form, host }: StepProps & { host: Host }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 0 },
+  card: { flexGrow: 1, flexBasis: "40%", gap: 0 },
+  fullWidthCard: { flexBasis: "100%" },
   title: { flex: 1 },
 })

@@ -1,5 +1,5 @@
 import { useState } from "react"
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet } from "react-native"
 import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
@@ -10,19 +10,17 @@ import { getLengthLimits } from "@/domain/sequence"
 import type { OrderService } from "@/services/api"
 import { useAppDispatch, useAppSelector } from "@/store/hooks"
 import { type OrderDraft, orderDraftRemoved, selectOrderDrafts } from "@/store/orderDrafts"
-import { spacing } from "@/theme"
+import { spacing, useWidthClass } from "@/theme"
 
 import { DraftConflict } from "../DraftConflict"
 import { ServiceList } from "../ServiceList"
-
-/** Below this width, at the default text size, three cards would break the word "purification". */
-const MIN_THREE_COLUMN_WIDTH = 360
 
 export function ServiceCards() {
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
   const drafts = useAppSelector(selectOrderDrafts)
-  const { width, fontScale } = useWindowDimensions()
+  // In a narrower window, three cards would break the word "purification".
+  const showsList = useWidthClass() !== "regular"
   const [conflictingDraft, setConflictingDraft] = useState<OrderDraft>()
 
   function openForm(service: OrderService) {
@@ -42,7 +40,7 @@ export function ServiceCards() {
 
   return (
     <>
-      {width / fontScale < MIN_THREE_COLUMN_WIDTH ? (
+      {showsList ? (
         <ServiceList onSelect={startOrder} />
       ) : (
         <Row align="stretch">
