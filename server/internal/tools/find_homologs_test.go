@@ -5,7 +5,9 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"foldwell/server/internal/blocks"
 	"foldwell/server/internal/tools"
 )
 
@@ -25,4 +27,15 @@ func TestHomologsOfCatalogEntryExcludeItselfAndThoseBelowMinIdentity(t *testing.
 		}
 		assert.Equal(t, expected, actual)
 	}
+}
+
+func TestProlineRichLinkerDoesNotMakeAHomolog(t *testing.T) {
+	t.Parallel()
+	// E. coli YghJ and human Abl interactor 2 share only a proline-rich region.
+	const yghJAccession, ablInteractorAccession = "P0CK95", "Q9NYB9"
+
+	outcome := newSampleWorkspace(t).RunTool(t, "find_homologs", map[string]any{"sequence": yghJAccession})
+
+	require.NoError(t, outcome.Err)
+	assert.NotContains(t, blocks.FormatMarkdown(outcome.Blocks), ablInteractorAccession)
 }

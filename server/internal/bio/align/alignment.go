@@ -31,6 +31,29 @@ func (a Alignment) Coverage(queryLength int) float64 {
 	return float64(a.QueryEnd-a.QueryStart) / float64(queryLength)
 }
 
+// ComputeUnmaskedScore returns the score of the alignment's best segment when a pair scores 0 at
+// each query offset where queryMask is true.
+func (a Alignment) ComputeUnmaskedScore(queryMask []bool) int {
+	var bestScore, score int
+	queryOffset, gapCost := a.QueryStart, gapOpeningCost
+	for column, queryLetter := range []byte(a.QueryRow) {
+		switch subjectLetter := a.SubjectRow[column]; {
+		case queryLetter == Gap || subjectLetter == Gap:
+			score, gapCost = score-gapCost, gapExtensionCost
+		case queryMask[queryOffset]:
+			gapCost = gapOpeningCost
+		default:
+			score, gapCost = score+ScorePair(queryLetter, subjectLetter), gapOpeningCost
+		}
+		if queryLetter != Gap {
+			queryOffset++
+		}
+		score = max(0, score)
+		bestScore = max(bestScore, score)
+	}
+	return bestScore
+}
+
 // ProjectSubject returns, for each of queryLength query residues, the subject residue aligned to
 // it, or Gap. Insertions in the subject are dropped.
 func (a Alignment) ProjectSubject(queryLength int) string {

@@ -33,6 +33,15 @@ func TestAlignmentMapsSubjectAcrossInsertion(t *testing.T) {
 	assert.InDelta(t, 13.0/15, alignment.Coverage(len(query)), 1e-9)
 }
 
+func TestUnmaskedScoreOmitsMaskedPairs(t *testing.T) {
+	const query = "PPWCHMYFWKDENRC"
+	alignment := align.AlignLocal(query, "WCHMYFGGGWKDENRC")
+	mask := make([]bool, len(query))
+	mask[strings.Index(query, "D")] = true
+
+	assert.Equal(t, alignment.Score-align.ScorePair('D', 'D'), alignment.ComputeUnmaskedScore(mask))
+}
+
 func TestAlignLocalOfUnrelatedSequencesIsEmpty(t *testing.T) {
 	assert.Equal(t, align.Alignment{}, align.AlignLocal("WWWW", "DDDD"))
 }

@@ -58,11 +58,13 @@ func (d *Database) Search(ctx context.Context, query string) ([]Hit, error) {
 	if len(query) > MaxQueryLength {
 		return nil, ErrQueryTooLong
 	}
-	candidates, err := d.findCandidates(ctx, protein.Encode(query))
+	encodedQuery := protein.Encode(query)
+	candidates, err := d.findCandidates(ctx, encodedQuery)
 	if err != nil {
 		return nil, err
 	}
-	hits, err := mapInParallel(ctx, candidates, func(c candidate) Hit { return d.alignCandidate(query, c) })
+	queryMask := maskLowComplexity(encodedQuery)
+	hits, err := mapInParallel(ctx, candidates, func(c candidate) Hit { return d.alignCandidate(query, queryMask, c) })
 	if err != nil {
 		return nil, err
 	}
@@ -90,13 +92,16 @@ func (c candidate) computeScreeningScore(query string) int {
 	return align.AlignLocal(queryWindow, protein.Decode(subjectWindow)).Score
 }
 
-// alignCandidate returns the zero Hit for a candidate that fails screening.
-func (d *Database) alignCandidate(query string, c candidate) Hit {
+// alignCandidate returns the zero Hit for a candidate that fails screening or is a low-complexity match.
+func (d *Database) alignCandidate(query string, queryMask []bool, c candidate) Hit {
 	if c.score < minScreeningScore && c.computeScreeningScore(query) < minScreeningScore {
 		return Hit{}
 	}
 	band := align.Band{Diagonal: c.subjectOffset - c.queryOffset, Radius: bandRadius}
 	alignment := band.AlignSequences(query, protein.Decode(c.residues))
+	if isLowComplexityMatch(alignment, queryMask, len(c.residues)) {
+		return Hit{}
+	}
 	searchSpace := float64(len(query)) * float64(d.residueCount)
 	eValue := karlinK * searchSpace * math.Exp(-karlinLambda*float64(alignment.Score))
 	return Hit{Alignment: alignment, ID: c.id, QueryCoverage: alignment.Coverage(len(query)), EValue: eValue}

@@ -78,6 +78,24 @@ func TestSearchAlignsAcrossGap(t *testing.T) {
 	assert.Equal(t, 1.0, hits[0].QueryCoverage)
 }
 
+func TestSearchDiscardsMatchOfLowComplexityRegionAlone(t *testing.T) {
+	linker := strings.Repeat("PEPT", 10)
+
+	assert.Empty(t, searchSubject(t, linker+generateSequence(1, 200), generateSequence(2, 200)+linker))
+}
+
+func TestSearchKeepsDomainNextToLowComplexityRegion(t *testing.T) {
+	sharedRegion := strings.Repeat("PEPT", 10) + generateSequence(3, 30)
+
+	assert.Len(t, searchSubject(t, sharedRegion+generateSequence(1, 200), generateSequence(2, 200)+sharedRegion), 1)
+}
+
+func TestSearchKeepsFullLengthHomologOfLowComplexityProtein(t *testing.T) {
+	const protamine = "MPRRRRSSSRPVRRRRRPRVSRRRRRRGGRRRR"
+
+	assert.Len(t, searchSubject(t, protamine, mutateSequence(protamine, 10)), 1)
+}
+
 func TestSearchFindsNothingForDegenerateSequences(t *testing.T) {
 	for _, sequence := range []string{"", "WW", strings.Repeat("X", 100)} {
 		assert.Empty(t, searchSubject(t, sequence, sequence), sequence)
