@@ -59,9 +59,13 @@ func (s SequenceSource) isCleavedPosition(position int) bool {
 	return len(s.MatureChains) > 0 && !slices.ContainsFunc(s.MatureChains, containsPosition)
 }
 
+func (s SequenceSource) hasCleavedMutation() bool {
+	return slices.ContainsFunc(s.MutatedPositions, s.isCleavedPosition)
+}
+
 // findMatureChain returns the only mature chain of a precursor, unless it lacks a mutation of the variant.
 func (s SequenceSource) findMatureChain() (uniprot.Feature, bool) {
-	if s.Processing != uniprot.ProcessingOneChain || s.HasCleavedMutation {
+	if s.Processing != uniprot.ProcessingOneChain || s.hasCleavedMutation() {
 		return uniprot.Feature{}, false
 	}
 	return s.MatureChains[0], true

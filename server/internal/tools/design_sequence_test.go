@@ -35,6 +35,18 @@ func TestDesignSequenceReturnsThreeNestedVariants(t *testing.T) {
 	}
 }
 
+func TestDesignSequenceKeepsTheSubstitutionOfItsParentVariant(t *testing.T) {
+	t.Parallel()
+	workspace := newCatalogWorkspace(openCatalog(t, formatEntry("X1", "Ubiquitin", humanUbiquitin)))
+	require.NoError(t, predictVariants(t, workspace, "X1", "I13V").Err)
+
+	outcome := workspace.RunTool(t, "design_sequence", map[string]any{"sequence": "seq2"})
+
+	designs := requireToolData[tools.SequenceDesign](t, outcome).Variants
+	require.Len(t, designs, 3)
+	assert.NotContains(t, designs[2].Substitutions, "V13")
+}
+
 func TestDesignSequenceWithoutHomologsLeadsWithExpertReview(t *testing.T) {
 	t.Parallel()
 	workspace := newEmptyCatalogWorkspace(t)

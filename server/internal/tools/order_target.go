@@ -85,7 +85,7 @@ func (w *Workspace) addSourceNote(result Result, sequence Sequence) Result {
 
 func (s Sequence) getSourceNoteName() string {
 	switch {
-	case s.HasCleavedMutation:
+	case s.hasCleavedMutation():
 		return "cleaved_mutation"
 	case s.hasUnidentifiedResidues():
 		return "unidentified_residues"

@@ -33,7 +33,8 @@ var constructPattern = regexp.MustCompile(`^M|H{6,}`)
 // sequenceProfile is a profile with the 1-based positions that a design must keep.
 type sequenceProfile struct {
 	*mutation.Profile
-	// LockedPositions holds sitePositions, disulfides, cleaved peptides and matches of constructPattern.
+	// LockedPositions holds sitePositions, disulfides, cleaved peptides, matches of constructPattern
+	// and the MutatedPositions of a variant, where the profile would favor a reversion.
 	LockedPositions []int
 	// sitePositions holds the active and binding sites.
 	sitePositions []int
@@ -67,7 +68,7 @@ func buildProfile(ctx context.Context, call *Call, sequence Sequence, alignmentF
 	}
 	profile.Profile = mutation.NewProfile(sequence.Residues, rows)
 	profile.sitePositions = transferFeatures(homologs, uniprot.ActiveSite, uniprot.BindingSite, uniprot.CrossLink)
-	profile.LockedPositions = slices.Concat(profile.sitePositions, sequence.listConstructPositions(),
+	profile.LockedPositions = slices.Concat(profile.sitePositions, sequence.listConstructPositions(), sequence.MutatedPositions,
 		transferFeatures(homologs, uniprot.Disulfide), transferFeatures(homologs, uniprot.CleavedPeptideKinds...))
 	return profile, nil
 }

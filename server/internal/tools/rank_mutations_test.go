@@ -51,6 +51,18 @@ func TestRankingSparesTheTagAndAnnotatedSitesOfATaggedChain(t *testing.T) {
 	assert.Contains(t, ranking, "\nS42A,42,")
 }
 
+func TestRankingOfVariantKeepsTheSubstitutionsOfEveryRound(t *testing.T) {
+	t.Parallel()
+	workspace := newCatalogWorkspace(openCatalog(t, formatEntry("X1", "Ubiquitin", humanUbiquitin)))
+	require.NoError(t, predictVariants(t, workspace, "X1", "I13V").Err)
+	require.NoError(t, predictVariants(t, workspace, "seq2", "I30V").Err)
+
+	ranking := readRankingFile(t, workspace, rankForStability(t, workspace, "seq3", ""))
+
+	assert.NotRegexp(t, `\n(V13|V30)[A-Z],`, ranking)
+	assert.Contains(t, ranking, "\nV17I,")
+}
+
 func TestAttachedAlignmentReplacesCatalogHomologs(t *testing.T) {
 	t.Parallel()
 	workspace := newEmptyCatalogWorkspace(t)

@@ -60,12 +60,13 @@ type SequenceSource struct {
 	Processing    uniprot.Processing `json:"processing,omitempty"`
 	MatureChains  []uniprot.Feature  `json:"matureChains,omitempty"`
 	HasPropeptide bool               `json:"hasPropeptide,omitempty"`
-	// HasCleavedMutation means that a variant has a substitution outside every mature chain.
-	HasCleavedMutation bool `json:"hasCleavedMutation,omitempty"`
 
 	StructureFileName string `json:"structureFileName,omitempty"`
 	// ResidueIDs is as in bio.SequenceRecord.
 	ResidueIDs []string `json:"residueIds,omitempty"`
+
+	// MutatedPositions holds the 1-based positions that tools substituted in a variant and its ancestors.
+	MutatedPositions []int `json:"mutatedPositions,omitempty"`
 }
 
 func newUserSequence(record bio.SequenceRecord) Sequence {

@@ -22,9 +22,7 @@ const byteOrderMark = "\ufeff"
 
 func (s Sequence) applyVariant(name string, variant mutation.Variant) Sequence {
 	source := s.SequenceSource
-	if slices.ContainsFunc(variant.Positions(), s.isCleavedPosition) {
-		source.HasCleavedMutation = true
-	}
+	source.MutatedPositions = slices.Concat(s.MutatedPositions, variant.Positions())
 	return Sequence{Name: name, Residues: variant.Apply(s.Residues), Origin: OriginDesign, SequenceSource: source}
 }
 
