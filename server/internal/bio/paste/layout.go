@@ -12,14 +12,14 @@ const (
 
 // groupLines divides adjacent lines without a header into sequences. isCertain is false when their
 // widths allow another reading.
-func groupLines(lines []word) (groups [][]word, isCertain bool) {
+func groupLines(text string, lines []word) (groups [][]word, isCertain bool) {
 	maxWidth := len(slices.MaxFunc(lines, func(a, b word) int { return len(a.text) - len(b.text) }).text)
 	switch hasOneWidth := countWrappedLines(lines) == len(lines); {
 	case hasOneWidth && len(lines) > 2:
 		return [][]word{lines}, maxWidth >= minWrappedLineWidth
 	case maxWidth > maxWrappedLineWidth:
 		return splitLines(lines), true
-	case hasOneWidth || hasSimilarWidths(lines, maxWidth):
+	case hasOneWidth || hasSimilarWidths(text, lines, maxWidth):
 		return [][]word{lines}, false
 	default:
 		return splitLines(lines), false
@@ -39,17 +39,17 @@ func countWrappedLines(lines []word) int {
 	return len(lines)
 }
 
-// hasSimilarWidths reports the lines of a sequence copied from a document, or from the middle of a
-// line of a FASTA file onwards.
-func hasSimilarWidths(lines []word, maxWidth int) bool {
+// hasSimilarWidths reports the lines of a sequence copied from a document. The first line may be
+// partial if it follows prose, or if a standard width or several full lines show the wrapping.
+func hasSimilarWidths(text string, lines []word, maxWidth int) bool {
 	fullLines := lines[:len(lines)-1]
-	if len(fullLines) < 2 {
+	if len(fullLines) < 2 || maxWidth < minWrappedLineWidth {
 		return false
 	}
-	if fullLines[1].hasStandardWidth() {
+	if lines[0].followsProse(text) || len(fullLines) > 2 || fullLines[1].hasStandardWidth() {
 		fullLines = fullLines[1:]
 	}
-	minWidth := max(minWrappedLineWidth, maxWidth*minFullLinePercent/100)
+	minWidth := maxWidth * minFullLinePercent / 100
 	return !slices.ContainsFunc(fullLines, func(line word) bool { return len(line.text) < minWidth })
 }
 

@@ -41,6 +41,10 @@ func TestLineWidthsDetermineSequencesAndAmbiguity(t *testing.T) {
 		"three uneven peptides":          {formatLines(37, 26, 23), []int{37, 26, 23}, 3},
 		"proportional font":              {formatLines(50, 52, 27), []int{129}, 3},
 		"copy from the middle of a line": {formatLines(42, 60, 27), []int{129}, 3},
+		"narrow journal column":          {formatLines(39, 42, 41, 7), []int{129}, 4},
+		"first line after a label":       {"The sequence of our new construct is " + formatLines(35, 72, 22), []int{129}, 3},
+		"partial line above full lines":  {formatLines(30, 72, 72, 31), []int{205}, 4},
+		"protein between two peptides":   {formatLines(35, 72, 22), []int{35, 72, 22}, 3},
 		"two wrapped proteins":           {formatLines(60, 60, 25, 60, 16), []int{145, 76}, 5},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -108,7 +108,7 @@ func readPassage(text string, first word) Passage {
 	run := readRun(text, first, false)
 	groups, isCertain := [][]word{run.words}, true
 	if run.isIrregular {
-		groups, isCertain = groupLines(run.words)
+		groups, isCertain = groupLines(text, run.words)
 	}
 	passage, lineCount := Passage{end: run.last.end}, 0
 	for _, group := range groups {

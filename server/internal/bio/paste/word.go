@@ -55,6 +55,12 @@ func (w word) hasStandardWidth() bool {
 	return slices.Contains([]int{50, 60, 70, 80}, len(w.text))
 }
 
+// followsProse reports a letter before w on its line of text.
+func (w word) followsProse(text string) bool {
+	index := strings.LastIndexFunc(text[:w.start], func(character rune) bool { return character == '\n' || unicode.IsLetter(character) })
+	return index >= 0 && text[index] != '\n'
+}
+
 func (w word) getResidues() string {
 	return strings.ToUpper(strings.ReplaceAll(w.text, "-", ""))
 }
