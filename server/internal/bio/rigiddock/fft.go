@@ -23,6 +23,10 @@ func (a sample) multiply(b sample) sample {
 // complexGrid is a periodic 64³ grid with a radix-4 fast Fourier transform. A convolution needs no
 // order in its spectrum, so the forward transform leaves it digit-reversed and transposed, and the
 // inverse reads it that way. Whole rows are the operands, which a general 1D FFT cannot offer.
+//
+// The three inner loops are marked go:norace, because their instrumentation dominates the docking
+// tests under -race. That hides no race: scanTranslations, which is instrumented, writes every point
+// of the grid that it transforms. The directive has no effect on other builds.
 type complexGrid [gridPointCount]sample
 
 var forwardTwiddles, inverseTwiddles = computeTwiddles(-1), computeTwiddles(1)
@@ -58,6 +62,8 @@ func (g *complexGrid) transformInverse() {
 	}
 }
 
+// transposePlane swaps the two axes of plane. See complexGrid for the directive.
+//
 //go:norace
 func transposePlane(plane []sample) {
 	for row := range gridSize {
@@ -82,8 +88,6 @@ func transformRowsInverse(values []sample) {
 }
 
 // butterflyFunc applies a 4-point transform to each column of four rows. w1 is 1 only if all are.
-// The race detector skips the butterflies and transposePlane, which it would slow down severalfold.
-// It still sees the accesses of their callers to the same grid.
 type butterflyFunc func(row0, row1, row2, row3 []sample, w1, w2, w3 sample)
 
 func applyStage(values []sample, quarter int, twiddles *[gridSize]sample, applyButterflies butterflyFunc) {
@@ -98,6 +102,8 @@ func applyStage(values []sample, quarter int, twiddles *[gridSize]sample, applyB
 	}
 }
 
+// applyForwardButterflies is a butterflyFunc. See complexGrid for the directive.
+//
 //go:norace
 func applyForwardButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample) {
 	row1, row2, row3 = row1[:len(row0)], row2[:len(row0)], row3[:len(row0)]
@@ -115,6 +121,8 @@ func applyForwardButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample)
 	}
 }
 
+// applyInverseButterflies is a butterflyFunc. See complexGrid for the directive.
+//
 //go:norace
 func applyInverseButterflies(row0, row1, row2, row3 []sample, w1, w2, w3 sample) {
 	row1, row2, row3 = row1[:len(row0)], row2[:len(row0)], row3[:len(row0)]
