@@ -129,11 +129,17 @@ func (w *answerWriter) addAutomaticResult(result tools.Result) {
 }
 
 // addOrderOffer adds the result of Workspace.OfferOrder, unless a tool has already offered an order.
+// The expert's review of a low-confidence result stays the first step.
 func (w *answerWriter) addOrderOffer(offer tools.Result) {
-	if !slices.ContainsFunc(w.toolSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder }) {
-		w.appendBlocks(offer.Blocks...)
-		w.toolSteps = slices.Concat(offer.NextSteps, w.toolSteps)
+	if slices.ContainsFunc(w.toolSteps, func(step api.NextStep) bool { return step.Kind == api.NextStepKindOrder }) {
+		return
 	}
+	stepIndex := 0
+	if len(w.toolSteps) > 0 && w.toolSteps[0].Kind == api.NextStepKindConsult {
+		stepIndex = 1
+	}
+	w.appendBlocks(offer.Blocks...)
+	w.toolSteps = slices.Insert(w.toolSteps, stepIndex, offer.NextSteps...)
 }
 
 func (w *answerWriter) addNotice(notice string) {

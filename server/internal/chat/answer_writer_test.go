@@ -123,10 +123,11 @@ func TestConsultStepOfAToolReplacesTheDefaultOne(t *testing.T) {
 	assert.Equal(t, []string{"Review it", "Plan it"}, listStepLabels(writer))
 }
 
+func newOrderResult(label string) tools.Result {
+	return tools.Result{NextSteps: []api.NextStep{blocks.NewOrderStep(label, api.OrderServiceExpression, api.NamedSequence{})}}
+}
+
 func TestOrderStepOfAToolReplacesTheModels(t *testing.T) {
-	newOrderResult := func(label string) tools.Result {
-		return tools.Result{NextSteps: []api.NextStep{blocks.NewOrderStep(label, api.OrderServiceExpression, api.NamedSequence{})}}
-	}
 	writer := newTestWriter()
 	writer.addToolResult(newOrderResult("Order the variant"))
 	writer.writeText("Done.")
@@ -134,4 +135,14 @@ func TestOrderStepOfAToolReplacesTheModels(t *testing.T) {
 	writer.addOrderOffer(newOrderResult("Order the parent"))
 
 	assert.Equal(t, []string{"Order the variant", "Ask an expert"}, listStepLabels(writer))
+}
+
+func TestExpertReviewOfAToolPrecedesTheModelsOrderStep(t *testing.T) {
+	writer := newTestWriter()
+	writer.addToolResult(tools.Result{NextSteps: []api.NextStep{blocks.NewConsultStep("Review it", api.ConsultTopicDesignEval, "")}})
+	writer.writeText("Done.")
+
+	writer.addOrderOffer(newOrderResult("Order it"))
+
+	assert.Equal(t, []string{"Review it", "Order it"}, listStepLabels(writer))
 }

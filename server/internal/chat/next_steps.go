@@ -18,7 +18,8 @@ const (
 
 var (
 	listMarkerPattern = regexp.MustCompile(`^(?:[-*]|\d+\.)\s+`)
-	orderLinePattern  = regexp.MustCompile(`(?i)^order\s*[:：]\s*(.*)`)
+	// orderLinePattern tolerates the quotation marks, Markdown and remarks that a model adds to the label.
+	orderLinePattern = regexp.MustCompile(`(?i)^[[:punct:]]*order\s*[:：]\W*(\w*)`)
 )
 
 // parseNextSteps returns the questions of a next-steps block, and the sequence label of its line

@@ -22,7 +22,7 @@ func TestOrderLineOffersAnEarlierProteinWithoutAToolCall(t *testing.T) {
 	f := newFixture(t)
 	f.getAnswer(t, lysozyme)
 
-	for _, line := range []string{"order: seq1", "- Order：seq1"} {
+	for _, line := range []string{"order: seq1", "- Order：seq1", "\"order: `seq1` (lysozyme)\""} {
 		f.model.addReply("Express it.\n\n```next-steps\nIs it soluble?\n" + line + "\n```")
 
 		answer := f.getAnswer(t, "How do I get it?")
