@@ -7,7 +7,7 @@ import { apiClient, getApiUrl } from "./api/client"
 
 const PROBE_TIMEOUT_MS = 10_000
 const ONLINE_PROBE_INTERVAL_MS = 30_000
-const OFFLINE_PROBE_INTERVAL_MS = 3_000
+export const OFFLINE_PROBE_INTERVAL_MS = 3_000
 
 export type ConnectivityMonitor = { probeServer(): Promise<void>; stop(): void }
 
