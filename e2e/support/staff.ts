@@ -5,17 +5,12 @@ import type { OrderStatus } from "@/services/api"
 
 import { tapButton } from "./actions"
 
-const SCROLL_STEP_PIXELS = 500
-
-/** Scrolls the queue, which holds the requests of all tests, to the card named `name` and opens it. */
-export async function openQueueItem(page: Page, name: string): Promise<void> {
-  const card = page.getByRole("button", { name })
-  await page.mouse.move(160, 400)
-  await expect(async () => {
-    if (!(await card.isVisible())) await page.mouse.wheel(0, SCROLL_STEP_PIXELS)
-    await expect(card).toBeVisible({ timeout: 500 })
-  }).toPass({ intervals: [0] })
-  await card.tap()
+/** Searches the queue, which all tests share, and opens the only card that shows `searchText`. */
+export async function openQueueItem(page: Page, searchText: string): Promise<void> {
+  await page.getByRole("searchbox").fill(searchText)
+  // The list recycles its cards when the result arrives, so the tap waits for the result's count.
+  await expect(page.getByRole("tab", { selected: true })).toHaveText(/ · 1$/)
+  await page.getByRole("button", { name: searchText }).tap()
 }
 
 export async function advanceOrder(
