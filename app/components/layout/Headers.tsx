@@ -19,7 +19,7 @@ export function TabHeader({ title, trailing }: HeaderProps) {
   return (
     <BarFontScale>
       <Row style={styles.tabHeader}>
-        <Text role="heading" variant="tabTitle" numberOfLines={1} style={styles.title}>
+        <Text role="heading" variant="tabTitle" style={styles.title}>
           {title}
         </Text>
         {trailing}
