@@ -115,3 +115,15 @@ for (const [name, starter] of [
     open: ({ page, data: title }) => page.getByRole("button", { name: title }).tap(),
   })
 }
+
+captureScreen("chat-order", {
+  async seed({ researcher }) {
+    const conversation = await createChat(researcher, CHAT_TITLE, ["Look up P0CK95"])
+    await waitForAnswers(researcher, conversation)
+  },
+  async open({ page, t }) {
+    await getChatRow(page).tap()
+    await tapButton(page, "Order expression")
+    await expect(page.getByRole("textbox", { name: t("lab.sequence.label") })).toBeVisible()
+  },
+})
