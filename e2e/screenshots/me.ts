@@ -25,9 +25,7 @@ captureScreen("points", {
   async seed({ researcher }) {
     const conversations = [
       await createChat(researcher, "Serotonin receptors", ["Which receptors bind serotonin?"]),
-      await createChat(researcher, "Lysozyme properties", [
-        `Is this soluble? ${LYSOZYME_PROTEIN}`,
-      ]),
+      await createChat(researcher, "Lysozyme properties", [`Is this soluble? ${LYSOZYME_PROTEIN}`]),
     ]
     for (const conversation of conversations) await waitForAnswers(researcher, conversation)
   },
