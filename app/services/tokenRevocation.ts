@@ -10,9 +10,15 @@ async function readPendingTokens(storage: SecureStorage): Promise<string[]> {
   return JSON.parse((await storage.getItem(PENDING_TOKENS_KEY)) ?? "[]")
 }
 
-async function updatePendingTokens(storage: SecureStorage, update: (tokens: string[]) => string[]) {
-  const tokens = update(await readPendingTokens(storage))
-  await storage.setItem(PENDING_TOKENS_KEY, JSON.stringify(tokens))
+let lastUpdate = Promise.resolve()
+
+/** Updates run one at a time, so that a retry cannot overwrite the token of a new sign-out. */
+function updatePendingTokens(storage: SecureStorage, update: (tokens: string[]) => string[]) {
+  lastUpdate = lastUpdate
+    .then(() => readPendingTokens(storage))
+    .then((tokens) => storage.setItem(PENDING_TOKENS_KEY, JSON.stringify(update(tokens))))
+    .catch(logStorageError)
+  return lastUpdate
 }
 
 async function sendRevocation(storage: SecureStorage, token: string): Promise<void> {
@@ -31,8 +37,8 @@ function logStorageError(error: unknown): void {
  * until the server confirms. The request is sent even if `storage` fails.
  */
 export async function revokeToken(storage: SecureStorage, token: string): Promise<void> {
-  await updatePendingTokens(storage, (tokens) => [...tokens, token]).catch(logStorageError)
-  await sendRevocation(storage, token).catch(logStorageError)
+  await updatePendingTokens(storage, (tokens) => [...tokens, token])
+  await sendRevocation(storage, token)
 }
 
 /** Repeats each revocation that the server has not confirmed. */
