@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"log/slog"
 	"slices"
 	"strings"
 
@@ -35,8 +36,10 @@ func (s *Service) findIdenticalFile(ctx context.Context, ownerID uuid.UUID, name
 			continue
 		}
 		storedContent, err := s.readObject(candidate.ID)
-		if err != nil || bytes.Equal(storedContent, content) {
-			return candidate.toAPI(), err
+		if err != nil {
+			slog.WarnContext(ctx, "skip unreadable file in content comparison", "fileID", candidate.ID, "error", err)
+		} else if bytes.Equal(storedContent, content) {
+			return candidate.toAPI(), nil
 		}
 	}
 	return api.DriveFile{}, ErrFileNotFound
