@@ -60,9 +60,9 @@ func writeMutationAnswer(question Question, ranking tools.MutationRanking) strin
 	best := ranking.Mutations[0]
 	position, mutantResidue := best.Mutation[1:len(best.Mutation)-1], best.Mutation[len(best.Mutation)-1:]
 	lead := question.Localize(Text{
-		"## Try %[1]s first\n\nA residue that homologs already have usually fits the fold. " +
+		"## Try %[1]s first\n\nThe score combines how often homologs have a residue with how chemically mild the change is. " +
 			"**%[1]s** scores best, and %[2]d%% of the homologs have %[3]s at position %[4]s (%[5]d compared).",
-		"## 建议先试 %[1]s\n\n同源蛋白中已有的残基通常不会破坏折叠。**%[1]s** 得分最高，%[2]d%% 的同源蛋白在第 %[4]s 位就是 %[3]s（共比较了 %[5]d 个）。",
+		"## 建议先试 %[1]s\n\n得分综合了残基在同源蛋白中的出现频率和替换的化学相似性。**%[1]s** 得分最高，%[2]d%% 的同源蛋白在第 %[4]s 位就是 %[3]s（共比较了 %[5]d 个）。",
 	}, best.Mutation, best.HomologPercent, mutantResidue, position, ranking.HomologCount)
 	if best.HomologPercent == 0 {
 		lead = question.Localize(Text{

@@ -1,7 +1,6 @@
 package tools
 
 import (
-	"fmt"
 	"slices"
 	"strings"
 
@@ -60,7 +59,7 @@ func (w *Workspace) buildOrderTarget(sequence Sequence) api.NamedSequence {
 	}
 	if sequence.StructureFileName != "" {
 		name := w.Translate("tools.orders.structure_name", locale.Data{"Name": sequence.Name, "FileName": sequence.StructureFileName})
-		sequence.Name = fmt.Sprintf("%.*s", maxOrderNameLength, name)
+		sequence.Name = truncateName(name, maxOrderNameLength)
 	}
 	return sequence.ToNamedSequence()
 }

@@ -204,3 +204,14 @@ func TestOfferOrderNeedsALabeledProteinThatTheLabAccepts(t *testing.T) {
 		assert.Len(t, workspace.OfferOrder(label).NextSteps, expectedStepCount, label)
 	}
 }
+
+func TestShortenedOrderNameEndsWithAnEllipsis(t *testing.T) {
+	t.Parallel()
+	workspace := toolstest.NewWorkspace()
+	label := workspace.AddProtein(strings.Repeat("酶", 61), henLysozyme)
+
+	steps := workspace.OfferOrder(label).NextSteps
+
+	require.Len(t, steps, 1)
+	assert.Equal(t, strings.Repeat("酶", 59)+"…", steps[0].Sequence.Name)
+}

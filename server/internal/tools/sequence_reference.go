@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -104,7 +105,7 @@ func (w *Workspace) LabelSequence(sequence Sequence) Sequence {
 		w.Sequences = slices.Delete(w.Sequences, index, index+1)
 	}
 	name := cmp.Or(sequence.Name, known.Name, w.Translate("tool_call.sequence_name", locale.Data{"Number": number}))
-	sequence.Name = fmt.Sprintf("%.*s", maxSequenceNameLength, name)
+	sequence.Name = truncateName(name, maxSequenceNameLength)
 	sequence.Label = known.Label
 	sequence.Type = cmp.Or(sequence.Type, api.SeqTypeProtein)
 	w.Sequences = append(w.Sequences, sequence)
@@ -193,4 +194,12 @@ func abbreviateResidues(residues string) string {
 		return residues
 	}
 	return string(letters[:previewPrefixLength]) + "…" + string(letters[len(letters)-previewSuffixLength:])
+}
+
+// truncateName limits name to maxRuneCount runes. A shortened name ends with an ellipsis.
+func truncateName(name string, maxRuneCount int) string {
+	if utf8.RuneCountInString(name) <= maxRuneCount {
+		return name
+	}
+	return fmt.Sprintf("%.*s…", maxRuneCount-1, name)
 }
