@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor, within } from "@testing-library/react-native"
+import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native"
 
 import { createStaffFakeApi } from "@dev/fakeApi/routes/staff"
 import { buildOrder } from "@dev/fixtures/orders"
-import { fillField } from "@dev/testing/interactions"
+import { fillField, pressControl } from "@dev/testing/interactions"
 import { renderApp } from "@dev/testing/renderApp"
 
 const SEARCH_LABEL = "Search number, name or e-mail"
@@ -21,7 +21,7 @@ async function renderQueue() {
 
 async function selectStatus(name: string) {
   const statusFilter = within(screen.getByLabelText("Filter by status"))
-  await userEvent.press(statusFilter.getByRole("button", { name }))
+  await fireEventAsync.press(statusFilter.getByRole("button", { name }))
 }
 
 describe("StaffQueueScreen", () => {
@@ -66,11 +66,21 @@ describe("StaffQueueScreen", () => {
     expect(screen.getByText("GFP")).toBeOnTheScreen()
   })
 
+  it("clears the status filter for a search", async () => {
+    await renderQueue()
+    await selectStatus("In progress")
+
+    await fillField(SEARCH_LABEL, "FW-1043")
+
+    await screen.findByText("Orders · 1")
+    expect(screen.getByText("Lysozyme")).toBeOnTheScreen()
+  })
+
   it("does not apply the status filter to consultations", async () => {
     await renderQueue()
     await selectStatus("In progress")
 
-    await userEvent.press(screen.getByRole("tab", { name: /^Consultations/ }))
+    await pressControl("tab", /^Consultations/)
 
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen()
   })

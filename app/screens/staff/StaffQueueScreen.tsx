@@ -31,6 +31,12 @@ export function StaffQueueScreen({ navigation }: ScreenProps<"StaffQueue">) {
   const counts = query.data?.pages[0]
   useAutoRefresh(query, { isPolling: true })
 
+  // A status filter would hide a match that the segment counts.
+  function changeSearchText(text: string) {
+    setOrderStatus(undefined)
+    search.setSearchText(text)
+  }
+
   function buildSegment(value: RequestKind, count?: number) {
     const name = t(`staff.kinds.${value}`)
     return { value, label: count === undefined ? name : `${name} · ${formatNumber(count)}` }
@@ -64,7 +70,7 @@ export function StaffQueueScreen({ navigation }: ScreenProps<"StaffQueue">) {
     >
       <SearchField
         value={search.searchText}
-        onChangeText={search.setSearchText}
+        onChangeText={changeSearchText}
         placeholder={t("staff.search")}
       />
       <SegmentedControl
