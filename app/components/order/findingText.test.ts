@@ -51,6 +51,12 @@ describe("describeFinding", () => {
     },
   )
 
+  it("does not address the reader of a submitted order as its owner", () => {
+    const finding = createFinding("sitesAbsent", { parameters: { enzymes: "XhoI", count: 1 } })
+
+    expect(describeFinding(finding, true).title).toBe("The target has no site for XhoI")
+  })
+
   it("lists four positions and counts the others", () => {
     const ranges = [10, 20, 30, 4000, 5000, 6000].map((start) => ({ start, end: start }))
 

@@ -42,7 +42,7 @@ export function ConsultThread({ consultationId, renderSummary }: ConsultThreadPr
       trailing={
         consultation.status !== "closed" && (
           <LinkButton
-            label={t("common.close")}
+            label={t("experts.closing.action")}
             isDisabled={!isOnline}
             onPress={() => setIsCloseSheetOpen(true)}
           />

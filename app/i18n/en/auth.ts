@@ -12,7 +12,8 @@ export const auth = {
   codeHint: "We’ll e-mail you a 6-digit code. If you are new, it also creates your account.",
   forgotPassword: "Forgot password?",
   expiredTitle: "You were signed out",
-  expiredMessage: "Sign in again to carry on. Any drafts are still on this phone.",
+  expiredMessage:
+    "Sign in again to carry on. Drafts are kept, but unfinished uploads need to be started again.",
   createAccount: {
     title: "Create an account",
     heading: "Welcome to Foldwell",

@@ -1,6 +1,5 @@
 export const common = {
   cancel: "Cancel",
-  close: "Close",
   continue: "Continue",
   delete: "Delete",
   discard: "Discard",

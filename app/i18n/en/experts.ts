@@ -81,6 +81,7 @@ export const experts = {
     openFailed: "No app on this phone could open the link",
   },
   closing: {
+    action: "Close",
     title: "Close this consultation?",
     message: "The messages stay readable, but nobody can reply or join its meeting afterwards.",
     confirm: "Close it",

@@ -15,7 +15,7 @@ export const auth: Translation<typeof english> = {
   codeHint: "我们会向你的邮箱发送 6 位验证码，新用户验证后自动注册。",
   forgotPassword: "忘记密码？",
   expiredTitle: "登录已失效",
-  expiredMessage: "请重新登录，草稿仍保留在本机。",
+  expiredMessage: "请重新登录。草稿已保留，未完成的上传需要重新开始。",
   createAccount: {
     title: "注册账户",
     heading: "欢迎使用 Foldwell",

@@ -3,7 +3,6 @@ import type { Translation } from "../types"
 
 export const common: Translation<typeof english> = {
   cancel: "取消",
-  close: "关闭",
   continue: "继续",
   delete: "删除",
   discard: "放弃",

@@ -83,6 +83,7 @@ export const experts: Translation<typeof english> = {
     openFailed: "手机上没有可打开此链接的应用",
   },
   closing: {
+    action: "关闭咨询",
     title: "关闭这次咨询？",
     message: "关闭后仍可查看消息，但无法再回复或加入会议。",
     confirm: "确认关闭",

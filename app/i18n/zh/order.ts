@@ -46,8 +46,8 @@ export const order: Translation<typeof english> = {
     },
   },
   features: {
-    thrombin: "凝血酶",
-    enterokinase: "肠激酶",
+    thrombin: "凝血酶位点",
+    enterokinase: "肠激酶位点",
     "alpha-factor": "α 因子",
     "T7 tag": "T7 标签",
   },
