@@ -16,7 +16,7 @@ const WELL_ROWS = [
 const HIT_INDEX = 3
 const WELL_PITCH = 44
 const WELL_RADIUS = 16
-const VIEW_BOX = { x: -170, y: -130, width: 266, height: 360 }
+const VIEW_BOX = { x: -180, y: -130, width: 276, height: 360 }
 
 interface WellPlateProps {
   /** 1 draws wells 32 points wide. */

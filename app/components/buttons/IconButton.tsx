@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native"
 
-import { radii, sizes } from "@/theme"
+import { radii, sizes, spacing } from "@/theme"
 
 import { type PressHandler, usePendingPress } from "./usePendingPress"
 import { Icon, type IconComponent } from "../base/Icon"
@@ -15,6 +15,8 @@ interface IconButtonProps {
   color?: TextColor
   iconSize?: number
   isDisabled?: boolean
+  /** Aligns the icon, instead of its touch target, with the right margin. */
+  isAtRightEdge?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -25,6 +27,7 @@ export function IconButton({
   color,
   iconSize = 22,
   isDisabled,
+  isAtRightEdge,
   style,
 }: IconButtonProps) {
   const { isPending, handlePress } = usePendingPress(onPress)
@@ -34,7 +37,12 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled || isPending}
       onPress={handlePress}
-      style={[styles.button, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        isDisabled && styles.disabled,
+        isAtRightEdge && styles.atRightEdge,
+        style,
+      ]}
     >
       {isPending ? (
         <Spinner size={iconSize} color={color} />
@@ -53,5 +61,6 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     borderRadius: radii.pill,
   },
+  atRightEdge: { marginRight: -spacing.md },
   disabled: { opacity: 0.45 },
 })

@@ -14,7 +14,7 @@ export function KeyValueRow({ label, value, isMono }: KeyValueRowProps) {
   const isText = typeof value === "string" || typeof value === "number"
 
   return (
-    <Row gap="lg" align={isText ? "flex-start" : "center"}>
+    <Row gap="lg" align="flex-start">
       <Text variant="small" color="muted" style={styles.label}>
         {label}
       </Text>

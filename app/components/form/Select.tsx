@@ -87,6 +87,7 @@ export function Select<Value extends string>({
           renderRightIcon={() => null}
           renderInputSearch={() => (
             <View style={styles.search}>
+              <Text variant="heading">{label}</Text>
               <SearchField
                 value={query}
                 onChangeText={setQuery}
@@ -167,5 +168,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   listAboveKeyboard: { marginTop: 64, marginBottom: "auto" },
-  search: { padding: spacing.md },
+  search: { gap: spacing.sm, padding: spacing.md },
 }))

@@ -105,8 +105,14 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   only: { borderRadius: radii.md },
   first: { borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md },
-  middle: { borderTopWidth: 0 },
-  last: { borderTopWidth: 0, borderBottomLeftRadius: radii.md, borderBottomRightRadius: radii.md },
+  // Padding replaces the border, because FlashList ignores a height difference of one point.
+  middle: { borderTopWidth: 0, paddingTop: 1 },
+  last: {
+    borderTopWidth: 0,
+    paddingTop: 1,
+    borderBottomLeftRadius: radii.md,
+    borderBottomRightRadius: radii.md,
+  },
   content: {
     flexDirection: "row",
     alignItems: "center",

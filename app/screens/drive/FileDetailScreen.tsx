@@ -56,6 +56,7 @@ export function FileDetailScreen({ route, navigation }: ScreenProps<"FileDetail"
     <Row gap="none">
       <IconButton
         icon={Share}
+        isAtRightEdge={!isEditable}
         label={t("drive.actions.share")}
         isDisabled={!isOnline}
         onPress={() => shareFile(file)}
@@ -63,6 +64,7 @@ export function FileDetailScreen({ route, navigation }: ScreenProps<"FileDetail"
       {isEditable && (
         <IconButton
           icon={Ellipsis}
+          isAtRightEdge
           label={t("drive.actions.more", { name: file.name })}
           onPress={() => setAction({ entry: file, sheet: "menu" })}
         />

@@ -19,6 +19,7 @@ export function DiscardDraftButton({ onDiscarded }: { onDiscarded: () => void })
   return (
     <>
       <IconButton
+        isAtRightEdge
         icon={Trash}
         color="muted"
         label={t("experts.form.discard")}

@@ -15,6 +15,7 @@ export function AccountActions() {
       <LanguageButton />
       <IconButton
         icon={LogOut}
+        isAtRightEdge
         label={t("common.signOut.action")}
         onPress={() => setIsSignOutSheetOpen(true)}
       />

@@ -26,6 +26,7 @@ export function NewFolderButton({ parentId }: { parentId?: string }) {
   return (
     <>
       <IconButton
+        isAtRightEdge
         icon={FolderPlus}
         label={t("drive.actions.newFolder")}
         isDisabled={!isOnline}

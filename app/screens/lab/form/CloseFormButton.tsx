@@ -1,5 +1,4 @@
 import { useState } from "react"
-import { StyleSheet } from "react-native"
 import PencilLine from "lucide-react-native/icons/pencil-line"
 import Trash from "lucide-react-native/icons/trash"
 import X from "lucide-react-native/icons/x"
@@ -8,7 +7,6 @@ import { useTranslation } from "react-i18next"
 import { ActionSheet, IconButton, useToast } from "@/components"
 import { useAppDispatch } from "@/store/hooks"
 import { type OrderDraft, orderDraftRemoved, orderDraftSaved } from "@/store/orderDrafts"
-import { spacing } from "@/theme"
 
 interface CloseFormButtonProps {
   /** Null for an empty form, which closes without a question. */
@@ -38,7 +36,7 @@ export function CloseFormButton({ draft, onClose }: CloseFormButtonProps) {
         color="muted"
         label={t("lab.form.close")}
         onPress={draft ? () => setIsSheetOpen(true) : onClose}
-        style={styles.button}
+        isAtRightEdge
       />
       <ActionSheet
         isOpen={isSheetOpen}
@@ -58,7 +56,3 @@ export function CloseFormButton({ draft, onClose }: CloseFormButtonProps) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { marginRight: -spacing.md },
-})

@@ -51,7 +51,14 @@ export function InsertMap({
     >
       <Row>
         <Text variant="label" color="accent">{`5′ ${values.fivePrimeSite}`}</Text>
-        <Text variant="caption" color="muted" align="center" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="caption"
+          color="muted"
+          align="center"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.name}
+        >
           {[values.name, formatSequenceLength(length, values.seqType)].filter(Boolean).join(" · ")}
         </Text>
         <Text variant="label" color="accent">{`${values.threePrimeSite} 3′`}</Text>
